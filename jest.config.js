@@ -1,0 +1,40 @@
+const PURE_DIRECTORY_PATTERN = '<rootDir>/src/(solvers|puzzles|times|data)/';
+
+const sharedConfig = {
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/__tests__/**/*.test.js'],
+};
+
+const phoneConfig = {
+  ...sharedConfig,
+  setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
+  moduleNameMapper: { '^three$': '<rootDir>/node_modules/three/build/three.module.js' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|three/))',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'pure',
+      testMatch: ['<rootDir>/src/{solvers,puzzles,times,data}/**/__tests__/**/*.test.js'],
+      // Reading a global through Jest's sandbox is too slow for search loops.
+      sandboxInjectedGlobals: ['Math'],
+    },
+    {
+      ...phoneConfig,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testPathIgnorePatterns: [PURE_DIRECTORY_PATTERN],
+    },
+    {
+      ...phoneConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['**/__tests__/**/*Screen.test.js', '**/services/__tests__/**/*.test.js'],
+    },
+  ],
+};
