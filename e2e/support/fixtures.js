@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import path from 'node:path';
+import { test as baseTest, expect } from '@playwright/test';
+import serveFiles from 'serve-handler';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+
+/** Runs in the page, so that a dependency on an API that Hermes lacks fails here too. */
+function deleteApisAbsentFromHermes() {
+  delete globalThis.FinalizationRegistry;
+  delete globalThis.SharedArrayBuffer;
+  delete globalThis.Atomics;
+  delete globalThis.WebAssembly;
+  delete Array.prototype.toSorted;
+  delete Array.fromAsync;
+  delete Object.groupBy;
+  delete Map.groupBy;
+  delete Uint8Array.fromBase64;
+  delete ArrayBuffer.prototype.transfer;
+}
+
+export const test = baseTest.extend({
+  previewUrl: [
+    async ({}, use) => {
+      const server = http.createServer((request, response) =>
+        serveFiles(request, response, { public: path.join(PROJECT_DIRECTORY, 'dev/dist') }),
+      );
+      await once(server.listen(0, '127.0.0.1'), 'listening');
+      await use(`http://127.0.0.1:${server.address().port}`);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ previewUrl }, use) => use(previewUrl),
+
+  /** The URLs of requests for anything but the app's own files. Each is blocked. */
+  outsideRequests: async ({ context, previewUrl }, use) => {
+    const urls = [];
+    await context.route(
+      (url) => url.origin !== previewUrl,
+      (route) => {
+        urls.push(route.request().url());
+        return route.abort();
+      },
+    );
+    await use(urls);
+  },
+
+  /** Every test fails on an uncaught error or an outside request. */
+  page: async ({ page, outsideRequests }, use) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack));
+    await page.addInitScript(deleteApisAbsentFromHermes);
+    await use(page);
+    expect(pageErrors).toEqual([]);
+    expect(outsideRequests).toEqual([]);
+  },
+
+  captureScreen: ({ page }, use, { project }) =>
+    use((name) =>
+      page.screenshot({
+        path: path.join(PROJECT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
+      }),
+    ),
+});
+
+export { expect };

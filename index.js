@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import App from './src/App';
+import { deviceHaptics } from './src/services/deviceHaptics';
+import { createId, createSeed } from './src/services/deviceRandom';
+import { createDeviceSolver } from './src/services/deviceSolver';
+
+preventAutoHideAsync();
+
+const services = {
+  storage: AsyncStorage,
+  solver: createDeviceSolver({ createSeed }),
+  haptics: deviceHaptics,
+  createId,
+  createSeed,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,16 @@
+import { createMemoryStorage } from './memoryStorage';
+import { createTestSolver } from './testSolver';
+
+let idCount = 0;
+
+export function createTestServices(overrides = {}) {
+  let seedCount = 0;
+  return {
+    storage: createMemoryStorage(),
+    solver: createTestSolver(),
+    haptics: { playTick: jest.fn() },
+    createId: () => `id-${++idCount}`,
+    createSeed: () => [++seedCount],
+    ...overrides,
+  };
+}

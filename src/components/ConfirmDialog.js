@@ -1,0 +1,21 @@
+import AppText from './AppText';
+import Button from './Button';
+import Dialog from './Dialog';
+
+/** Asks before a destructive action. */
+export default function ConfirmDialog({ title, message, confirmLabel, onConfirm, onCancel }) {
+  return (
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      actions={
+        <>
+          <Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
+          <Button variant="text" label="Cancel" onPress={onCancel} />
+        </>
+      }
+    >
+      <AppText color="mutedText">{message}</AppText>
+    </Dialog>
+  );
+}

@@ -1,0 +1,15 @@
+import { parseMap } from '../storedFormat';
+
+/** `{ [caseId]: variantIndex }`: the preferred algorithm of each OLL and PLL case. */
+export const algPrefsDocument = {
+  key: 'algPrefs',
+  migrations: [],
+
+  parse: (data, reportInvalid) =>
+    parseMap(data, (index) => Number.isInteger(index) && index >= 0, reportInvalid),
+
+  createActions: (updateValue) => ({
+    setPreferredVariant: (caseId, variantIndex) =>
+      updateValue((algPrefs) => ({ ...algPrefs, [caseId]: variantIndex })),
+  }),
+};
