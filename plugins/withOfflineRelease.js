@@ -1,0 +1,20 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`;
+
+function writeReleaseManifest(config) {
+  const releaseDirectory = path.join(config.modRequest.platformProjectRoot, 'app/src/release');
+  fs.mkdirSync(releaseDirectory, { recursive: true });
+  fs.writeFileSync(path.join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+  return config;
+}
+
+/** Removes INTERNET from Android release builds. Development builds need it to reach Metro. */
+module.exports = function withOfflineRelease(config) {
+  return withDangerousMod(config, ['android', writeReleaseManifest]);
+};

@@ -1,0 +1,60 @@
+import { createSolverQueue, PRIORITY } from './solverQueue';
+
+/**
+ * Returns the `solver` service, which runs solvers on the worker behind `transport`.
+ *
+ * `solve` and `createScramble` return `{ result, cancel }`; after `cancel`, `result` rejects with a
+ * CancellationError. `onProgress` receives increasing fractions from 0 to 1.
+ */
+export function createSolverClient({ transport, tableCache, createSeed }) {
+  const queue = createSolverQueue({ transport, tableCache });
+  let preparation = null;
+
+  function addRequest(task, selectTableSets, onProgress) {
+    return queue.addJob({
+      priority: PRIORITY.request,
+      selectTableSets,
+      run: (step, reportProgress) => step.runLongTask(task, reportProgress),
+      onProgress,
+    });
+  }
+
+  return {
+    /** `request` and the result are those of `solvePuzzle`. */
+    solve(request, { onProgress } = {}) {
+      const { puzzleId, method } = request;
+      // Worklets caches what it sends by identity and freezes it in development, so send a copy.
+      const task = { type: 'solve', request: JSON.parse(JSON.stringify(request)) };
+      const selectTableSets = (solvers) =>
+        solvers
+          .filter((solver) => solver.puzzleId === puzzleId && solver.method === method)
+          .flatMap((solver) => solver.tableSets);
+      return addRequest(task, selectTableSets, onProgress);
+    },
+
+    /** The result is an array of moves. */
+    createScramble({ puzzleId }, { onProgress } = {}) {
+      const task = { type: 'scramble', request: { puzzleId, seed: createSeed() } };
+      const selectTableSets = (solvers) =>
+        solvers
+          .filter((solver) => solver.puzzleId === puzzleId)
+          .flatMap((solver) => solver.scrambleTableSets);
+      return addRequest(task, selectTableSets, onProgress);
+    },
+
+    /** Loads or builds a puzzle's tables while the worker is idle. Replaces any earlier call. */
+    prepareTables(puzzleId) {
+      preparation?.cancel();
+      preparation = queue.addJob({
+        priority: PRIORITY.preparation,
+        selectTableSets(solvers) {
+          const puzzleSolvers = solvers.filter((solver) => solver.puzzleId === puzzleId);
+          return [
+            ...puzzleSolvers.flatMap((solver) => solver.tableSets),
+            ...puzzleSolvers.flatMap((solver) => solver.optionalTableSets),
+          ];
+        },
+      });
+    },
+  };
+}
