@@ -1,0 +1,28 @@
+import { openApp, openTile, tapButton } from '../support/app';
+import { test } from '../support/fixtures';
+
+test('home and picker', async ({ page, captureScreen }) => {
+  await openApp(page);
+  await captureScreen('home-empty');
+  await openTile(page, 'Solve');
+  await captureScreen('picker');
+});
+
+test('damaged data', async ({ page, captureScreen }) => {
+  await openApp(page, { documents: { settings: '{' } });
+  await captureScreen('home-damaged-data');
+});
+
+test('settings', async ({ page, captureScreen }) => {
+  await openApp(page);
+  await tapButton(page, 'Settings');
+  await captureScreen('settings');
+  await tapButton(page, 'Delete all data');
+  await captureScreen('settings-delete');
+  await tapButton(page, 'Delete everything');
+  await captureScreen('settings-deleted');
+  await tapButton(page, 'Cubes');
+  await captureScreen('settings-colors');
+  await tapButton(page, /^Top/);
+  await captureScreen('settings-color-dialog');
+});

@@ -1,0 +1,33 @@
+import AppText from '../../components/AppText';
+import PuzzleGrid from '../../components/PuzzleGrid';
+import Screen from '../../components/Screen';
+import TopBar from '../../components/TopBar';
+import { listPuzzles } from '../../puzzles/catalog';
+import { useAppStore } from '../../store/useAppStore';
+import FeaturedPuzzleCard from './FeaturedPuzzleCard';
+
+const DEFAULT_PUZZLE_ID = '333';
+
+export default function PuzzlePickerScreen({ navigation }) {
+  const lastPuzzleId = useAppStore((store) => store.entry.lastPuzzleId);
+  const setLastPuzzleId = useAppStore((store) => store.setLastPuzzleId);
+  const puzzles = listPuzzles();
+  const featuredPuzzle = puzzles.find(({ id }) => id === (lastPuzzleId ?? DEFAULT_PUZZLE_ID));
+
+  function openInput(puzzleId) {
+    setLastPuzzleId(puzzleId);
+    navigation.navigate('Input', { puzzleId });
+  }
+
+  return (
+    <Screen scrollable header={<TopBar title="Choose a puzzle" />}>
+      <FeaturedPuzzleCard
+        label={lastPuzzleId ? 'Last used' : 'The classic cube'}
+        puzzle={featuredPuzzle}
+        onPress={() => openInput(featuredPuzzle.id)}
+      />
+      <AppText variant="label">All puzzles</AppText>
+      <PuzzleGrid puzzles={puzzles} onSelect={openInput} />
+    </Screen>
+  );
+}
