@@ -102,8 +102,11 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    // Playwright names the fixture callback `use`, which the rule takes for React's hook.
+    // A Playwright fixture must destructure its first parameter, and its callback is named `use`.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'react-hooks/rules-of-hooks': 'off',
+    },
   },
 ]);
