@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { RADII, STAGE_COLORS } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+/** Returns `{ group, length }` for each run of consecutive stages in one group that has moves. */
+function listSegments(stages) {
+  const segments = [];
+  for (const { group, start, end } of stages.filter((stage) => stage.end > stage.start)) {
+    const previous = segments.at(-1);
+    if (previous && previous.group === group) previous.length += end - start;
+    else segments.push({ group, length: end - start });
+  }
+  return segments;
+}
+
+/** A solution's stage groups as coloured segments. A solution of `maxLength` fills the width. */
+export default function StageBar({ solution, maxLength }) {
+  const { colors } = useTheme();
+  const widthPercent = Math.min(100, (100 * solution.moves.length) / maxLength);
+  return (
+    <View style={[styles.bar, { width: `${widthPercent}%` }]}>
+      {listSegments(solution.stages).map(({ group, length }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.segment,
+            { flex: length, backgroundColor: STAGE_COLORS[group] ?? colors.primary },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 2 },
+  segment: { height: 8, borderRadius: RADII.pill },
+});
