@@ -1,0 +1,144 @@
+import { createStore } from 'zustand/vanilla';
+import { createFrameStore } from '../../rendering/frameStore';
+import { easeTurn, getTurnDurationMs } from '../../rendering/turnTiming';
+
+// A half turn then still fits in one move's time. The remainder shows the next move's arrow.
+const QUARTER_TURN_SHARE = 0.6;
+
+function clamp(value, min, max) {
+  return Math.min(Math.max(value, min), max);
+}
+
+/**
+ * Plays a timeline. The puzzle and the move list both derive from one number, `position` (2.5 is
+ * halfway through the third move), which runs towards the integer `targetIndex`.
+ *
+ * `frameStore` changes on every frame of a turn. `statusStore` changes only when React has
+ * something to render: `{ moveIndex, isPlaying, isTurning, isHighlighting }`, where `moveIndex` is
+ * the move that is turning or comes next, and `moves.length` at the end.
+ */
+export function createPlaybackEngine({
+  timeline,
+  startIndex = 0,
+  isMotionReduced = false,
+  getMoveMs,
+  onTurnEnd,
+}) {
+  const { puzzle, moves, states } = timeline;
+  let targetIndex = clamp(startIndex, 0, moves.length);
+  let position = targetIndex;
+  let frameRequestId = null;
+  let timeoutId = null;
+
+  const statusStore = createStore(() => ({
+    moveIndex: targetIndex,
+    isPlaying: false,
+    isTurning: false,
+    isHighlighting: true,
+  }));
+  const frameStore = createFrameStore({ state: states[targetIndex] });
+  frameStore.setState(createFrame(targetIndex));
+
+  function createFrame(moveIndex) {
+    const { isHighlighting } = statusStore.getState();
+    return {
+      state: states[moveIndex],
+      move: moves[moveIndex] ?? null,
+      showArrow: moveIndex < moves.length,
+      dimmedIndices: isHighlighting ? timeline.getDimmedIndices(moveIndex) : null,
+    };
+  }
+
+  function setPosition(nextPosition) {
+    position = nextPosition;
+    const moveIndex = Math.floor(position);
+    const isTurning = position !== targetIndex;
+    const status = statusStore.getState();
+    const isSameMove = moveIndex === status.moveIndex;
+    const fraction = easeTurn(position - moveIndex);
+    frameStore.setState(isSameMove ? { fraction } : { ...createFrame(moveIndex), fraction });
+    if (!isSameMove || isTurning !== status.isTurning) {
+      statusStore.setState({ moveIndex, isTurning });
+    }
+  }
+
+  function getTurnMs(moveIndex) {
+    if (isMotionReduced) return 0;
+    const [motion] = puzzle.getMotions(states[moveIndex], moves[moveIndex]);
+    const angle = motion?.rotations.at(-1).angle ?? 0;
+    const moveMs = getMoveMs();
+    return Math.min(getTurnDurationMs(angle, moveMs * QUARTER_TURN_SHARE), moveMs);
+  }
+
+  function finishTurn(turnMs) {
+    setPosition(targetIndex);
+    onTurnEnd();
+    if (!statusStore.getState().isPlaying) return;
+    if (targetIndex === moves.length) pause();
+    else timeoutId = setTimeout(() => turnTo(targetIndex + 1), getMoveMs() - turnMs);
+  }
+
+  /** Animates the last move on the way to `index`; a turn still running before it is completed. */
+  function turnTo(index) {
+    if (index < 0 || index > moves.length) return;
+    cancelAnimationFrame(frameRequestId);
+    targetIndex = index;
+    const startPosition = clamp(position, index - 1, index + 1);
+    if (startPosition === index) return finishTurn(0);
+
+    const turnMs = getTurnMs(startPosition < index ? index - 1 : index);
+    const durationMs = turnMs * Math.abs(index - startPosition);
+    const startTime = performance.now();
+
+    function advanceFrame() {
+      const elapsedMs = performance.now() - startTime;
+      if (elapsedMs >= durationMs) return finishTurn(turnMs);
+      setPosition(startPosition + ((index - startPosition) * elapsedMs) / durationMs);
+      frameRequestId = requestAnimationFrame(advanceFrame);
+    }
+    advanceFrame();
+  }
+
+  /** Lets the running turn finish, so that the puzzle never rests between two states. */
+  function pause() {
+    clearTimeout(timeoutId);
+    if (statusStore.getState().isPlaying) statusStore.setState({ isPlaying: false });
+  }
+
+  function seek(index) {
+    pause();
+    cancelAnimationFrame(frameRequestId);
+    targetIndex = clamp(index, 0, moves.length);
+    setPosition(targetIndex);
+  }
+
+  function play() {
+    if (moves.length === 0 || statusStore.getState().isPlaying) return;
+    if (position === moves.length) seek(0);
+    statusStore.setState({ isPlaying: true });
+    if (position >= targetIndex) turnTo(targetIndex + 1);
+  }
+
+  function step(moveCount) {
+    pause();
+    turnTo(targetIndex + moveCount);
+  }
+
+  function toggleHighlighting() {
+    statusStore.setState(({ isHighlighting }) => ({ isHighlighting: !isHighlighting }));
+    frameStore.setState(createFrame(Math.floor(position)));
+  }
+
+  return {
+    frameStore,
+    statusStore,
+    play,
+    pause,
+    seek,
+    toggleHighlighting,
+    stepForward: () => step(1),
+    stepBack: () => step(-1),
+    /** Pauses and completes the running turn at once, which leaves nothing scheduled. */
+    stop: () => seek(targetIndex),
+  };
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import PuzzlePicture from '../../components/PuzzlePicture';
+import { RADII, SPACING } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { useTheme } from '../../theme/useTheme';
+
+/** Shows how to hold the puzzle in `state`, as a picture and a sentence. */
+export default function HoldHint({ puzzle, state, style, onLayout }) {
+  const { colors } = useTheme();
+  const palette = usePalette(puzzle);
+  return (
+    <View
+      style={[styles.hint, { backgroundColor: colors.primaryContainer }, style]}
+      onLayout={onLayout}
+    >
+      <PuzzlePicture puzzle={puzzle} state={state} size={44} />
+      <View style={styles.texts}>
+        <AppText variant="label" color="primary">
+          Hold it like this
+        </AppText>
+        <AppText variant="caption">{puzzle.describeHold(state, palette)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.smallGap,
+    paddingHorizontal: SPACING.smallGap,
+    paddingVertical: 4,
+    borderRadius: RADII.card,
+  },
+  texts: { flex: 1 },
+});

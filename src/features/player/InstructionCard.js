@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import { findStageIndex } from '../../components/playback/timeline';
+import { RADII, SPACING } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+import { useTheme } from '../../theme/useTheme';
+import { CARD_PADDING, computeInstructionLayout, getNotationFontSize } from './instructionLayout';
+import { describeEnd, formatStageLabel } from './playerText';
+
+/** The current move in notation and in words, or the result after the last move. */
+export default function InstructionCard({ playback, endLabel, isExample }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { timeline, moveIndex, isPlaying } = playback;
+  const { puzzle, moves, stages } = timeline;
+  const palette = usePalette(puzzle);
+  const sentences = useMemo(() => moves.map((move) => puzzle.describeMove(move)), [puzzle, moves]);
+  const layout = computeInstructionLayout({ moves, sentences, windowWidth, fontScale });
+  const cardStyle = [styles.card, { minHeight: layout.minHeight }];
+
+  if (moveIndex === moves.length) {
+    const { title, message } = describeEnd(timeline, endLabel);
+    return (
+      <Card style={[cardStyle, { backgroundColor: colors.successContainer }]}>
+        <Icon name="check-circle" size={40} color="success" />
+        <View aria-live="polite" style={styles.texts}>
+          <AppText role="heading" variant="title" color="success">
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="text">
+            {message}
+          </AppText>
+        </View>
+        <Button
+          compact
+          label="Done"
+          onPress={() => (isExample ? navigation.goBack() : navigation.popToTop())}
+        />
+      </Card>
+    );
+  }
+
+  const move = moves[moveIndex];
+  const stage = stages[findStageIndex(stages, moveIndex)];
+  const fontSize = getNotationFontSize(move, layout.tileWidth);
+  return (
+    <Card style={cardStyle}>
+      <View
+        style={[styles.tile, { width: layout.tileWidth, backgroundColor: colors.primaryContainer }]}
+      >
+        <AppText
+          variant="notation"
+          color="primary"
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: Math.ceil(fontSize * 1.3) }}
+        >
+          {move}
+        </AppText>
+      </View>
+      <View aria-live={isPlaying ? 'off' : 'polite'} style={styles.texts}>
+        <AppText variant="label" numberOfLines={1}>
+          {stage ? formatStageLabel(stage, palette) : 'Next move'}
+        </AppText>
+        <AppText variant={layout.textVariant}>{sentences[moveIndex]}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, padding: CARD_PADDING },
+  tile: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.token,
+  },
+  texts: { flex: 1 },
+});

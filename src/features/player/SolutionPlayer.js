@@ -1,0 +1,91 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import IconButton from '../../components/IconButton';
+import MoveList from '../../components/playback/MoveList';
+import PlaybackCard from '../../components/playback/PlaybackCard';
+import StageChips from '../../components/playback/StageChips';
+import { usePlayback } from '../../components/playback/usePlayback';
+import Screen from '../../components/Screen';
+import TopBar from '../../components/TopBar';
+import { getPuzzle } from '../../puzzles/catalog';
+import InstructionCard from './InstructionCard';
+import NotationDialog from './NotationDialog';
+import PlayerLinks from './PlayerLinks';
+import { formatMoveCount, getMethodTitle } from './playerText';
+import PuzzleArea from './PuzzleArea';
+import { useSavedPosition } from './useSavedPosition';
+
+const MIN_FULL_LAYOUT_HEIGHT = 740;
+
+/**
+ * `startIndex` is the first move to show. `endLabel` replaces "Solved", and `offersReverse` adds
+ * the way back from there. `isExample` marks an algorithm or pattern rather than the user's own
+ * puzzle, so the position is not saved and its colours cannot be corrected.
+ */
+export default function SolutionPlayer({
+  solution,
+  startIndex = 0,
+  title = getMethodTitle(solution.method),
+  endLabel,
+  offersReverse = false,
+  isExample = false,
+}) {
+  const { state, moves, stages } = solution;
+  const puzzle = getPuzzle(state.puzzleId);
+  const playback = usePlayback({ puzzle, state, moves, stages, startIndex });
+  const { timeline, moveIndex, isPlaying, isTurning } = playback;
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  useSavedPosition(solution, moveIndex, !isExample);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  function openHelp() {
+    playback.pause();
+    setIsHelpOpen(true);
+  }
+
+  const header = (
+    <TopBar
+      title={title}
+      subtitle={`${puzzle.name} · ${formatMoveCount(timeline.moveCounts.at(-1))}`}
+    >
+      <IconButton icon="help-circle-outline" label="How to read the moves" onPress={openHelp} />
+      <IconButton
+        icon="camera-flip-outline"
+        label="Reset view"
+        onPress={() => playback.viewController.reset()}
+      />
+    </TopBar>
+  );
+  const isBeforeFirstTurn =
+    [0, startIndex].includes(moveIndex) && moveIndex < moves.length && !isPlaying && !isTurning;
+  const puzzleSection = (
+    <>
+      {timeline.stages.length > 1 && <StageChips playback={playback} />}
+      <PuzzleArea playback={playback} showsHold={isBeforeFirstTurn} />
+      <PlayerLinks
+        playback={playback}
+        solution={solution}
+        isExample={isExample}
+        offersReverse={offersReverse}
+        floating={isShortScreen}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      {moves.length > 0 ? (
+        <MoveList playback={playback} maxRowCount={isShortScreen ? 1 : 2}>
+          {puzzleSection}
+        </MoveList>
+      ) : (
+        puzzleSection
+      )}
+      <InstructionCard playback={playback} endLabel={endLabel} isExample={isExample} />
+      {moves.length > 0 && <PlaybackCard playback={playback} />}
+      {isHelpOpen && <NotationDialog puzzle={puzzle} onClose={() => setIsHelpOpen(false)} />}
+    </Screen>
+  );
+}
