@@ -1,0 +1,57 @@
+import { EPSILON, getDotProduct } from './geometry/vector';
+import { formatColorText } from './palette';
+import { joinColors, joinWords } from './text';
+
+const FRONT_CODE = 'F';
+
+/** Returns the neighbor above `face`, or the two that meet there when a vertex is on top. */
+function getUpperNeighbors({ facesByCode }, { neighborCodes, up }) {
+  const neighbors = neighborCodes.map((code) => facesByCode[code]);
+  const maxHeight = Math.max(...neighbors.map(({ normal }) => getDotProduct(normal, up)));
+  return neighbors.filter(({ normal }) => getDotProduct(normal, up) > maxHeight - EPSILON);
+}
+
+function describeByCenters(stickers, face, upperNeighbors) {
+  const codes = [face, ...upperNeighbors].map((item) => stickers[item.centerStickerIndex]);
+  if (codes.includes(null)) return null;
+  const [frontCode, ...upperCodes] = codes;
+  return `{${frontCode}} centre facing you, ${joinColors(upperCodes)} on top`;
+}
+
+/** Names the highest piece of `face` that shows several colors, the leftmost of a tie. */
+function describeByPiece(geometry, stickers, face) {
+  if (stickers.includes(null)) return null;
+  const [{ index, piece, x }] = face.stickerIndices
+    .map((stickerIndex) => {
+      const { center, pieceIndex } = geometry.stickers[stickerIndex];
+      const [right, height] = [face.right, face.up].map((axis) => getDotProduct(center, axis));
+      return { index: stickerIndex, piece: geometry.pieces[pieceIndex], x: right, height };
+    })
+    .filter((candidate) => candidate.piece.kind !== 'center')
+    .sort((a, b) => (Math.abs(a.height - b.height) > EPSILON ? b.height - a.height : a.x - b.x));
+  const colors = joinColors(piece.stickerIndices.map((stickerIndex) => stickers[stickerIndex]));
+  const side = x < 0 ? 'top left' : 'top right';
+  const position = Math.abs(x) < EPSILON ? 'top' : side;
+  return `${colors} ${piece.kind} at the ${position}, its {${stickers[index]}} side facing you`;
+}
+
+function describeByPosition(face, upperNeighbors) {
+  if (face.code === FRONT_CODE) return 'Pick a face as the front and hold it facing you';
+  const names = joinWords(upperNeighbors.map(({ name }) => name));
+  const noun = upperNeighbors.length === 1 ? 'face' : 'faces';
+  return `${face.name} face towards you, ${names} ${noun} above it`;
+}
+
+/**
+ * Returns a sentence on holding the puzzle with `faceCode` towards the user. It names the fixed
+ * centers, otherwise a piece of a complete state, otherwise the positions of the faces.
+ */
+export function describeHold(geometry, { stickers }, palette, faceCode = FRONT_CODE) {
+  const face = geometry.facesByCode[faceCode];
+  const upperNeighbors = getUpperNeighbors(geometry, face);
+  const colorTemplate =
+    face.centerStickerIndex === null
+      ? describeByPiece(geometry, stickers, face)
+      : describeByCenters(stickers, face, upperNeighbors);
+  return formatColorText(colorTemplate ?? describeByPosition(face, upperNeighbors), palette);
+}

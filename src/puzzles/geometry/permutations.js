@@ -1,0 +1,77 @@
+import { getLayerIndex } from './axes';
+import {
+  addVectors,
+  areVectorsEqual,
+  getCrossProduct,
+  getDotProduct,
+  normalizeVector,
+  rotateVector,
+  scaleVector,
+} from './vector';
+
+/** Returns `values` after `permutation`, where `permutation[target]` is the source index. */
+export function applyPermutation(values, permutation) {
+  return permutation.map((sourceIndex) => values[sourceIndex]);
+}
+
+/** Returns the permutation that `transformVector` causes, or null if a sticker has no image. */
+function createPermutation({ faces, facesByCode, stickers }, stickerIndices, transformVector) {
+  const permutation = stickers.map((_, index) => index);
+  for (const index of stickerIndices) {
+    const normal = transformVector(facesByCode[stickers[index].faceCode].normal);
+    const center = transformVector(stickers[index].center);
+    const targetIndex = faces
+      .find((face) => areVectorsEqual(face.normal, normal))
+      ?.stickerIndices.find((candidate) => areVectorsEqual(stickers[candidate].center, center));
+    if (targetIndex === undefined) return null;
+    permutation[targetIndex] = index;
+  }
+  return permutation;
+}
+
+/**
+ * Resolves a turn, `{ axisCode, firstLayer, lastLayer, stepCount }`, in which `lastLayer` is
+ * inclusive and a positive `stepCount` is clockwise. `permutation` is null if the layers do not
+ * fit the puzzle afterwards.
+ */
+export function resolveTurn(geometry, { axisCode, firstLayer, lastLayer, stepCount }) {
+  const axis = geometry.axes.find(({ code }) => code === axisCode);
+  const angle = (-2 * Math.PI * stepCount) / axis.turnOrder;
+  const pieceIndices = [];
+  geometry.pieces.forEach(({ center }, pieceIndex) => {
+    const layerIndex = getLayerIndex(axis, center);
+    if (layerIndex >= firstLayer && layerIndex <= lastLayer) pieceIndices.push(pieceIndex);
+  });
+  const stickerIndices = pieceIndices.flatMap((index) => geometry.pieces[index].stickerIndices);
+  return {
+    isRotation: pieceIndices.length === geometry.pieces.length,
+    motions: [{ pieceIndices, rotations: [{ axis: axis.direction, angle }] }],
+    permutation: createPermutation(geometry, stickerIndices, (vector) =>
+      rotateVector(vector, axis.direction, angle),
+    ),
+  };
+}
+
+/** Returns the orthonormal basis that `face` and one of its neighbors define. */
+function createBasis({ facesByCode }, { normal }, neighborCode) {
+  const edgeDirection = normalizeVector(getCrossProduct(normal, facesByCode[neighborCode].normal));
+  return [normal, edgeDirection, getCrossProduct(normal, edgeDirection)];
+}
+
+/** Returns the sticker permutation of every whole-puzzle rotation, the identity first. */
+export function createRotations(geometry) {
+  const bases = geometry.faces.flatMap((face) =>
+    face.neighborCodes.map((neighborCode) => createBasis(geometry, face, neighborCode)),
+  );
+  const [sourceBasis] = bases;
+  const stickerIndices = geometry.stickers.map((_, index) => index);
+  return bases
+    .map((targetBasis) =>
+      createPermutation(geometry, stickerIndices, (vector) =>
+        targetBasis
+          .map((axis, index) => scaleVector(axis, getDotProduct(vector, sourceBasis[index])))
+          .reduce(addVectors),
+      ),
+    )
+    .filter(Boolean);
+}

@@ -1,0 +1,9 @@
+/** Returns "a", "a and b" or "a, b and c". */
+export function joinWords(words) {
+  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}
+
+/** Returns a `formatColorText` template that lists the colors of `codes`. */
+export function joinColors(codes) {
+  return joinWords(codes.map((code) => `{${code}}`));
+}
