@@ -8,6 +8,7 @@ const WORD_BYTE_COUNT = Int32Array.BYTES_PER_ELEMENT;
 const ARRAY_TYPES = {
   Int8Array,
   Uint8Array,
+  Uint8ClampedArray,
   Int16Array,
   Uint16Array,
   Int32Array,
