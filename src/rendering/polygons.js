@@ -70,7 +70,7 @@ function createInsetEdges(lines) {
  * Insets a gapless sticker polygon, of either winding, by the distance `inset` and rounds it.
  * Returns each corner as `[start, control, end]` of a quadratic curve, or as `[vertex]`.
  */
-export function createStickerCorners(points, inset) {
+export function createStickerCorners(points, inset, cornerRatio = CORNER_RATIO) {
   const { signedArea, inradius } = measurePolygon(points);
   const distance = inset ?? inradius * INSET_RATIO;
   const edges = createInsetEdges(createOffsetLines(points, signedArea > 0 ? distance : -distance));
@@ -78,7 +78,7 @@ export function createStickerCorners(points, inset) {
     const previous = edges[(index + edges.length - 1) % edges.length];
     const vertex = edge.start;
     if (previous.dx * edge.dx + previous.dy * edge.dy > SMOOTH_VERTEX_COSINE) return [vertex];
-    const length = Math.min(inradius * CORNER_RATIO, previous.length / 2, edge.length / 2);
+    const length = Math.min(inradius * cornerRatio, previous.length / 2, edge.length / 2);
     return [
       [vertex[0] - previous.dx * length, vertex[1] - previous.dy * length],
       vertex,
@@ -133,8 +133,8 @@ export function createCornersPath(corners) {
 }
 
 /** Returns SVG path data for the inset, rounded sticker. `points` are in view points. */
-export function createStickerPath(points, inset) {
-  return createCornersPath(createStickerCorners(points, inset));
+export function createStickerPath(points, inset, cornerRatio) {
+  return createCornersPath(createStickerCorners(points, inset, cornerRatio));
 }
 
 /** Tests `[x, y]` against a convex or concave polygon by the even-odd rule. */
@@ -147,4 +147,26 @@ export function containsPoint(points, [x, y]) {
     if (x < crossingX) isInside = !isInside;
   });
   return isInside;
+}
+
+/** Tests whether a counter-clockwise polygon, with y up, has no reflex vertex. */
+export function isConvex(points) {
+  const count = points.length;
+  for (let index = 0; index < count; index++) {
+    const a = points[index];
+    const b = points[(index + 1) % count];
+    const c = points[(index + 2) % count];
+    if ((b[0] - a[0]) * (c[1] - b[1]) - (b[1] - a[1]) * (c[0] - b[0]) < -EPSILON) return false;
+  }
+  return true;
+}
+
+/** Returns `{ d, fill }` for each distinct fill of `items`, since every SVG shape is a native view. */
+export function mergePathsByFill(items, getFill, createPath) {
+  const pathsByFill = {};
+  for (const item of items) {
+    const fill = getFill(item);
+    pathsByFill[fill] = (pathsByFill[fill] ?? '') + createPath(item);
+  }
+  return Object.entries(pathsByFill).map(([fill, d]) => ({ d, fill }));
 }

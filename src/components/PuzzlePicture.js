@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { createPicture } from '../rendering/picture';
+import PuzzleBackdrop from '../rendering/PuzzleBackdrop';
+import { getPuzzleColors } from '../rendering/stickerColors';
+import { usePalette } from '../theme/usePalette';
+import { useTheme } from '../theme/useTheme';
+
+/** A still drawing of `state`, optionally at `fraction` of `move`. It needs no GL context. */
+export default function PuzzlePicture({
+  puzzle,
+  state,
+  size,
+  move,
+  fraction,
+  dimmedIndices,
+  shadow = false,
+}) {
+  const { isDark } = useTheme();
+  const palette = usePalette(puzzle);
+  const { paths, groundY } = useMemo(
+    () =>
+      createPicture(puzzle, {
+        state,
+        size,
+        move,
+        fraction,
+        palette,
+        puzzleColors: getPuzzleColors(isDark),
+        dimmedIndices,
+        shadow,
+      }),
+    [puzzle, state, size, move, fraction, palette, isDark, dimmedIndices, shadow],
+  );
+
+  return (
+    <Svg width={size} height={size}>
+      {shadow && <PuzzleBackdrop size={size} groundY={groundY} isDark={isDark} />}
+      {paths.map((attributes, index) => (
+        <Path key={index} {...attributes} />
+      ))}
+    </Svg>
+  );
+}

@@ -1,0 +1,32 @@
+import { BufferAttribute, DoubleSide } from 'three';
+import { createShaderMesh } from './meshes';
+import { createArrowVertices } from './moveArrow';
+import { ARROW_VERTEX_SHADER } from './shaders';
+
+// Three arrows with two heads each need 1,296 vertices.
+const MAX_VERTEX_COUNT = 1536;
+
+/** Creates the mesh of the move arrow, which is drawn flat over the puzzle. */
+export function createArrowMesh() {
+  const mesh = createShaderMesh({
+    vertexShader: ARROW_VERTEX_SHADER,
+    side: DoubleSide,
+    depthTest: false,
+  });
+  const positions = new BufferAttribute(new Float32Array(3 * MAX_VERTEX_COUNT), 3);
+  mesh.geometry.setAttribute('position', positions);
+
+  return {
+    mesh,
+
+    /** `layers` is the result of `measureTurnLayers`, or null to hide the arrow. */
+    setLayers(layers, view) {
+      mesh.visible = layers !== null;
+      if (!mesh.visible) return;
+      const vertices = createArrowVertices(layers, view);
+      positions.array.set(vertices);
+      positions.needsUpdate = true;
+      mesh.geometry.setDrawRange(0, vertices.length / 3);
+    },
+  };
+}

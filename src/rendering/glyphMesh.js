@@ -1,0 +1,113 @@
+import { BufferAttribute, InstancedBufferAttribute, InstancedBufferGeometry } from 'three';
+import { getMarkStrokes, getTextStrokes, GLYPH_STROKE_WIDTH } from './glyphs';
+import { createShaderMesh, packColor, replaceGeometry } from './meshes';
+import { applyRotation, invertRotation } from './quaternions';
+import { GLYPH_VERTEX_SHADER } from './shaders';
+import { getGlyphColor } from './stickerColors';
+import { appendStroke } from './strokes';
+
+const NO_GLYPH_ID = 0;
+const MARK_GLYPH_ID = 1;
+const FIRST_LETTER_GLYPH_ID = 2;
+const FALLBACK_UP_WEIGHT = 0.01;
+
+function createGlyphVertices(letters) {
+  const vertices = [];
+  const appendGlyph = (strokes, glyphId) =>
+    strokes.forEach((stroke) => appendStroke(vertices, stroke, GLYPH_STROKE_WIDTH, glyphId));
+  appendGlyph(getMarkStrokes(), MARK_GLYPH_ID);
+  letters.forEach((text, index) =>
+    appendGlyph(getTextStrokes(text), FIRST_LETTER_GLYPH_ID + index),
+  );
+  return new Float32Array(vertices);
+}
+
+function findLargestComponent(vector, excludedIndex) {
+  const sizes = vector.map((value, index) => (index === excludedIndex ? -1 : Math.abs(value)));
+  return sizes.indexOf(Math.max(...sizes));
+}
+
+/**
+ * Returns the puzzle axis nearest to the screen's up, so letters stay upright during and after a
+ * turn. A small part of the axis that points away orients the letters on the top face.
+ */
+function getGlyphUp(orientation) {
+  const up = applyRotation(invertRotation(orientation), [0, 1, 0]);
+  const away = applyRotation(invertRotation(orientation), [0, 0, -1]);
+  const upIndex = findLargestComponent(up);
+  const awayIndex = findLargestComponent(away, upIndex);
+  const glyphUp = [0, 0, 0];
+  glyphUp[upIndex] = Math.sign(up[upIndex]);
+  glyphUp[awayIndex] = Math.sign(away[awayIndex]) * FALLBACK_UP_WEIGHT;
+  return glyphUp;
+}
+
+/** Creates the mesh of the letters and marks on stickers, drawn in one instanced call. */
+export function createGlyphMesh(sharedUniforms, { palette, showLetters }) {
+  const uniforms = { ...sharedUniforms, glyphUp: { value: [0, 1, 0] } };
+  const mesh = createShaderMesh({ uniforms, vertexShader: GLYPH_VERTEX_SHADER });
+  const letteredCodes = showLetters ? Object.keys(palette) : [];
+  const glyphVertices = createGlyphVertices(letteredCodes.map((code) => palette[code].letter));
+  const glyphColorsByHex = {};
+  let meshData;
+
+  return {
+    mesh,
+
+    setMeshData(nextMeshData) {
+      meshData = nextMeshData;
+      const { stickers } = meshData;
+      const count = stickers.length;
+      const discs = stickers.flatMap(({ center, inradius }) => [...center, inradius]);
+      const normals = stickers.flatMap(({ sticker }) => sticker.normal);
+      const geometry = new InstancedBufferGeometry()
+        .setAttribute('position', new BufferAttribute(glyphVertices, 3))
+        .setAttribute('stickerDisc', new InstancedBufferAttribute(new Float32Array(discs), 4))
+        .setAttribute('stickerNormal', new InstancedBufferAttribute(new Float32Array(normals), 3))
+        .setAttribute('groupIndex', new InstancedBufferAttribute(new Float32Array(count), 1))
+        .setAttribute('glyphIds', new InstancedBufferAttribute(new Float32Array(2 * count), 2))
+        .setAttribute(
+          'glyphColor',
+          new InstancedBufferAttribute(new Uint8Array(4 * count), 4, true),
+        );
+      geometry.instanceCount = count;
+      replaceGeometry(mesh, geometry);
+    },
+
+    setGlyphs({ codes, stickerHexes, markedIndices }) {
+      const markedSet = new Set(markedIndices);
+      mesh.visible = showLetters || markedSet.size > 0;
+      if (!mesh.visible) return;
+
+      const { glyphIds, glyphColor } = mesh.geometry.attributes;
+      const packedColors = new Uint32Array(glyphColor.array.buffer);
+      meshData.stickers.forEach(({ sticker }, index) => {
+        const letterIndex = sticker.color ? -1 : letteredCodes.indexOf(codes[sticker.index]);
+        const hex = stickerHexes[index];
+        glyphColorsByHex[hex] ??= packColor(getGlyphColor(hex));
+        packedColors[index] = glyphColorsByHex[hex];
+        glyphIds.array[2 * index] =
+          letterIndex === -1 ? NO_GLYPH_ID : FIRST_LETTER_GLYPH_ID + letterIndex;
+        glyphIds.array[2 * index + 1] = markedSet.has(sticker.index) ? MARK_GLYPH_ID : NO_GLYPH_ID;
+      });
+      glyphIds.needsUpdate = true;
+      glyphColor.needsUpdate = true;
+    },
+
+    setMotions(motions) {
+      const attribute = mesh.geometry.attributes.groupIndex;
+      attribute.array.fill(0);
+      motions.forEach(({ pieceIndices }, motionIndex) => {
+        for (const pieceIndex of pieceIndices) {
+          const { firstSticker, endSticker } = meshData.pieces[pieceIndex];
+          attribute.array.fill(motionIndex + 1, firstSticker, endSticker);
+        }
+      });
+      attribute.needsUpdate = true;
+    },
+
+    setOrientation(orientation) {
+      uniforms.glyphUp.value = getGlyphUp(orientation);
+    },
+  };
+}
