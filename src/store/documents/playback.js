@@ -1,5 +1,21 @@
+import { listPuzzles } from '../../puzzles/catalog';
+import { isPlainObject } from '../storedFormat';
+
+function isValidSolution({ puzzleId, state, moves, stages }) {
+  return (
+    listPuzzles().some((puzzle) => puzzle.id === puzzleId) &&
+    state?.puzzleId === puzzleId &&
+    Array.isArray(moves) &&
+    moves.every((move) => typeof move === 'string') &&
+    Array.isArray(stages) &&
+    stages.every(isPlainObject)
+  );
+}
+
 function isValidPlayback(playback) {
-  return Array.isArray(playback?.solution?.moves) && Number.isInteger(playback.moveIndex);
+  if (!isPlainObject(playback?.solution) || !isValidSolution(playback.solution)) return false;
+  const { solution, moveIndex } = playback;
+  return Number.isInteger(moveIndex) && moveIndex >= 0 && moveIndex < solution.moves.length;
 }
 
 /** `{ solution, moveIndex }` of the unfinished solution, or null. */
