@@ -1,5 +1,5 @@
 import { getPuzzle } from '../../../puzzles/catalog';
-import { createRandom } from '../../../puzzles/random';
+import { createRandom, getRandomIndex, getRandomItem } from '../../../puzzles/random';
 import { createPlaybackEngine } from '../playbackEngine';
 import { createTimeline } from '../timeline';
 
@@ -68,11 +68,18 @@ it('keeps the frame and moveIndex in agreement under random commands', () => {
   const random = createRandom(1);
   const engine = createEngine();
   const { play, pause, stop, stepBack, stepForward, seek } = engine;
-  const commands = [play, pause, stop, stepBack, stepForward, () => seek(random.nextInt(5))];
+  const commands = [
+    play,
+    pause,
+    stop,
+    stepBack,
+    stepForward,
+    () => seek(getRandomIndex(5, random)),
+  ];
 
   for (let count = 0; count < 500; count++) {
-    commands[random.nextInt(commands.length)]();
-    jest.advanceTimersByTime(random.nextInt(3) * 250);
+    getRandomItem(commands, random)();
+    jest.advanceTimersByTime(getRandomIndex(3, random) * 250);
 
     const { moveIndex } = engine.statusStore.getState();
     expect(engine.frameStore.getState()).toMatchObject({
