@@ -1,12 +1,30 @@
 import { isPlainObject, parseMap } from '../storedFormat';
 
+/**
+ * `flaggedIndices` are stickers for the user to check, and `notice` is a message for the Input
+ * screen. `isSubmitted` is true from an accepted Solve until the next edit.
+ */
+export function createDraft(state) {
+  return { state, faceIndex: 0, flaggedIndices: [], notice: null, isSubmitted: false };
+}
+
+function completeDraft(draft) {
+  return { ...createDraft(draft.state), ...draft };
+}
+
 function isValidDraft(draft, puzzleId) {
-  return isPlainObject(draft) && draft.state?.puzzleId === puzzleId;
+  if (!isPlainObject(draft) || draft.state?.puzzleId !== puzzleId) return false;
+  const { faceIndex, flaggedIndices } = completeDraft(draft);
+  return Number.isInteger(faceIndex) && Array.isArray(flaggedIndices);
+}
+
+function parseDrafts(data, reportInvalid) {
+  const entries = Object.entries(parseMap(data, isValidDraft, reportInvalid));
+  return Object.fromEntries(entries.map(([puzzleId, draft]) => [puzzleId, completeDraft(draft)]));
 }
 
 /**
- * `{ lastPuzzleId, drafts: { [puzzleId]: { state, faceIndex, flaggedIndices, notice } } }`: the
- * last-used puzzle and each puzzle's unfinished entry.
+ * `{ lastPuzzleId, drafts: { [puzzleId]: draft } }`: the last-used puzzle and each puzzle's entry.
  */
 export const entryDocument = {
   key: 'entry',
@@ -14,7 +32,7 @@ export const entryDocument = {
 
   parse: (data, reportInvalid) => ({
     lastPuzzleId: typeof data?.lastPuzzleId === 'string' ? data.lastPuzzleId : null,
-    drafts: parseMap(data?.drafts, isValidDraft, reportInvalid),
+    drafts: parseDrafts(data?.drafts, reportInvalid),
   }),
 
   createActions: (updateValue) => ({
@@ -24,10 +42,7 @@ export const entryDocument = {
     saveDraft: (draft) =>
       updateValue(({ drafts }) => ({
         lastPuzzleId: draft.state.puzzleId,
-        drafts: {
-          ...drafts,
-          [draft.state.puzzleId]: { faceIndex: 0, flaggedIndices: [], notice: null, ...draft },
-        },
+        drafts: { ...drafts, [draft.state.puzzleId]: completeDraft(draft) },
       })),
 
     removeDraft: (puzzleId) =>

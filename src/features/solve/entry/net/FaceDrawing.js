@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import {
+  createLinePath,
+  createPolygonPath,
+  createStickerPath,
+} from '../../../../rendering/polygons';
+import { PUZZLE_BODY_COLOR } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { BODY_MARGIN, NEIGHBOR_WIDTH } from './faceLayout';
+
+const BLANK_STICKER_COLOR = '#4a4e58';
+const MARK_COLOR = '#ffffff';
+
+/** Draws a layout from createFaceLayout in the colours of `state`. */
+export default function FaceDrawing({ size, layout, state, palette, markedIndices }) {
+  const { colors } = useTheme();
+  const bodyPath = createPolygonPath(layout.outline);
+
+  function getHex(stickerIndex) {
+    return palette[state.stickers[stickerIndex]]?.hex;
+  }
+
+  return (
+    <View aria-hidden style={styles.drawing}>
+      <Svg {...size} strokeLinejoin="round" strokeLinecap="round">
+        <Path d={bodyPath} stroke={colors.border} strokeWidth={2 * BODY_MARGIN + 2} />
+        <Path
+          d={bodyPath}
+          fill={PUZZLE_BODY_COLOR}
+          stroke={PUZZLE_BODY_COLOR}
+          strokeWidth={2 * BODY_MARGIN}
+        />
+        {layout.stickers.map(({ index, polygon }) => (
+          <Path
+            key={index}
+            d={createStickerPath(polygon)}
+            fill={getHex(index) ?? BLANK_STICKER_COLOR}
+            stroke={markedIndices.includes(index) ? MARK_COLOR : 'none'}
+            strokeWidth={2.5}
+          />
+        ))}
+        {layout.neighborMarks.map(({ index, line }, position) => (
+          <G key={position}>
+            <Path
+              d={createLinePath(line)}
+              stroke={colors.mutedText}
+              strokeOpacity={getHex(index) ? 0.6 : 0}
+              strokeWidth={NEIGHBOR_WIDTH + 1}
+            />
+            <Path
+              d={createLinePath(line)}
+              stroke={getHex(index) ?? colors.border}
+              strokeWidth={NEIGHBOR_WIDTH - 1}
+            />
+          </G>
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ drawing: { position: 'absolute', pointerEvents: 'none' } });

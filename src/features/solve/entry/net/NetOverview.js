@@ -1,0 +1,58 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../../../components/Card';
+import PuzzleNet from '../../../../components/PuzzleNet';
+import { createFrameStore } from '../../../../rendering/frameStore';
+import PuzzleView from '../../../../rendering/PuzzleView';
+import { useViewController } from '../../../../rendering/viewController';
+import { useIsCompact } from '../useIsCompact';
+import { useLayoutSize } from '../useLayoutSize';
+
+/** The whole net, where a tap selects a face, beside the 3D preview of that face. */
+export default function NetOverview({ puzzle, state, faceCode, markedIndices, onSelectFace }) {
+  const isCompact = useIsCompact();
+  const [netSize, handleNetLayout] = useLayoutSize();
+  const [frameStore] = useState(() => createFrameStore({ state }));
+  const viewController = useViewController(puzzle);
+
+  useEffect(() => {
+    frameStore.setState({ state, markedIndices });
+  }, [frameStore, state, markedIndices]);
+
+  useEffect(() => {
+    viewController.showFace(faceCode);
+  }, [viewController, faceCode]);
+
+  return (
+    <Card style={[styles.card, isCompact ? styles.compactCard : styles.regularCard]}>
+      <View testID="entry-net" style={styles.net} onLayout={handleNetLayout}>
+        {netSize && (
+          <PuzzleNet
+            {...netSize}
+            puzzle={puzzle}
+            state={state}
+            selectedFaceCode={faceCode}
+            markedIndices={markedIndices}
+            onPressSticker={(index) => onSelectFace(puzzle.geometry.stickers[index].faceCode)}
+          />
+        )}
+      </View>
+      <PuzzleView
+        rotatable
+        puzzle={puzzle}
+        frameStore={frameStore}
+        viewController={viewController}
+        accessibilityLabel="3D preview of your entry"
+        style={styles.preview}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 4 },
+  regularCard: { height: 168, padding: 8 },
+  compactCard: { height: 96, padding: 3 },
+  net: { flex: 3 },
+  preview: { flex: 2 },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, Text, View } from 'react-native';
+import Icon from '../../../../components/Icon';
+import { getGlyphColor } from '../../../../rendering/stickerColors';
+import { useAppStore } from '../../../../store/useAppStore';
+import { FONTS, LIGHT_COLORS } from '../../../../theme/tokens';
+
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+const MAX_SYMBOL_SIZE = 24;
+
+/**
+ * Lies over a sticker, with its letter and warning mark. A screen reader calls `onActivate`;
+ * touches belong to the editor's gesture. `color` is a palette entry, undefined while blank.
+ */
+export default function StickerLabel({ sticker, name, color, isMarked, onActivate }) {
+  const showLetters = useAppStore((store) => store.settings.showLetters);
+  const { index, center, inradius } = sticker;
+  const hasLetter = showLetters && color !== undefined;
+  const symbolSize = Math.min(inradius * (hasLetter && isMarked ? 0.7 : 0.95), MAX_SYMBOL_SIZE);
+  const bounds = {
+    left: center[0] - inradius,
+    top: center[1] - inradius,
+    width: 2 * inradius,
+    height: 2 * inradius,
+  };
+  return (
+    <View
+      accessible
+      role="button"
+      testID={`sticker-${index}`}
+      aria-label={`${name}, ${color?.name ?? 'blank'}${isMarked ? ', needs checking' : ''}`}
+      accessibilityActions={ACTIVATE_ACTIONS}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
+      style={[styles.label, bounds]}
+    >
+      {hasLetter && (
+        <Text
+          allowFontScaling={false}
+          selectable={false}
+          style={[styles.letter, { fontSize: symbolSize, color: getGlyphColor(color.hex) }]}
+        >
+          {color.letter}
+        </Text>
+      )}
+      {isMarked && color && (
+        <View style={styles.mark}>
+          <Icon name="alert-circle" size={symbolSize} color={LIGHT_COLORS.text} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  letter: { fontFamily: FONTS.bold },
+  mark: { borderRadius: MAX_SYMBOL_SIZE, backgroundColor: LIGHT_COLORS.surface },
+});
