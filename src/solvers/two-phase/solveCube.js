@@ -1,0 +1,111 @@
+import { invertCube, isSolvableCube } from '../cube/cube';
+import { getLoadedTables, getTables } from '../search/tableStore';
+import { PHASE_1_TABLE_SET } from './phase1Tables';
+import { createPhase1Search } from './phase1Search';
+import { createPhase2Search } from './phase2Search';
+import {
+  EXTENDED_PERIMETER_TABLE_SET,
+  EXTENDED_PHASE_2_RADIUS,
+  PHASE_2_RADIUS,
+  PHASE_2_TABLE_SET,
+} from './phase2Tables';
+import { createRoot, listAxisRoots } from './searchRoots';
+import { searchTwoPhases } from './twoPhaseSearch';
+
+/** Every cube has a solution of at most this many moves. */
+const GODS_NUMBER = 20;
+const MAX_SOLUTION_LENGTH = 22;
+/** A cube this close to solved gets a shortest solution. */
+const MAX_OPTIMAL_LENGTH = 9;
+const SCRAMBLE_TARGET_LENGTH = 21;
+const DEFAULT_TIMEOUT_MS = 1000;
+/** The share of the timeout after which a solution above 20 moves is accepted. */
+const FALLBACK_START_FRACTION = 0.9;
+const POLL_INTERVAL_MS = 20;
+
+// Progress fractions at which each step ends, when the tables have to be built.
+const PHASE_1_TABLES_END = 0.5;
+const PHASE_2_TABLES_END = 0.9;
+
+function createPhaseSearches(job) {
+  const phase1Tables = getTables(PHASE_1_TABLE_SET, job.createSubjob(0, PHASE_1_TABLES_END));
+  const phase2Tables = getTables(
+    PHASE_2_TABLE_SET,
+    job.createSubjob(PHASE_1_TABLES_END, PHASE_2_TABLES_END),
+  );
+  const extendedPerimeter = getLoadedTables(EXTENDED_PERIMETER_TABLE_SET);
+  const perimeter = extendedPerimeter
+    ? { ...extendedPerimeter, radius: EXTENDED_PHASE_2_RADIUS }
+    : { ...phase2Tables, radius: PHASE_2_RADIUS };
+  return {
+    searchPhase1: createPhase1Search(phase1Tables),
+    searchPhase2: createPhase2Search(phase2Tables, perimeter),
+  };
+}
+
+/** Returns a function that gives the elapsed share of `timeoutMs` and polls `job` periodically. */
+function createTimeoutPoller(timeoutMs, job) {
+  const startMs = Date.now();
+  let nextPollMs = 0;
+  return function pollElapsedFraction() {
+    const elapsedMs = Date.now() - startMs;
+    const fraction = elapsedMs >= timeoutMs ? 1 : elapsedMs / timeoutMs;
+    if (elapsedMs >= nextPollMs) {
+      nextPollMs = elapsedMs + POLL_INTERVAL_MS;
+      job.checkCancelled();
+      job.reportProgress(fraction);
+    }
+    return fraction;
+  };
+}
+
+/**
+ * Returns face moves that solve `cube` (see cube/cube.js), never more than 22. The search stops at
+ * the first solution of at most `targetLength` moves; after `timeoutMs`, which excludes building the
+ * tables, it stops as soon as it has any.
+ */
+export function solveCube(
+  cube,
+  job,
+  { targetLength = GODS_NUMBER, timeoutMs = DEFAULT_TIMEOUT_MS } = {},
+) {
+  if (!isSolvableCube(cube)) throw new RangeError(`cube is not solvable: ${JSON.stringify(cube)}`);
+  const searches = createPhaseSearches(job);
+  const pollElapsedFraction = createTimeoutPoller(
+    timeoutMs,
+    job.createSubjob(PHASE_2_TABLES_END, 1),
+  );
+
+  // One root without pre-moves, searched to exhaustion, covers every short sequence.
+  const optimalMoves = searchTwoPhases(searches, {
+    roots: [createRoot(cube)],
+    maxLength: MAX_OPTIMAL_LENGTH,
+    targetLength: 0,
+    maxPreMoveCount: 0,
+    shouldStop: () => false,
+  });
+  if (optimalMoves !== null) return optimalMoves;
+
+  // A tight bound from the start reaches the target sooner than improving on longer solutions.
+  const roots = listAxisRoots(cube);
+  const boundedMoves = searchTwoPhases(searches, {
+    roots,
+    maxLength: Math.min(Math.max(targetLength, GODS_NUMBER), MAX_SOLUTION_LENGTH),
+    targetLength,
+    shouldStop: (hasSolution) =>
+      pollElapsedFraction() >= (hasSolution ? 1 : FALLBACK_START_FRACTION),
+  });
+  if (boundedMoves !== null) return boundedMoves;
+
+  return searchTwoPhases(searches, {
+    roots,
+    maxLength: MAX_SOLUTION_LENGTH,
+    targetLength,
+    shouldStop: (hasSolution) => pollElapsedFraction() >= 1 && hasSolution,
+  });
+}
+
+/** Returns face moves that turn the solved cube into `cube`. */
+export function findScramble(cube, job) {
+  return solveCube(invertCube(cube), job, { targetLength: SCRAMBLE_TARGET_LENGTH });
+}
