@@ -1,3 +1,5 @@
+import { solvers as twoPhaseSolvers } from './two-phase/solvers';
+
 /**
  * Every solver. A solver is an object with:
  *
@@ -8,7 +10,7 @@
  * - optionally `createScramble(random, job)`, which returns moves; one solver per puzzle has it
  * - optionally `scrambleTableSets`, if `createScramble` needs other sets than `tableSets`
  */
-const SOLVERS = [];
+const SOLVERS = [...twoPhaseSolvers];
 
 export function listSolvers() {
   return SOLVERS;
