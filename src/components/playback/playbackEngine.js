@@ -17,18 +17,13 @@ function clamp(value, min, max) {
  * something to render: `{ moveIndex, isPlaying, isTurning, isHighlighting }`, where `moveIndex` is
  * the move that is turning or comes next, and `moves.length` at the end.
  */
-export function createPlaybackEngine({
-  timeline,
-  startIndex = 0,
-  isMotionReduced = false,
-  getMoveMs,
-  onTurnEnd,
-}) {
+export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTurnEnd }) {
   const { puzzle, moves, states } = timeline;
   let targetIndex = clamp(startIndex, 0, moves.length);
   let position = targetIndex;
   let frameRequestId = null;
   let timeoutId = null;
+  let isMotionReduced = false;
 
   const statusStore = createStore(() => ({
     moveIndex: targetIndex,
@@ -140,5 +135,8 @@ export function createPlaybackEngine({
     stepBack: () => step(-1),
     /** Pauses and completes the running turn at once, which leaves nothing scheduled. */
     stop: () => seek(targetIndex),
+    setMotionReduced(isReduced) {
+      isMotionReduced = isReduced;
+    },
   };
 }

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useViewController } from '../../rendering/viewController';
 import { useAppStoreApi } from '../../store/useAppStore';
@@ -17,7 +16,6 @@ import { createTimeline } from './timeline';
 export function usePlayback({ puzzle, state, moves, stages, highlightedIndices, startIndex }) {
   const appStore = useAppStoreApi();
   const playTick = useHaptics();
-  const isMotionReduced = useReducedMotion();
   const viewController = useViewController(puzzle);
 
   const timeline = useMemo(
@@ -29,17 +27,17 @@ export function usePlayback({ puzzle, state, moves, stages, highlightedIndices, 
       createPlaybackEngine({
         timeline,
         startIndex,
-        isMotionReduced,
         getMoveMs: () => appStore.getState().settings.moveSeconds * 1000,
         onTurnEnd: playTick,
       }),
-    [timeline, startIndex, isMotionReduced, appStore, playTick],
+    [timeline, startIndex, appStore, playTick],
   );
   const status = useStore(engine.statusStore);
   const { moveIndex } = status;
 
   useFocusEffect(
     useCallback(() => {
+      AccessibilityInfo.isReduceMotionEnabled().then(engine.setMotionReduced);
       const subscription = AppState.addEventListener('change', engine.stop);
       return () => {
         subscription.remove();

@@ -143,7 +143,8 @@ it('updates the status only at the start and end of a turn', () => {
 });
 
 it('steps without animation when motion is reduced', () => {
-  const engine = createEngine({ isMotionReduced: true });
+  const engine = createEngine();
+  engine.setMotionReduced(true);
   engine.stepForward();
 
   expect(engine.frameStore.getState().state).toEqual(getStateAfter(1));
