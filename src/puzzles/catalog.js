@@ -1,20 +1,34 @@
+import { LARGE_PUZZLE_ENTRIES } from './entries/largePuzzles';
+import { SMALL_PUZZLE_ENTRIES } from './entries/smallPuzzles';
+import { SPECIAL_PUZZLE_ENTRIES } from './entries/specialPuzzles';
 import { STANDARD_CUBE_ENTRIES } from './entries/standardCube';
 import { memoize } from './memoize';
 
-/** An entry is `{ definition, create() }`; `definition` holds the PuzzleType fields. */
-const ENTRIES = [...STANDARD_CUBE_ENTRIES];
+const DISPLAY_ORDER = [
+  ...['222', '333', '444', '555', '666', '777'],
+  ...['pyraminx', 'megaminx', 'kilominx', 'skewb', 'skewb-diamond', 'dino', 'ivy', '223'],
+  ...['mirror-333', 'mirror-222', 'gear', 'clock', 'sq1'],
+];
+
+/** An entry is `{ definition, create(definition) }`; `definition` holds the PuzzleType fields. */
+const ENTRIES = [
+  ...STANDARD_CUBE_ENTRIES,
+  ...SMALL_PUZZLE_ENTRIES,
+  ...LARGE_PUZZLE_ENTRIES,
+  ...SPECIAL_PUZZLE_ENTRIES,
+];
 
 /** Returns the PuzzleType record of every puzzle, without building any geometry. */
 export function listPuzzles() {
   return ENTRIES.map(({ definition }) => {
     const { id, name, faceCount, stickerCount, inputKind, scannable, freePlay } = definition;
     return { id, name, faceCount, stickerCount, inputKind, scannable, freePlay };
-  });
+  }).sort((a, b) => DISPLAY_ORDER.indexOf(a.id) - DISPLAY_ORDER.indexOf(b.id));
 }
 
 /** Returns the model of `puzzleId`, built on first use. */
 export const getPuzzle = memoize((puzzleId) => {
   const entry = ENTRIES.find(({ definition }) => definition.id === puzzleId);
   if (!entry) throw new RangeError(`puzzleId "${puzzleId}" is not in the catalog`);
-  return entry.create();
+  return entry.create(entry.definition);
 });

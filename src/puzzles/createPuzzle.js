@@ -4,6 +4,10 @@ import { createGeometry } from './geometry/createGeometry';
 import { createShape } from './geometry/createShape';
 import { applyPermutation, createRotations, resolveTurn } from './geometry/permutations';
 import { memoize } from './memoize';
+import { createPalette, formatColorText } from './palette';
+import { createValidator } from './validation/createValidator';
+import { findFix } from './validation/findFix';
+import { createPieceModel } from './validation/pieceModel';
 
 function createStateMethods(puzzleId, { faces, facesByCode, stickers }) {
   return {
@@ -35,6 +39,7 @@ function createMoveMethods(puzzleId, geometry, notation) {
   const getMovePermutation = (move) => resolveMove(move).permutation;
 
   return {
+    moveGroups: notation.moveGroups,
     getMovePermutation,
     applyMoves: (state, moves) => ({
       ...state,
@@ -53,20 +58,52 @@ function createMoveMethods(puzzleId, geometry, notation) {
   };
 }
 
+function createValidationMethods(colorSchemeId, geometry, moveMethods, invariants) {
+  const { moveGroups, getMovePermutation } = moveMethods;
+  const getPieceModel = memoize(() =>
+    createPieceModel(
+      geometry,
+      moveGroups.map(([move]) => getMovePermutation(move)),
+    ),
+  );
+  const getValidator = memoize(() => createValidator(getPieceModel(), invariants));
+
+  return {
+    getPieceModel,
+    inferSolvedStickers: (state) => getValidator().inferSolvedStickers(state.stickers),
+    validateState: (state, palette = createPalette(colorSchemeId)) =>
+      getValidator()
+        .findProblems(state.stickers)
+        .map((problem) => ({ ...problem, message: formatColorText(problem.message, palette) })),
+    suggestFix: (state, palette = createPalette(colorSchemeId)) => {
+      const fix = findFix(geometry, state.stickers, getValidator().isLegal);
+      if (!fix) return null;
+      return {
+        message: formatColorText(fix.message, palette),
+        state: { ...state, stickers: fix.stickers },
+        stickerIndices: fix.stickerIndices,
+      };
+    },
+  };
+}
+
 /**
  * Builds a puzzle from its JSON `definition`. `createNotation(geometry)` returns
- * `{ parseMove, invertMove, describeMove, guide }`, where `parseMove(move)` returns a turn (see
- * `resolveTurn`) or null.
+ * `{ parseMove, invertMove, describeMove, moveGroups, guide }`: `parseMove(move)` returns a turn
+ * (see `resolveTurn`) or null, and `moveGroups` lists the turns of each block, enough to reach every
+ * state. `invariants` are the rules that a set of real pieces can still break (see invariants.js).
  */
-export function createPuzzle(definition, { createNotation }) {
+export function createPuzzle(definition, { createNotation, invariants }) {
   const geometry = createGeometry(definition.geometry);
+  const moveMethods = createMoveMethods(definition.id, geometry, createNotation(geometry));
   const getFixedShape = memoize(() => createShape(geometry, definition.geometry));
   return {
     ...definition,
     geometry,
     defaultView: SOLIDS[definition.geometry.solid].defaultView,
     ...createStateMethods(definition.id, geometry),
-    ...createMoveMethods(definition.id, geometry, createNotation(geometry)),
+    ...moveMethods,
+    ...createValidationMethods(definition.colorSchemeId, geometry, moveMethods, invariants),
     getShape: () => getFixedShape(),
     getRotations: memoize(() => createRotations(geometry)),
     describeHold: (state, palette, faceCode) => describeHold(geometry, state, palette, faceCode),

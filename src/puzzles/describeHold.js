@@ -1,6 +1,6 @@
 import { EPSILON, getDotProduct } from './geometry/vector';
 import { formatColorText } from './palette';
-import { joinColors, joinWords } from './text';
+import { getKindName, joinColors, joinWords } from './text';
 
 const FRONT_CODE = 'F';
 
@@ -32,7 +32,7 @@ function describeByPiece(geometry, stickers, face) {
   const colors = joinColors(piece.stickerIndices.map((stickerIndex) => stickers[stickerIndex]));
   const side = x < 0 ? 'top left' : 'top right';
   const position = Math.abs(x) < EPSILON ? 'top' : side;
-  return `${colors} ${piece.kind} at the ${position}, its {${stickers[index]}} side facing you`;
+  return `${colors} ${getKindName(piece.kind)} at the ${position}, its {${stickers[index]}} side facing you`;
 }
 
 function describeByPosition(face, upperNeighbors) {

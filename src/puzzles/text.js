@@ -7,3 +7,10 @@ export function joinWords(words) {
 export function joinColors(codes) {
   return joinWords(codes.map((code) => `{${code}}`));
 }
+
+const KIND_NAMES = { center: 'centre', axial: 'corner' };
+
+/** Returns the user's word for a piece `kind`. */
+export function getKindName(kind) {
+  return KIND_NAMES[kind] ?? kind;
+}

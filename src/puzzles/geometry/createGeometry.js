@@ -1,4 +1,5 @@
 import SOLIDS from '../../data/solids.json';
+import { groupItems } from '../groupItems';
 import { createAxes, cutShape, getCellKey, getDistinctAxes, getLayerIndex } from './axes';
 import { createNet, transformPolygon } from './net';
 import { OUTLINE_FACTORIES } from './outlines';
@@ -57,11 +58,9 @@ function getPieceKind(stickerCount, center, axes, cornerKinds) {
 
 /** Groups the stickers that no cut separates. */
 function createPieces(stickers, axes, cornerKinds) {
-  const indicesByCell = new Map();
-  stickers.forEach(({ center }, index) => {
-    const key = getCellKey(axes, center);
-    indicesByCell.set(key, [...(indicesByCell.get(key) ?? []), index]);
-  });
+  const indicesByCell = groupItems(stickers.keys(), (index) =>
+    getCellKey(axes, stickers[index].center),
+  );
   return [...indicesByCell.values()].map((indices) => {
     const center = getMeanVector(indices.map((index) => stickers[index].center));
     return {

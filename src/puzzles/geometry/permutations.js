@@ -52,6 +52,14 @@ export function resolveTurn(geometry, { axisCode, firstLayer, lastLayer, stepCou
   };
 }
 
+/** Returns the permutation that rotates only the stickers of `face`, or null if they do not fit. */
+export function createFaceRotation(geometry, { normal, polygon, stickerIndices }, stepCount) {
+  const angle = (-2 * Math.PI * stepCount) / polygon.length;
+  return createPermutation(geometry, stickerIndices, (vector) =>
+    rotateVector(vector, normal, angle),
+  );
+}
+
 /** Returns the orthonormal basis that `face` and one of its neighbors define. */
 function createBasis({ facesByCode }, { normal }, neighborCode) {
   const edgeDirection = normalizeVector(getCrossProduct(normal, facesByCode[neighborCode].normal));

@@ -1,6 +1,6 @@
+import { splitMove } from './suffixes';
+
 const FACE_MOVE_PATTERN = /^(?:(?:([1-9])-)?([1-9]))?([URFDLB]w?|[urfdlb])$/;
-const SUFFIX_PATTERN = /^(.*?)(2'|2|'|)$/;
-const STEP_COUNTS = { '': 1, "'": -1, 2: 2, "2'": -2 };
 const SLICE_AXIS_CODES = { M: 'L', E: 'D', S: 'F' };
 const ROTATION_AXIS_CODES = { x: 'R', y: 'U', z: 'F' };
 
@@ -38,11 +38,30 @@ function listGuideMoves(layerCounts) {
   ];
 }
 
+const PRIMARY_AXIS_CODES = ['U', 'R', 'F'];
+
+function formatOuterBlock(axisCode, depth) {
+  if (depth === 1) return axisCode;
+  return `${depth === 2 ? '' : depth}${axisCode}w`;
+}
+
+/** Lists the outer blocks up to half the puzzle. An exact half is listed for one side only. */
+function listMoveGroups(faces, layerCounts) {
+  return faces.flatMap(({ code, neighborCodes }) => {
+    const isSquare = layerCounts[neighborCodes[0]] === layerCounts[neighborCodes[1]];
+    const suffixes = isSquare ? ['', "'", '2'] : ['2'];
+    const maxDepth = (layerCounts[code] - (PRIMARY_AXIS_CODES.includes(code) ? 0 : 1)) / 2;
+    return Array.from({ length: Math.floor(maxDepth) }, (_, index) =>
+      suffixes.map((suffix) => formatOuterBlock(code, index + 1) + suffix),
+    );
+  });
+}
+
 /**
  * Returns the notation of a cube or cuboid: `R`, wide `Rw`, `r`, `3Rw` and `2-3Rw`, inner `2R`,
  * slices `M E S` and rotations `x y z`, each with an optional `'`, `2` or `2'`.
  */
-export function createCubeNotation({ axes, facesByCode }) {
+export function createCubeNotation({ axes, faces, facesByCode }) {
   const layerCounts = Object.fromEntries(axes.map(({ code, cuts }) => [code, cuts.length + 1]));
 
   function parseLayers(text) {
@@ -67,15 +86,15 @@ export function createCubeNotation({ axes, facesByCode }) {
   }
 
   function parseMove(move) {
-    const [, layerText, suffix] = SUFFIX_PATTERN.exec(move);
-    const layers = parseLayers(layerText);
-    return layers && { ...layers, stepCount: STEP_COUNTS[suffix] };
+    const { block, stepCount } = splitMove(move);
+    const layers = parseLayers(block);
+    return layers && { ...layers, stepCount };
   }
 
   function invertMove(move) {
-    const [, layerText, suffix] = SUFFIX_PATTERN.exec(move);
-    if (suffix.startsWith('2')) return `${layerText}2`;
-    return suffix ? layerText : `${layerText}'`;
+    const { block, suffix } = splitMove(move);
+    if (suffix.startsWith('2')) return `${block}2`;
+    return suffix ? block : `${block}'`;
   }
 
   function describeLayers(move, { axisCode, firstLayer, lastLayer }) {
@@ -103,6 +122,7 @@ export function createCubeNotation({ axes, facesByCode }) {
     parseMove,
     invertMove,
     describeMove,
+    moveGroups: listMoveGroups(faces, layerCounts),
     guide: { intro: GUIDE_INTRO, moves: listGuideMoves(Object.values(layerCounts)) },
   };
 }

@@ -1,0 +1,2 @@
+/** Big cubes and dodecahedra. */
+export const LARGE_PUZZLE_ENTRIES = [];

@@ -1,0 +1,65 @@
+import { groupItems } from '../groupItems';
+
+/** Returns, for each sticker, the lowest index that `permutations` can move it to. */
+function getStickerOrbitIds(stickerCount, permutations) {
+  const orbitIds = new Array(stickerCount).fill(null);
+  for (let startIndex = 0; startIndex < stickerCount; startIndex++) {
+    const pendingIndices = [startIndex];
+    while (pendingIndices.length > 0) {
+      const index = pendingIndices.pop();
+      if (orbitIds[index] !== null) continue;
+      orbitIds[index] = startIndex;
+      for (const permutation of permutations) pendingIndices.push(permutation[index]);
+    }
+  }
+  return orbitIds;
+}
+
+/**
+ * Returns how the pieces of `geometry` can travel under the move `permutations`:
+ * - `orbits`: `[{ kind, pieces, stickerIndices }]`, the sets of positions that exchange pieces.
+ * - `identifyPiece(piece, getColor)`: `{ key, offset }` for the position `piece`. Two positions
+ *   have the same `key` exactly when moves can carry the colors of one to the other, so the key
+ *   tells mirror images and the two wings of a big cube's edge apart.
+ */
+export function createPieceModel(geometry, permutations) {
+  const orbitIds = getStickerOrbitIds(geometry.stickers.length, permutations);
+  const piecesByOrbit = groupItems(geometry.pieces, ({ stickerIndices }) =>
+    Math.min(...stickerIndices.map((index) => orbitIds[index])),
+  );
+
+  function identifyPiece({ stickerIndices }, getColor) {
+    const labels = stickerIndices.map((index) => `${orbitIds[index]}${getColor(index)}`);
+    const offset = labels.indexOf(labels.reduce((min, label) => (label < min ? label : min)));
+    return { key: [...labels.slice(offset), ...labels.slice(0, offset)].join(), offset };
+  }
+
+  const orbits = [...piecesByOrbit.values()].map((pieces) => ({
+    kind: pieces[0].kind,
+    pieces,
+    stickerIndices: pieces.flatMap(({ stickerIndices }) => stickerIndices),
+  }));
+  return { geometry, orbits, identifyPiece, stickerOrbitCount: new Set(orbitIds).size };
+}
+
+/**
+ * Returns each orbit with `permutation` and `orientation`. Position `i` of `orbit.pieces` holds the
+ * piece that `solvedStickers` has at position `permutation[i]`, turned clockwise by
+ * `orientation[i]` stickers. Identical pieces are numbered in order. Every piece must exist.
+ */
+export function readOrbits({ orbits, identifyPiece }, stickers, solvedStickers) {
+  return orbits.map((orbit) => {
+    const homes = orbit.pieces.map((piece) => identifyPiece(piece, (i) => solvedStickers[i]));
+    const homeIndicesByKey = groupItems(homes.keys(), (index) => homes[index].key);
+    const permutation = [];
+    const orientation = [];
+    for (const piece of orbit.pieces) {
+      const { key, offset } = identifyPiece(piece, (index) => stickers[index]);
+      const homeIndex = homeIndicesByKey.get(key).shift();
+      const stickerCount = piece.stickerIndices.length;
+      permutation.push(homeIndex);
+      orientation.push((offset - homes[homeIndex].offset + stickerCount) % stickerCount);
+    }
+    return { ...orbit, permutation, orientation };
+  });
+}
