@@ -52,19 +52,22 @@ export function buildPerimeter({ tables, moves, radius }, job) {
   const bitmap = new Uint8Array(BITMAP_BYTE_COUNT);
   const margins = new Uint8Array(MARGIN_INDEX_MASK + 1);
   const addVisited = createVisitedSet();
+  const symmetriesByBit = new Uint8Array(2 ** symmetryCount);
+  for (let symmetry = 0; symmetry < symmetryCount; symmetry++)
+    symmetriesByBit[1 << symmetry] = symmetry;
 
   /**
    * Records a state under every symmetry that minimises `primary`, because a lookup tries only the
    * first. Returns true if the state is new and inside the outermost depth.
    */
   function addState(primary, secondary, tertiary, margin) {
-    const classKey = classKeys[primary];
-    let symmetry = classKey & (symmetryCount - 1);
+    const classHash = classKeys[primary] >> symmetryBitCount;
     let isNew = false;
-    for (let mask = symmetryMasks[primary] >> symmetry; mask !== 0; mask >>= 1, symmetry++) {
-      if ((mask & 1) === 0) continue;
+    // `mask & -mask` is the lowest set bit, and `mask & (mask - 1)` clears it.
+    for (let mask = symmetryMasks[primary]; mask !== 0; mask &= mask - 1) {
+      const symmetry = symmetriesByBit[mask & -mask];
       const hash =
-        (classKey >> symmetryBitCount) ^
+        classHash ^
         secondaryKeys[secondary * symmetryCount + symmetry] ^
         tertiaryKeys[tertiary * symmetryCount + symmetry];
       bitmap[hash >> 3] |= 1 << (hash & 7);
