@@ -32,6 +32,7 @@ function removeEntryCalls(source) {
 /** Returns `{ getFunction, copyToMain }` for the bundle's main runtime. */
 function loadBundle(bundlePath) {
   const source = fs.readFileSync(bundlePath, 'utf8');
+  const moduleSources = source.split(/^__d\(/m);
   const script = new vm.Script(removeEntryCalls(source), { filename: bundlePath });
   const workletsModule = createWorkletsModule({
     getMainRuntime: () => mainRuntime,
@@ -41,12 +42,11 @@ function loadBundle(bundlePath) {
   assert.equal(mainRuntime._WORKLETS_BUNDLE_MODE_ENABLED, true, 'Bundle Mode is disabled');
 
   return {
-    /** Returns the function that a module of the bundle declares and exports as `name`. */
+    /** Returns the function that a module of the bundle exports as `name`. */
     getFunction(name) {
-      const moduleSource = source
-        .split(/^__d\(/m)
-        .find((item) => item.includes(`function ${name}(`));
-      assert.ok(moduleSource, `No module declares a function with name "${name}"`);
+      const exportPattern = new RegExp(`exports(\\.|, ")${name}\\b`);
+      const moduleSource = moduleSources.find((item) => exportPattern.test(item));
+      assert.ok(moduleSource, `No module has an export with name "${name}"`);
       const [, moduleId] = moduleSource.match(/^\},(\d+),\[/m);
       return mainRuntime.__r(Number(moduleId))[name];
     },

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -12,29 +11,14 @@ import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import StageBar from './StageBar';
 
-/**
- * Solves `state` with `method` and shows the move count. `onOpen` receives the Player's params.
- * Each card records its solution's length, so that all draw their bars to the scale of `maxLength`.
- */
-export default function MethodCard({
-  state,
-  method,
-  isRecommended,
-  maxLength,
-  setLengthByMethod,
-  onOpen,
-}) {
+/** Solves `state` with `method` and shows the move count. `onOpen` receives the Player's params. */
+export default function MethodCard({ state, method, isRecommended, onOpen }) {
   const { colors } = useTheme();
   const solving = useSolution({ state, method });
   const { solution } = solving;
   const { name, summary } = METHODS[method];
   const moveCount = solution && getPuzzle(state.puzzleId).countMoves(solution.moves);
   const unit = moveCount === 1 ? 'move' : 'moves';
-
-  useEffect(() => {
-    if (!solution) return;
-    setLengthByMethod((lengths) => ({ ...lengths, [method]: solution.moves.length }));
-  }, [solution, method, setLengthByMethod]);
 
   return (
     <Card style={[styles.card, isRecommended && { borderColor: colors.primary, borderWidth: 2 }]}>
@@ -59,7 +43,7 @@ export default function MethodCard({
             <AppText variant="secondary">{unit}</AppText>
           </View>
         </View>
-        {solution && <StageBar solution={solution} maxLength={maxLength} />}
+        {solution && <StageBar solution={solution} />}
       </Touchable>
       {!solution && (
         <View style={styles.status}>

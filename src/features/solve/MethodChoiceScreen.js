@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import PuzzlePicture from '../../components/PuzzlePicture';
@@ -16,8 +15,6 @@ export default function MethodChoiceScreen({ navigation, route }) {
   const puzzle = getPuzzle(state.puzzleId);
   const methods = puzzle.methods.filter((method) => method in METHODS);
   const { height } = useWindowDimensions();
-  const [lengthByMethod, setLengthByMethod] = useState({});
-  const maxLength = Math.max(1, ...Object.values(lengthByMethod));
 
   return (
     <Screen scrollable header={<TopBar title="Choose a method" />}>
@@ -30,8 +27,6 @@ export default function MethodChoiceScreen({ navigation, route }) {
           state={state}
           method={method}
           isRecommended={index === 0}
-          maxLength={maxLength}
-          setLengthByMethod={setLengthByMethod}
           onOpen={(params) => navigation.navigate('Player', params)}
         />
       ))}

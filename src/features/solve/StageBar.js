@@ -2,6 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, STAGE_COLORS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
+// Every bar has one scale, on which a typical beginner's solution fills the width.
+const FULL_WIDTH_MOVE_COUNT = 110;
+
 /** Returns `{ group, length }` for each run of consecutive stages in one group that has moves. */
 function listSegments(stages) {
   const segments = [];
@@ -13,10 +16,10 @@ function listSegments(stages) {
   return segments;
 }
 
-/** A solution's stage groups as coloured segments. A solution of `maxLength` fills the width. */
-export default function StageBar({ solution, maxLength }) {
+/** A solution's stage groups as coloured segments. */
+export default function StageBar({ solution }) {
   const { colors } = useTheme();
-  const widthPercent = Math.min(100, (100 * solution.moves.length) / maxLength);
+  const widthPercent = Math.min(100, (100 * solution.moves.length) / FULL_WIDTH_MOVE_COUNT);
   return (
     <View style={[styles.bar, { width: `${widthPercent}%` }]}>
       {listSegments(solution.stages).map(({ group, length }, index) => (
