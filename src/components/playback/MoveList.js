@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import Card from '../Card';
@@ -38,10 +38,14 @@ export default function MoveList({ playback, maxRowCount = 2, children }) {
     setIsExpanded(!isExpanded);
   }
 
-  function scrollToCurrentMove() {
-    const y = getFirstVisibleRow(moveIndex, gridSize, collapsedRowCount) * MOVE_ROW_HEIGHT;
-    scrollViewRef.current.scrollTo({ y, animated: false });
-  }
+  const scrollY = getFirstVisibleRow(moveIndex, gridSize, collapsedRowCount) * MOVE_ROW_HEIGHT;
+  const scrollToCurrentMove = useCallback(
+    () => scrollViewRef.current?.scrollTo({ y: scrollY, animated: false }),
+    [scrollY],
+  );
+  useEffect(() => {
+    scrollToCurrentMove();
+  }, [scrollToCurrentMove]);
 
   const grid = (
     <MoveGrid

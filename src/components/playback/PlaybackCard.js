@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MOVE_SECONDS_RANGE } from '../../store/documents/settings';
 import { useAppStore } from '../../store/useAppStore';
 import { SPACING } from '../../theme/tokens';
@@ -13,18 +13,21 @@ export default function PlaybackCard({ playback }) {
   return (
     <Card style={styles.card}>
       <PlaybackControls playback={playback} />
-      <SliderRow
-        inline
-        label="Speed"
-        valueText={`${moveSeconds.toFixed(2)} s per move`}
-        range={MOVE_SECONDS_RANGE}
-        value={moveSeconds}
-        onChange={(value) => updateSettings({ moveSeconds: value })}
-      />
+      <View style={styles.speedRow}>
+        <SliderRow
+          inline
+          label="Speed"
+          valueText={`${moveSeconds.toFixed(2)} s per move`}
+          range={MOVE_SECONDS_RANGE}
+          value={moveSeconds}
+          onChange={(value) => updateSettings({ moveSeconds: value })}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.gap, paddingTop: SPACING.smallGap, paddingBottom: 0 },
+  card: { padding: SPACING.smallGap, paddingBottom: 0 },
+  speedRow: { paddingHorizontal: 4 },
 });

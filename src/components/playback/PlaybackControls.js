@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { RADII, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -51,9 +51,7 @@ export default function PlaybackControls({ playback }) {
       <AppText
         variant="caption"
         align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={moveCount < 100 ? styles.counter : styles.wideCounter}
+        style={[styles.counter, moveCount >= 100 && styles.wideCounter]}
       >
         {moveCount > 0 && `${moveNumber} / ${moveCount}`}
       </AppText>
@@ -66,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.smallGap / 2,
+    gap: 4,
   },
   stepButton: { width: 64, minWidth: TOUCH_TARGET_SIZE, flexShrink: 1, borderRadius: RADII.card },
   playButton: {
@@ -76,6 +74,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  counter: { width: 52, fontVariant: ['tabular-nums'] },
-  wideCounter: { width: 68, fontVariant: ['tabular-nums'] },
+  counter: { width: 54, flexShrink: 0, fontVariant: ['tabular-nums'] },
+  wideCounter: { width: 68 },
 });

@@ -19,7 +19,7 @@ export default function PuzzleArea({ playback, showsHold }) {
     inset.set(withTiming(targetInset));
   }, [inset, targetInset]);
 
-  // A transform makes room for the hint, because resizing a GL view replaces its context.
+  // A transform makes room for the hint, because a large resize replaces the GL context.
   const puzzleStyle = useAnimatedStyle(() => ({
     transform: [
       { translateY: inset.get() / 2 },
@@ -63,6 +63,6 @@ export default function PuzzleArea({ playback, showsHold }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hint: { position: 'absolute', top: SPACING.smallGap / 2, left: 0, right: 0 },
+  hint: { position: 'absolute', top: SPACING.smallGap, left: 0, right: 0 },
   highlightButton: { position: 'absolute', right: 0 },
 });

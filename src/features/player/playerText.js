@@ -25,6 +25,6 @@ export function describeEnd({ puzzle, moves, states, moveCounts }, endLabel) {
   const message =
     moves.length === 0
       ? 'There is nothing to turn.'
-      : `Done in ${formatMoveCount(moveCounts.at(-1))}.`;
+      : `That took ${formatMoveCount(moveCounts.at(-1))}.`;
   return { title, message };
 }
