@@ -3,7 +3,7 @@ import { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
 const STOP_OFFSETS = [0, 0.3, 0.55, 0.8, 1];
 const SHADOW = { color: '#10141e', opacities: [0.26, 0.23, 0.14, 0.04, 0] };
-const GLOW = { color: '#c9d4ee', opacities: [0.26, 0.24, 0.18, 0.06, 0] };
+const GLOW = { color: '#c9d4ee', opacities: [0.24, 0.24, 0.21, 0.09, 0] };
 
 /**
  * SVG elements behind a puzzle in a square of side `size`: a ground shadow at height `groundY`

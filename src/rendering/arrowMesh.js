@@ -3,7 +3,7 @@ import { createShaderMesh } from './meshes';
 import { createArrowVertices } from './moveArrow';
 import { ARROW_VERTEX_SHADER } from './shaders';
 
-// Three arrows with two heads each need 1,296 vertices.
+// Three arrows with two heads each need 1,440 vertices.
 const MAX_VERTEX_COUNT = 1536;
 
 /** Creates the mesh of the move arrow, which is drawn flat over the puzzle. */

@@ -1,6 +1,6 @@
 import { ShapeUtils, Vector2 } from 'three';
-import { flattenPolygon, getPolygonNormal } from './planes';
-import { createStickerCorners, flattenCorners, isConvex, measurePolygon } from './polygons';
+import { createStickerOutline, flattenPolygon, getPolygonNormal } from './planes';
+import { flattenCorners, isConvex } from './polygons';
 
 // Stickers lie this part of the shape's radius above the body, to pass the depth test.
 const STICKER_ELEVATION = 0.002;
@@ -37,9 +37,8 @@ function createMeshData(shape) {
   }
 
   function addSticker(sticker) {
-    const { points, toSpace } = flattenPolygon(sticker.polygon, sticker.normal, elevation);
-    const outline = flattenCorners(createStickerCorners(points, shape.stickerInset));
-    const { center, inradius } = measurePolygon(points);
+    const { corners, center, inradius, toSpace } = createStickerOutline(sticker, shape, elevation);
+    const outline = flattenCorners(corners);
     const firstVertex = getVertexCount();
     addPolygon(outline.map(toSpace), outline, sticker.normal);
     const endVertex = getVertexCount();

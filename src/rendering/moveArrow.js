@@ -13,28 +13,44 @@ import { appendDisc, appendRibbon } from './strokes';
 const DEGREE = Math.PI / 180;
 const DOUBLE_HEAD_MIN_ANGLE = 135 * DEGREE;
 const MIN_SWEEP = 55 * DEGREE;
-const SINGLE_HEAD_SWEEP = 105 * DEGREE;
-const DOUBLE_HEAD_SWEEP = 140 * DEGREE;
-const ARC_SEGMENT_COUNT = 16;
-// Between a layer's flat sides and its corners, so the arc stays over the layer's own stickers.
-const ARC_RADIUS_RATIO = 0.84;
+const SINGLE_HEAD_SWEEP = 112 * DEGREE;
+const DOUBLE_HEAD_SWEEP = 135 * DEGREE;
+const ARC_SEGMENT_COUNT = 20;
+// A higher exponent follows the corners between a layer's sides more tightly.
+const CORNER_EXPONENT = 6;
+// Leaves room for the head around a small tip. A part of the shape's radius.
+const MIN_ARC_RADIUS = 0.24;
 // Makes the top the viewer's side of a layer that is seen along its axis.
 const UPWARD_BIAS = 0.02;
 
 // The shaft's width is a part of the view's side; the other sizes are multiples of that width.
-const MIN_SHAFT_WIDTH = 0.014;
+const MIN_SHAFT_WIDTH = 0.016;
 const MAX_SHAFT_WIDTH = 0.027;
-const SHAFT_TO_SPACING_RATIO = 0.17;
+const SHAFT_TO_SPACING_RATIO = 0.2;
 const OUTLINE_WIDTH = 0.36;
 const HEAD_LENGTH = 2.9;
 const HEAD_HALF_WIDTH = 1.6;
-const HEAD_SPACING = 2.3;
+const HEAD_SPACING = 2.7;
+
+/**
+ * Returns the distance from the centre of `ring` to the layer's surface along `direction`. It is a
+ * smooth minimum over the side planes, so the arc lies on the stickers and rounds the corners.
+ */
+function getSurfaceDistance(ring, direction, sidePlanes) {
+  let sum = 0;
+  for (const { normal, maxOffset } of sidePlanes) {
+    const slope = getDotProduct(normal, direction);
+    const clearance = maxOffset - getDotProduct(normal, ring.center);
+    if (slope > 0 && clearance > 0) sum += (slope / clearance) ** CORNER_EXPONENT;
+  }
+  return Math.min(ring.radius, sum ** (-1 / CORNER_EXPONENT));
+}
 
 /**
  * Returns one arc per ring of `layers` (see turnLayers.js), from tail to tip, on the side that
  * faces the viewer. Points are in a view of side 1.
  */
-export function getArrowArcs({ axis, angle, rings }, { radius, orientation }) {
+export function getArrowArcs({ axis, angle, rings, sidePlanes }, { radius, orientation }) {
   const { projectPoint } = createProjection({ width: 1, height: 1, radius, orientation });
   const toViewer = applyRotation(invertRotation(orientation), [0, UPWARD_BIAS, 1]);
   const front = normalizeVector(
@@ -54,9 +70,11 @@ export function getArrowArcs({ axis, angle, rings }, { radius, orientation }) {
     );
   });
   return rings.map((ring) =>
-    directions.map((direction) =>
-      projectPoint(addVectors(ring.center, scaleVector(direction, ring.radius * ARC_RADIUS_RATIO))),
-    ),
+    directions.map((direction) => {
+      const surfaceDistance = getSurfaceDistance(ring, direction, sidePlanes);
+      const distance = Math.max(surfaceDistance, MIN_ARC_RADIUS * radius);
+      return projectPoint(addVectors(ring.center, scaleVector(direction, distance)));
+    }),
   );
 }
 

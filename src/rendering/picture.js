@@ -1,10 +1,9 @@
 import { getDotProduct, normalizeVector, subtractVectors } from '../puzzles/geometry/vector';
 import { getMainRotation, getMotionTransform, IDENTITY_TRANSFORM, transformPoint } from './motions';
-import { flattenPolygon, getPolygonNormal } from './planes';
+import { createStickerOutline, getPolygonNormal, getStickerPlanes } from './planes';
 import {
   createCornersPath,
   createPolygonPath,
-  createStickerCorners,
   mergePathsByFill,
 } from './polygons';
 import { createOrientation, createProjection } from './projection';
@@ -18,13 +17,7 @@ const EPSILON = 1e-6;
 
 /** Tests whether stickers that face the same way are coplanar, so that none covers another. */
 function hasFlatFaces(stickers) {
-  const planes = [];
-  return stickers.every(({ polygon, normal }) => {
-    const offset = getDotProduct(polygon[0], normal);
-    const plane = planes.find((candidate) => getDotProduct(candidate.normal, normal) > 1 - EPSILON);
-    if (!plane) planes.push({ normal, offset });
-    return !plane || Math.abs(plane.offset - offset) < EPSILON;
-  });
+  return getStickerPlanes(stickers).every((plane) => plane.maxOffset - plane.minOffset < EPSILON);
 }
 
 function movePiece(piece, transform) {
@@ -138,10 +131,9 @@ export function createPicture(puzzle, options) {
   const codes = puzzle.getStickerCodes(state);
   const getColor = createStickerColorGetter({ codes, palette, puzzleColors, dimmedIndices });
 
-  function createProjectedStickerPath({ polygon, normal }) {
-    const { points, toSpace } = flattenPolygon(polygon, normal);
+  function createProjectedStickerPath(sticker) {
+    const { corners, toSpace } = createStickerOutline(sticker, shape);
     const toPicture = (point) => fitPoint(projectPoint(toSpace(point)));
-    const corners = createStickerCorners(points, shape.stickerInset);
     return createCornersPath(corners.map((corner) => corner.map(toPicture)));
   }
 

@@ -1,4 +1,9 @@
 import { getCrossProduct, getDotProduct, normalizeVector } from '../puzzles/geometry/vector';
+import { createStickerCorners, measurePolygon, getDefaultInset } from './polygons';
+
+// Keeps the gap around a very large sticker in proportion. A part of the shape's radius.
+const MAX_INSET_RATIO = 0.03;
+const EPSILON = 1e-6;
 
 /** Returns the unit normal of a counter-clockwise polygon, convex or not (Newell's method). */
 export function getPolygonNormal(polygon) {
@@ -33,4 +38,30 @@ export function flattenPolygon(polygon, normal, elevation = 0) {
       u[2] * point[0] + v[2] * point[1] + normal[2] * offset,
     ],
   };
+}
+
+/**
+ * Returns a sticker of `shape` inset and rounded in its own plane: `corners` and `center` in 2D,
+ * `inradius`, and `toSpace` as in `flattenPolygon`. `shape.stickerInset` overrides the inset.
+ */
+export function createStickerOutline({ polygon, normal }, shape, elevation) {
+  const { points, toSpace } = flattenPolygon(polygon, normal, elevation);
+  const { center, inradius } = measurePolygon(points);
+  const inset =
+    shape.stickerInset ?? Math.min(getDefaultInset(inradius), MAX_INSET_RATIO * shape.radius);
+  return { corners: createStickerCorners(points, inset), center, inradius, toSpace };
+}
+
+/** Returns `{ normal, minOffset, maxOffset }` for each distinct normal of `stickers`. */
+export function getStickerPlanes(stickers) {
+  const planes = [];
+  const dotProduct = getDotProduct;
+  for (const { polygon, normal } of stickers) {
+    const offset = dotProduct(polygon[0], normal);
+    const plane = planes.find((other) => dotProduct(other.normal, normal) > 1 - EPSILON);
+    if (!plane) planes.push({ normal, minOffset: offset, maxOffset: offset });
+    else if (offset < plane.minOffset) plane.minOffset = offset;
+    else if (offset > plane.maxOffset) plane.maxOffset = offset;
+  }
+  return planes;
 }

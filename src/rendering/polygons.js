@@ -28,6 +28,10 @@ export function measurePolygon(points) {
   };
 }
 
+export function getDefaultInset(inradius) {
+  return inradius * INSET_RATIO;
+}
+
 /** Returns the line of each edge, moved to its left by `offset`, as a point and a direction. */
 function createOffsetLines(points, offset) {
   const lines = [];
@@ -72,7 +76,7 @@ function createInsetEdges(lines) {
  */
 export function createStickerCorners(points, inset, cornerRatio = CORNER_RATIO) {
   const { signedArea, inradius } = measurePolygon(points);
-  const distance = inset ?? inradius * INSET_RATIO;
+  const distance = inset ?? getDefaultInset(inradius);
   const edges = createInsetEdges(createOffsetLines(points, signedArea > 0 ? distance : -distance));
   return edges.map((edge, index) => {
     const previous = edges[(index + edges.length - 1) % edges.length];

@@ -2,7 +2,7 @@ import { normalizeVector, scaleVector } from '../puzzles/geometry/vector';
 import { applyRotation, composeRotations, createRotation, invertRotation } from './quaternions';
 
 /** The camera's distance from the puzzle's centre, in radii of the puzzle's bounding sphere. */
-export const CAMERA_DISTANCE = 4.2;
+export const CAMERA_DISTANCE = 5.6;
 /** The bounding sphere's radius on screen, as a part of the view's shorter side. */
 export const SPHERE_RATIO = 0.47;
 /** The focal length, as a part of the view's shorter side. */

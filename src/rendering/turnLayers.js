@@ -6,6 +6,7 @@ import {
   subtractVectors,
 } from '../puzzles/geometry/vector';
 import { getMainRotation } from './motions';
+import { getStickerPlanes } from './planes';
 
 const MAX_RING_COUNT = 3;
 const SIDE_MAX_COSINE = 0.95;
@@ -13,17 +14,17 @@ const SIDE_MAX_COSINE = 0.95;
 const LAYER_COUNT_TOLERANCE = 0.75;
 const EPSILON = 1e-6;
 
-/** Returns the stickers that go round the axis or, for a flat piece such as a dial, its body. */
-function getSidePolygons(pieces, axis) {
-  const polygons = [];
-  const dotProduct = getDotProduct;
+/** Returns the stickers of `pieces` that go round `axis` rather than face along it. */
+function getSideStickers(pieces, [axisX, axisY, axisZ]) {
+  const stickers = [];
   for (const piece of pieces) {
-    for (const { polygon, normal } of piece.stickers) {
-      const cosine = dotProduct(normal, axis);
-      if (cosine < SIDE_MAX_COSINE && cosine > -SIDE_MAX_COSINE) polygons.push(polygon);
+    for (const sticker of piece.stickers) {
+      const { normal } = sticker;
+      const cosine = normal[0] * axisX + normal[1] * axisY + normal[2] * axisZ;
+      if (cosine < SIDE_MAX_COSINE && cosine > -SIDE_MAX_COSINE) stickers.push(sticker);
     }
   }
-  return polygons.length > 0 ? polygons : pieces.flatMap((piece) => piece.bodyPolygons);
+  return stickers;
 }
 
 /** Returns each polygon with the heights of its vertices along `axis`. */
@@ -69,13 +70,19 @@ function measureSectionRadius(sides, height, center) {
 /**
  * Describes a move as a unit `axis`, an `angle`, and one ring `{ center, radius }` around each
  * turning layer, or three spread across the layers if there are more. `spacing` is the distance
- * between rings.
+ * between rings; `sidePlanes` are the planes of the layers' outer sides.
  */
 export function measureTurnLayers(shape, motions) {
   const { axis: rotationAxis, angle, origin } = getMainRotation(motions);
   const axis = normalizeVector(rotationAxis);
   const pieces = motions[0].pieceIndices.map((index) => shape.pieces[index]);
-  const sides = measureHeights(getSidePolygons(pieces, axis), axis);
+  const sideStickers = getSideStickers(pieces, axis);
+  // A flat piece, such as a clock's hand, has no side stickers.
+  const polygons =
+    sideStickers.length > 0
+      ? sideStickers.map((sticker) => sticker.polygon)
+      : pieces.flatMap((piece) => piece.bodyPolygons);
+  const sides = measureHeights(polygons, axis);
 
   const minHeight = Math.min(...sides.map((side) => side.min));
   const depth = Math.max(...sides.map((side) => side.max)) - minHeight;
@@ -91,5 +98,5 @@ export function measureTurnLayers(shape, motions) {
     const center = addVectors(axisBase, scaleVector(axis, height));
     return { center, radius: measureSectionRadius(sides, height, center) };
   });
-  return { axis, angle, rings, spacing };
+  return { axis, angle, rings, spacing, sidePlanes: getStickerPlanes(sideStickers) };
 }
