@@ -13,11 +13,13 @@ import { appendDisc, appendRibbon } from './strokes';
 const DEGREE = Math.PI / 180;
 const DOUBLE_HEAD_MIN_ANGLE = 135 * DEGREE;
 const MIN_SWEEP = 55 * DEGREE;
-const SINGLE_HEAD_SWEEP = 112 * DEGREE;
-const DOUBLE_HEAD_SWEEP = 135 * DEGREE;
+const MAX_SWEEP = 135 * DEGREE;
+const SWEEP_TO_ANGLE_RATIO = 1.25;
 const ARC_SEGMENT_COUNT = 20;
 // A higher exponent follows the corners between a layer's sides more tightly.
 const CORNER_EXPONENT = 6;
+// Keeps the arc curved around a triangular layer. A part of the ring's radius.
+const MIN_RING_RATIO = 0.7;
 // Leaves room for the head around a small tip. A part of the shape's radius.
 const MIN_ARC_RADIUS = 0.24;
 // Makes the top the viewer's side of a layer that is seen along its axis.
@@ -57,10 +59,7 @@ export function getArrowArcs({ axis, angle, rings, sidePlanes }, { radius, orien
     subtractVectors(toViewer, scaleVector(axis, getDotProduct(toViewer, axis))),
   );
   const forward = scaleVector(getCrossProduct(axis, front), Math.sign(angle));
-  const sweep =
-    getHeadCount(angle) === 2
-      ? DOUBLE_HEAD_SWEEP
-      : Math.max(MIN_SWEEP, SINGLE_HEAD_SWEEP * Math.min(1, Math.abs(angle) / (90 * DEGREE)));
+  const sweep = Math.min(MAX_SWEEP, Math.max(MIN_SWEEP, Math.abs(angle) * SWEEP_TO_ANGLE_RATIO));
 
   const directions = Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
     const arcAngle = sweep * (index / ARC_SEGMENT_COUNT - 0.5);
@@ -72,14 +71,18 @@ export function getArrowArcs({ axis, angle, rings, sidePlanes }, { radius, orien
   return rings.map((ring) =>
     directions.map((direction) => {
       const surfaceDistance = getSurfaceDistance(ring, direction, sidePlanes);
-      const distance = Math.max(surfaceDistance, MIN_ARC_RADIUS * radius);
+      const distance = Math.max(
+        surfaceDistance,
+        MIN_RING_RATIO * ring.radius,
+        MIN_ARC_RADIUS * radius,
+      );
       return projectPoint(addVectors(ring.center, scaleVector(direction, distance)));
     }),
   );
 }
 
 /** A half turn, or a double step of a Megaminx, has two heads. */
-export function getHeadCount(angle) {
+function getHeadCount(angle) {
   return Math.abs(angle) > DOUBLE_HEAD_MIN_ANGLE ? 2 : 1;
 }
 

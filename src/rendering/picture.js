@@ -1,11 +1,7 @@
 import { getDotProduct, normalizeVector, subtractVectors } from '../puzzles/geometry/vector';
 import { getMainRotation, getMotionTransform, IDENTITY_TRANSFORM, transformPoint } from './motions';
 import { createStickerOutline, getPolygonNormal, getStickerPlanes } from './planes';
-import {
-  createCornersPath,
-  createPolygonPath,
-  mergePathsByFill,
-} from './polygons';
+import { createCornersPath, createPolygonPath, mergePathsByFill } from './polygons';
 import { createOrientation, createProjection } from './projection';
 import { applyRotation } from './quaternions';
 import { createStickerColorGetter } from './stickerColors';

@@ -65,7 +65,8 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
     glyphs.setGlyphs({ codes, stickerHexes, markedIndices });
   });
 
-  const updateGroups = memoizeLastCall((motions) => {
+  // A new shape has new attributes, so it needs its groups even if the motions are the same.
+  const updateGroups = memoizeLastCall((shape, motions) => {
     body.setMotions(motions);
     glyphs.setMotions(motions);
   });
@@ -97,7 +98,7 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
       const hasArrow = showArrow && motions.length > 0;
       updateGeometry(shape);
       updateStickers(shape, state, dimmedIndices, markedIndices);
-      updateGroups(motions);
+      updateGroups(shape, motions);
       updateTransforms(motions, fraction);
       updateOrientation(orientation);
       updateArrow(hasArrow ? getLayers(shape, motions) : null, shape.radius, orientation);
