@@ -15,7 +15,7 @@ import { createSceneRenderer } from '../sceneRenderer';
 import { createViewController } from '../viewController';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.mock('../sceneRenderer');
+jest.mock('../sceneRenderer', () => ({ createSceneRenderer: jest.fn() }));
 
 const cube = getPuzzle('333');
 
