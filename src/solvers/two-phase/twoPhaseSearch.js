@@ -1,3 +1,4 @@
+import { memoize } from '../../puzzles/memoize';
 import { FACE_MOVES } from '../cube/cubeMoves';
 import { convertRootSolution, listStarts } from './searchRoots';
 
@@ -5,7 +6,7 @@ import { convertRootSolution, listStarts } from './searchRoots';
 const MAX_PHASE_2_LENGTH = 12;
 // Pre-moves pay for their setup only when the phase 1 search after them is at least this deep.
 const MIN_DEPTH_WITH_PRE_MOVES = 8;
-const MAX_PRE_MOVE_COUNT = 2;
+const MAX_PRE_MOVE_COUNT = 3;
 
 /**
  * Deepens phase 1 on all `roots` together and completes each of its solutions with phase 2.
@@ -17,7 +18,9 @@ export function searchTwoPhases(
   { searchPhase1, searchPhase2 },
   { roots, maxLength, targetLength, maxPreMoveCount = MAX_PRE_MOVE_COUNT, shouldStop },
 ) {
-  const startsByPreMoveCount = [];
+  const startGetters = roots.map((root) =>
+    memoize((preMoveCount) => listStarts(root, preMoveCount)),
+  );
   let bestMoves = null;
   let lengthLimit = maxLength;
 
@@ -37,9 +40,8 @@ export function searchTwoPhases(
   }
 
   /** Returns true when the whole search is over. */
-  function searchStarts(preMoveCount, depth) {
-    startsByPreMoveCount[preMoveCount] ??= roots.flatMap((root) => listStarts(root, preMoveCount));
-    return startsByPreMoveCount[preMoveCount].some((start) =>
+  function searchStarts(starts, depth) {
+    return starts.some((start) =>
       searchPhase1(start, depth, {
         onSolution: (phase1Moves) => completeSolution(start, phase1Moves),
         shouldStop: () => shouldStop(bestMoves !== null),
@@ -50,7 +52,9 @@ export function searchTwoPhases(
   for (let length = 0; length <= lengthLimit; length++) {
     const preMoveLimit = Math.min(Math.max(length - MIN_DEPTH_WITH_PRE_MOVES, 0), maxPreMoveCount);
     for (let preMoveCount = 0; preMoveCount <= preMoveLimit; preMoveCount++) {
-      if (searchStarts(preMoveCount, length - preMoveCount)) return bestMoves;
+      for (const getStarts of startGetters) {
+        if (searchStarts(getStarts(preMoveCount), length - preMoveCount)) return bestMoves;
+      }
     }
   }
   return bestMoves;
