@@ -1,0 +1,69 @@
+import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
+import { openApp, openInput, tapButton } from '../support/app';
+import { test } from '../support/fixtures';
+
+const VIEW_ANIMATION_MS = 700;
+const cube = getPuzzle('333');
+const SCRAMBLED_STATE = cube.applyMoves(
+  cube.createSolvedState(),
+  cube.parseMoves("R U F2 L D' B R2 U' F D2 L' B2"),
+);
+
+function replaceStickers(state, codesByIndex) {
+  return { ...state, stickers: Object.assign([...state.stickers], codesByIndex) };
+}
+
+async function openDraft(page, draft, settings = {}) {
+  const { puzzleId } = draft.state;
+  await openApp(page, { documents: { entry: { drafts: { [puzzleId]: draft } }, settings } });
+  await openInput(page, getPuzzle(puzzleId).name);
+  await page.waitForTimeout(VIEW_ANIMATION_MS);
+}
+
+test('empty', async ({ page, captureScreen }) => {
+  await openDraft(page, { state: cube.createEntryState() });
+  await captureScreen('entry-empty');
+  await tapButton(page, 'Solve');
+  await captureScreen('entry-incomplete');
+});
+
+test('filled', async ({ page, captureScreen }) => {
+  await openDraft(page, { state: SCRAMBLED_STATE });
+  await tapButton(page, 'Next face');
+  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await captureScreen('entry-filled');
+});
+
+test('error', async ({ page, captureScreen }) => {
+  const index = SCRAMBLED_STATE.stickers.indexOf('R');
+  await openDraft(page, { state: replaceStickers(SCRAMBLED_STATE, { [index]: 'U' }) });
+  await tapButton(page, 'Solve');
+  await captureScreen('entry-fix');
+  await tapButton(page, 'Check my entry');
+  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await captureScreen('entry-error');
+});
+
+test('flagged, with letters', async ({ page, captureScreen }) => {
+  const draft = { state: SCRAMBLED_STATE, flaggedIndices: [18, 23, 40] };
+  await openDraft(page, draft, { showLetters: true });
+  await captureScreen('entry-flagged');
+});
+
+test('already solved', async ({ page, captureScreen }) => {
+  await openDraft(page, { state: cube.createSolvedState() });
+  await tapButton(page, 'Solve');
+  await captureScreen('entry-solved');
+});
+
+for (const { id } of listPuzzles().filter(({ inputKind }) => inputKind === 'net')) {
+  test(`puzzle ${id}`, async ({ page, captureScreen }) => {
+    const state = getPuzzle(id).createSolvedState();
+    const { length } = state.stickers;
+    const stickers = state.stickers.map((_, index) =>
+      index % 5 === 3 ? null : state.stickers[(index * 13) % length],
+    );
+    await openDraft(page, { state: { ...state, stickers } });
+    await captureScreen(`entry-puzzle-${id}`);
+  });
+}
