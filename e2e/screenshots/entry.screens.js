@@ -1,5 +1,5 @@
 import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
-import { openApp, openInput, tapButton } from '../support/app';
+import { openApp, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
 
 const VIEW_ANIMATION_MS = 700;
@@ -15,8 +15,10 @@ function replaceStickers(state, codesByIndex) {
 
 async function openDraft(page, draft, settings = {}) {
   const { puzzleId } = draft.state;
-  await openApp(page, { documents: { entry: { drafts: { [puzzleId]: draft } }, settings } });
-  await openInput(page, getPuzzle(puzzleId).name);
+  const entry = { lastPuzzleId: puzzleId, drafts: { [puzzleId]: draft } };
+  await openApp(page, { documents: { entry, settings } });
+  await tapButton(page, /^Continue/);
+  await page.getByTestId('face-editor').waitFor();
   await page.waitForTimeout(VIEW_ANIMATION_MS);
 }
 

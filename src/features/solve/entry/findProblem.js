@@ -17,6 +17,6 @@ export function findProblem(puzzle, state, flaggedIndices, palette) {
   return {
     messages: [...new Set(errors.map((error) => error.message))],
     stickerIndices: [...new Set(stickerIndices)],
-    isIncomplete: errors[0].code === 'incomplete',
+    isIncomplete: errors[0].code === 'unentered',
   };
 }
