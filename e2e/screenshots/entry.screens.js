@@ -58,6 +58,14 @@ test('already solved', async ({ page, captureScreen }) => {
   await captureScreen('entry-solved');
 });
 
+test('overview hidden', async ({ page, captureScreen }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openDraft(page, { state: SCRAMBLED_STATE });
+  await tapButton(page, 'Hide overview');
+  await tapButton(page, 'Next face');
+  await captureScreen('entry-overview-hidden');
+});
+
 for (const { id } of listPuzzles().filter(({ inputKind }) => inputKind === 'net')) {
   test(`puzzle ${id}`, async ({ page, captureScreen }) => {
     const state = getPuzzle(id).createSolvedState();

@@ -4,8 +4,8 @@ import { useIsCompact } from './useIsCompact';
 
 function describeMarks(stickerCount) {
   return stickerCount === 1
-    ? 'Check the marked sticker.'
-    : `Check the ${stickerCount} marked stickers.`;
+    ? 'Check the highlighted sticker.'
+    : `Check the ${stickerCount} highlighted stickers.`;
 }
 
 /** Shows the most urgent message about the draft, or nothing. */
@@ -30,8 +30,8 @@ export default function EntryNotice({
 
   if (problem) {
     const summary = problem.isIncomplete
-      ? 'Fill in what is marked.'
-      : 'Check what is marked, or tap Solve for the details.';
+      ? 'Fill in the highlighted blanks.'
+      : 'Check what is highlighted, or tap Solve for details.';
     const message = isCompact ? summary : problem.messages[0];
     return <Notice tone="error" message={message} onDismiss={onStopValidating} />;
   }

@@ -1,21 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import {
-  createLinePath,
-  createPolygonPath,
-  createStickerPath,
-} from '../../../../rendering/polygons';
-import { PUZZLE_BODY_COLOR } from '../../../../theme/tokens';
+import { createLinePath, createStickerPath } from '../../../../rendering/polygons';
+import { getPuzzleColors } from '../../../../rendering/stickerColors';
 import { useTheme } from '../../../../theme/useTheme';
 import { BODY_MARGIN, NEIGHBOR_WIDTH } from './faceLayout';
 
 const BLANK_STICKER_COLOR = '#4a4e58';
+const BODY_CORNER_RATIO = 0.14;
 const MARK_COLOR = '#ffffff';
 
 /** Draws a layout from createFaceLayout in the colours of `state`. */
 export default function FaceDrawing({ size, layout, state, palette, markedIndices }) {
-  const { colors } = useTheme();
-  const bodyPath = createPolygonPath(layout.outline);
+  const { colors, isDark } = useTheme();
 
   function getHex(stickerIndex) {
     return palette[state.stickers[stickerIndex]]?.hex;
@@ -24,12 +20,10 @@ export default function FaceDrawing({ size, layout, state, palette, markedIndice
   return (
     <View aria-hidden style={styles.drawing}>
       <Svg {...size} strokeLinejoin="round" strokeLinecap="round">
-        <Path d={bodyPath} stroke={colors.border} strokeWidth={2 * BODY_MARGIN + 2} />
         <Path
-          d={bodyPath}
-          fill={PUZZLE_BODY_COLOR}
-          stroke={PUZZLE_BODY_COLOR}
-          strokeWidth={2 * BODY_MARGIN}
+          d={createStickerPath(layout.outline, -BODY_MARGIN, BODY_CORNER_RATIO)}
+          fill={getPuzzleColors(isDark).body}
+          stroke={colors.border}
         />
         {layout.stickers.map(({ index, polygon }) => (
           <Path

@@ -27,6 +27,7 @@ export default function NetEditor({
   const palette = usePalette(puzzle);
   const playTick = useHaptics();
   const [colorCode, setColorCode] = useState(Object.keys(palette)[0]);
+  const [isOverviewVisible, setIsOverviewVisible] = useState(true);
   // The stickers under the current touch. They are drawn at once and stored when it ends.
   const [strokeIndices, setStrokeIndices] = useState([]);
   const visibleState = useMemo(
@@ -48,16 +49,26 @@ export default function NetEditor({
 
   return (
     <>
-      <NetOverview
-        puzzle={puzzle}
-        state={visibleState}
-        faceCode={face.code}
-        markedIndices={markedIndices}
-        onSelectFace={(faceCode) => onSelectFace(entryOrder.indexOf(faceCode))}
-      />
+      {isOverviewVisible && (
+        <NetOverview
+          puzzle={puzzle}
+          state={visibleState}
+          faceCode={face.code}
+          markedIndices={markedIndices}
+          onSelectFace={(faceCode) => onSelectFace(entryOrder.indexOf(faceCode))}
+          onHide={() => setIsOverviewVisible(false)}
+        />
+      )}
       {notice}
       <View style={styles.row}>
         <HoldGuide puzzle={puzzle} state={state} faceCode={face.code} />
+        {!isOverviewVisible && (
+          <IconButton
+            icon="cube-unfolded"
+            label="Show overview"
+            onPress={() => setIsOverviewVisible(true)}
+          />
+        )}
         <IconButton
           icon="format-color-fill"
           label={`Fill face with ${palette[colorCode].name}`}

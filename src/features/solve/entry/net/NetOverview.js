@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../../components/Card';
+import IconButton from '../../../../components/IconButton';
 import PuzzleNet from '../../../../components/PuzzleNet';
 import { createFrameStore } from '../../../../rendering/frameStore';
 import PuzzleView from '../../../../rendering/PuzzleView';
@@ -8,8 +9,18 @@ import { useViewController } from '../../../../rendering/viewController';
 import { useIsCompact } from '../useIsCompact';
 import { useLayoutSize } from '../useLayoutSize';
 
-/** The whole net, where a tap selects a face, beside the 3D preview of that face. */
-export default function NetOverview({ puzzle, state, faceCode, markedIndices, onSelectFace }) {
+/**
+ * The whole net, where a tap selects a face, beside the 3D preview of that face. On a short
+ * screen it can be hidden, which gives its height to the enlarged face.
+ */
+export default function NetOverview({
+  puzzle,
+  state,
+  faceCode,
+  markedIndices,
+  onSelectFace,
+  onHide,
+}) {
   const isCompact = useIsCompact();
   const [netSize, handleNetLayout] = useLayoutSize();
   const [frameStore] = useState(() => createFrameStore({ state }));
@@ -45,12 +56,21 @@ export default function NetOverview({ puzzle, state, faceCode, markedIndices, on
         accessibilityLabel="3D preview of your entry"
         style={styles.preview}
       />
+      {isCompact && (
+        <IconButton
+          plain
+          icon="chevron-up"
+          label="Hide overview"
+          color="mutedText"
+          onPress={onHide}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 4 },
+  card: { flexDirection: 'row' },
   regularCard: { height: 168, padding: 8 },
   compactCard: { height: 96, padding: 3 },
   net: { flex: 3 },
