@@ -2,6 +2,7 @@ import {
   addVectors,
   getCrossProduct,
   getDotProduct,
+  getLength,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -18,8 +19,9 @@ const SWEEP_TO_ANGLE_RATIO = 1.25;
 const ARC_SEGMENT_COUNT = 20;
 // A higher exponent follows the corners between a layer's sides more tightly.
 const CORNER_EXPONENT = 6;
-// Keeps the arc curved around a triangular layer. A part of the ring's radius.
-const MIN_RING_RATIO = 0.7;
+// Inradius over circumradius. A square has 0.707; a narrower section gets a circular arc.
+const MIN_SECTION_ROUNDNESS = 0.68;
+const CIRCLE_TO_RING_RATIO = 0.8;
 // Leaves room for the head around a small tip. A part of the shape's radius.
 const MIN_ARC_RADIUS = 0.24;
 // Makes the top the viewer's side of a layer that is seen along its axis.
@@ -35,24 +37,36 @@ const HEAD_HALF_WIDTH = 1.6;
 const HEAD_SPACING = 2.7;
 
 /**
- * Returns the distance from the centre of `ring` to the layer's surface along `direction`. It is a
+ * Returns a function from a direction to the arc's distance from the centre of `ring`. That is a
  * smooth minimum over the side planes, so the arc lies on the stickers and rounds the corners.
  */
-function getSurfaceDistance(ring, direction, sidePlanes) {
-  let sum = 0;
-  for (const { normal, maxOffset } of sidePlanes) {
-    const slope = getDotProduct(normal, direction);
-    const clearance = maxOffset - getDotProduct(normal, ring.center);
-    if (slope > 0 && clearance > 0) sum += (slope / clearance) ** CORNER_EXPONENT;
+function createArcDistanceGetter(ring, { axis, sidePlanes }, minDistance) {
+  const sides = sidePlanes.map(({ normal, maxOffset }) => ({
+    normal,
+    clearance: maxOffset - getDotProduct(normal, ring.center),
+  }));
+  const inradius = Math.min(
+    ...sides.map(({ normal, clearance }) => clearance / getLength(getCrossProduct(normal, axis))),
+  );
+  if (inradius < Math.max(minDistance, MIN_SECTION_ROUNDNESS * ring.radius)) {
+    return () => Math.max(minDistance, CIRCLE_TO_RING_RATIO * ring.radius);
   }
-  return Math.min(ring.radius, sum ** (-1 / CORNER_EXPONENT));
+  return (direction) => {
+    let sum = 0;
+    for (const { normal, clearance } of sides) {
+      const slope = getDotProduct(normal, direction);
+      if (slope > 0) sum += (slope / clearance) ** CORNER_EXPONENT;
+    }
+    return Math.min(ring.radius, sum ** (-1 / CORNER_EXPONENT));
+  };
 }
 
 /**
  * Returns one arc per ring of `layers` (see turnLayers.js), from tail to tip, on the side that
  * faces the viewer. Points are in a view of side 1.
  */
-export function getArrowArcs({ axis, angle, rings, sidePlanes }, { radius, orientation }) {
+export function getArrowArcs(layers, { radius, orientation }) {
+  const { axis, angle, rings } = layers;
   const { projectPoint } = createProjection({ width: 1, height: 1, radius, orientation });
   const toViewer = applyRotation(invertRotation(orientation), [0, UPWARD_BIAS, 1]);
   const front = normalizeVector(
@@ -68,17 +82,12 @@ export function getArrowArcs({ axis, angle, rings, sidePlanes }, { radius, orien
       scaleVector(forward, Math.sin(arcAngle)),
     );
   });
-  return rings.map((ring) =>
-    directions.map((direction) => {
-      const surfaceDistance = getSurfaceDistance(ring, direction, sidePlanes);
-      const distance = Math.max(
-        surfaceDistance,
-        MIN_RING_RATIO * ring.radius,
-        MIN_ARC_RADIUS * radius,
-      );
-      return projectPoint(addVectors(ring.center, scaleVector(direction, distance)));
-    }),
-  );
+  return rings.map((ring) => {
+    const getDistance = createArcDistanceGetter(ring, layers, MIN_ARC_RADIUS * radius);
+    return directions.map((direction) =>
+      projectPoint(addVectors(ring.center, scaleVector(direction, getDistance(direction)))),
+    );
+  });
 }
 
 /** A half turn, or a double step of a Megaminx, has two heads. */
