@@ -15,7 +15,8 @@ const phoneConfig = {
 };
 
 module.exports = {
-  testTimeout: 60000,
+  // With an empty cache, a file's first test also transforms React Native's lazily loaded modules.
+  testTimeout: 180000,
   projects: [
     {
       ...sharedConfig,

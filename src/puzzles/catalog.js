@@ -1,6 +1,10 @@
-import { LARGE_PUZZLE_ENTRIES } from './entries/largePuzzles';
+import { BIG_CUBE_ENTRIES } from './entries/bigCubes';
+import { CLOCK_ENTRIES } from './entries/clock';
+import { DODECAHEDRON_ENTRIES } from './entries/dodecahedra';
+import { GEAR_ENTRIES } from './entries/gear';
+import { MIRROR_ENTRIES } from './entries/mirror';
 import { SMALL_PUZZLE_ENTRIES } from './entries/smallPuzzles';
-import { SPECIAL_PUZZLE_ENTRIES } from './entries/specialPuzzles';
+import { SQUARE_ONE_ENTRIES } from './entries/squareOne';
 import { STANDARD_CUBE_ENTRIES } from './entries/standardCube';
 import { memoize } from './memoize';
 
@@ -14,8 +18,12 @@ const DISPLAY_ORDER = [
 const ENTRIES = [
   ...STANDARD_CUBE_ENTRIES,
   ...SMALL_PUZZLE_ENTRIES,
-  ...LARGE_PUZZLE_ENTRIES,
-  ...SPECIAL_PUZZLE_ENTRIES,
+  ...BIG_CUBE_ENTRIES,
+  ...CLOCK_ENTRIES,
+  ...DODECAHEDRON_ENTRIES,
+  ...GEAR_ENTRIES,
+  ...MIRROR_ENTRIES,
+  ...SQUARE_ONE_ENTRIES,
 ];
 
 /** Returns the PuzzleType record of every puzzle, without building any geometry. */

@@ -1,3 +1,12 @@
+import { solvers as beginnerSolvers } from './beginner/solvers';
+import { solvers as bigCubeSolvers } from './big-cube/solvers';
+import { solvers as cfopSolvers } from './cfop/solvers';
+import { solvers as clockSolvers } from './clock/solvers';
+import { solvers as dodecahedronSolvers } from './dodecahedron/solvers';
+import { solvers as gearSolvers } from './gear/solvers';
+import { solvers as mirrorSolvers } from './mirror/solvers';
+import { solvers as smallPuzzleSolvers } from './small/solvers';
+import { solvers as squareOneSolvers } from './square-one/solvers';
 import { solvers as twoPhaseSolvers } from './two-phase/solvers';
 
 /**
@@ -10,7 +19,18 @@ import { solvers as twoPhaseSolvers } from './two-phase/solvers';
  * - optionally `createScramble(random, job)`, which returns moves; one solver per puzzle has it
  * - optionally `scrambleTableSets`, if `createScramble` needs other sets than `tableSets`
  */
-const SOLVERS = [...twoPhaseSolvers];
+const SOLVERS = [
+  ...twoPhaseSolvers,
+  ...beginnerSolvers,
+  ...bigCubeSolvers,
+  ...cfopSolvers,
+  ...clockSolvers,
+  ...dodecahedronSolvers,
+  ...gearSolvers,
+  ...mirrorSolvers,
+  ...smallPuzzleSolvers,
+  ...squareOneSolvers,
+];
 
 export function listSolvers() {
   return SOLVERS;

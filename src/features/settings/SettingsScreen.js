@@ -62,6 +62,11 @@ export default function SettingsScreen() {
           range={HOLD_MS_RANGE}
           {...bindSetting('holdMs')}
         />
+        <SwitchRow
+          label="Inspection"
+          description="15 seconds before each solve, with automatic penalties"
+          {...bindSetting('useInspection')}
+        />
       </Section>
       <Section title="Your data">
         <DeleteDataRow />

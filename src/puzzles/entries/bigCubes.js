@@ -1,0 +1,1 @@
+export const BIG_CUBE_ENTRIES = [];

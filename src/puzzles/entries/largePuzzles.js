@@ -1,2 +1,0 @@
-/** Big cubes and dodecahedra. */
-export const LARGE_PUZZLE_ENTRIES = [];

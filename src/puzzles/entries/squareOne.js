@@ -1,0 +1,1 @@
+export const SQUARE_ONE_ENTRIES = [];

@@ -1,0 +1,18 @@
+import { parseMap } from '../storedFormat';
+
+const MARKS = ['learning', 'learned'];
+
+/** `{ [caseId]: 'learning' | 'learned' }`. An unmarked case is absent. */
+export const algMarksDocument = {
+  key: 'algMarks',
+  migrations: [],
+
+  parse: (data, reportInvalid) => parseMap(data, (mark) => MARKS.includes(mark), reportInvalid),
+
+  createActions: (updateValue) => ({
+    setCaseMark: (caseId, mark) =>
+      updateValue(({ [caseId]: previousMark, ...algMarks }) =>
+        mark ? { ...algMarks, [caseId]: mark } : algMarks,
+      ),
+  }),
+};
