@@ -56,15 +56,14 @@ export default function InputScreen({ navigation, route }) {
     }
   }
 
-  function reviewProblem() {
+  function reviewStickers(stickerIndices) {
     setOpenDialog(null);
-    showStickers(problem.stickerIndices);
+    showStickers(stickerIndices);
   }
 
   function applyFix(fix) {
-    setOpenDialog(null);
     editState(() => fix.state, fix.stickerIndices);
-    showStickers(fix.stickerIndices);
+    reviewStickers(fix.stickerIndices);
   }
 
   function startNewEntry() {
@@ -122,7 +121,7 @@ export default function InputScreen({ navigation, route }) {
           state={state}
           problem={problem}
           onApplyFix={applyFix}
-          onClose={reviewProblem}
+          onReview={reviewStickers}
         />
       )}
       {openDialog === 'solved' && (

@@ -1,3 +1,4 @@
+import { listPuzzles } from '../../puzzles/catalog';
 import { isPlainObject, parseMap } from '../storedFormat';
 
 /**
@@ -12,10 +13,17 @@ function completeDraft(draft) {
   return { ...createDraft(draft.state), ...draft };
 }
 
+function findPuzzle(puzzleId) {
+  return listPuzzles().find(({ id }) => id === puzzleId);
+}
+
 function isValidDraft(draft, puzzleId) {
-  if (!isPlainObject(draft) || draft.state?.puzzleId !== puzzleId) return false;
-  const { faceIndex, flaggedIndices } = completeDraft(draft);
-  return Number.isInteger(faceIndex) && Array.isArray(flaggedIndices);
+  const puzzle = findPuzzle(puzzleId);
+  if (!puzzle || !isPlainObject(draft) || draft.state?.puzzleId !== puzzleId) return false;
+  const { state, faceIndex, flaggedIndices } = completeDraft(draft);
+  const hasFace = Number.isInteger(faceIndex) && faceIndex >= 0 && faceIndex < puzzle.faceCount;
+  const hasStickers = puzzle.inputKind !== 'net' || Array.isArray(state.stickers);
+  return hasFace && hasStickers && Array.isArray(flaggedIndices);
 }
 
 function parseDrafts(data, reportInvalid) {
@@ -31,7 +39,7 @@ export const entryDocument = {
   migrations: [],
 
   parse: (data, reportInvalid) => ({
-    lastPuzzleId: typeof data?.lastPuzzleId === 'string' ? data.lastPuzzleId : null,
+    lastPuzzleId: findPuzzle(data?.lastPuzzleId)?.id ?? null,
     drafts: parseDrafts(data?.drafts, reportInvalid),
   }),
 

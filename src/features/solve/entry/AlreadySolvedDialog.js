@@ -16,7 +16,7 @@ export default function AlreadySolvedDialog({ puzzle, state, onStartNewEntry, on
       <View style={styles.picture}>
         <PuzzlePicture shadow puzzle={puzzle} state={state} size={PICTURE_SIZE} />
       </View>
-      <AppText align="center">There is nothing to turn. Mix it up and enter it again.</AppText>
+      <AppText align="center">There is nothing left to turn.</AppText>
     </Dialog>
   );
 }

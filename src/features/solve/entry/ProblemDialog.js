@@ -14,22 +14,23 @@ const DIAGRAM_SIZES = {
 };
 
 /** Explains why `state` cannot be solved, and offers the fix when there is exactly one. */
-export default function ProblemDialog({ puzzle, state, problem, onApplyFix, onClose }) {
+export default function ProblemDialog({ puzzle, state, problem, onApplyFix, onReview }) {
   const { Diagram } = EDITORS[puzzle.inputKind];
   const palette = usePalette(puzzle);
   const isCompact = useIsCompact();
   const fix = useMemo(() => puzzle.suggestFix(state, palette), [puzzle, state, palette]);
+  const { stickerIndices } = fix ?? problem;
   return (
     <Dialog
       title={problem.isIncomplete ? 'Not finished yet' : 'Something isn’t right'}
-      onClose={onClose}
+      onClose={() => onReview(stickerIndices)}
       actions={
         <>
           {fix && <Button label="Apply this fix" onPress={() => onApplyFix(fix)} />}
           <Button
             label={problem.isIncomplete ? 'Carry on' : 'Check my entry'}
             variant={fix ? 'secondary' : 'primary'}
-            onPress={onClose}
+            onPress={() => onReview(stickerIndices)}
           />
         </>
       }
@@ -44,7 +45,7 @@ export default function ProblemDialog({ puzzle, state, problem, onApplyFix, onCl
         <Diagram
           puzzle={puzzle}
           state={state}
-          markedIndices={fix?.stickerIndices ?? problem.stickerIndices}
+          markedIndices={stickerIndices}
           {...DIAGRAM_SIZES[isCompact ? 'compact' : 'regular']}
         />
       </View>

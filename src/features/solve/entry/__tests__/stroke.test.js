@@ -15,7 +15,7 @@ function traceStroke([startX, ...otherXs]) {
   const tracker = createStrokeTracker();
   tracker.beginStroke(STICKER_ROW, [startX, SIDE / 2]);
   for (const x of otherXs) tracker.extendStroke(STICKER_ROW, [x, SIDE / 2]);
-  return tracker.getIndices();
+  return tracker.endStroke();
 }
 
 it('includes every sticker between two distant touch events', () => {

@@ -45,7 +45,7 @@ export default function FaceEditor({
     })
     .onFinalize(({ x, y }, isCompleted) => {
       if (isCompleted) tracker.extendStroke(stickers, [x, y]);
-      onPaint(tracker.getIndices());
+      onPaint(tracker.endStroke());
     });
 
   return (

@@ -31,7 +31,6 @@ export function createStrokeTracker() {
     getIndices: () => indices,
 
     beginStroke(stickers, point) {
-      indices = [];
       lastPoint = point;
       isDragging = false;
       addSticker(stickers, point);
@@ -42,6 +41,13 @@ export function createStrokeTracker() {
       if (!isDragging) return;
       for (const sample of samplePath(lastPoint, point)) addSticker(stickers, sample);
       lastPoint = point;
+    },
+
+    /** Returns the stroke's indices once, so that a repeated end event paints nothing. */
+    endStroke() {
+      const strokeIndices = indices;
+      indices = [];
+      return strokeIndices;
     },
   };
 }
