@@ -1,21 +1,36 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import Card from '../Card';
 import MoveGrid from './MoveGrid';
+import { computeCellWidth } from './moveGridLayout';
 import PlaybackControls from './PlaybackControls';
-import { useMoveGridSize } from './useMoveGridSize';
 
-/** One row of moves above the playback controls, for a short example. Tapping a move seeks to it. */
+const VISIBLE_DONE_MOVE_COUNT = 3;
+
+/** A scrolling row of moves above the playback controls, for a short example. */
 export default function CompactPlaybackCard({ playback, onPressMove = playback.seek }) {
-  const { gridSize, onLayout } = useMoveGridSize(playback.timeline.moves, 2 * SPACING.smallGap);
+  const { moves } = playback.timeline;
+  const scrollViewRef = useRef(null);
+  const cellWidth = computeCellWidth(moves, useWindowDimensions().fontScale);
+  const scrollX = Math.max(0, playback.moveIndex - VISIBLE_DONE_MOVE_COUNT) * cellWidth;
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: scrollX });
+  }, [scrollX]);
+
   return (
-    <Card style={styles.card} onLayout={onLayout}>
-      <MoveGrid
-        playback={playback}
-        gridSize={gridSize}
-        visibleRowCount={1}
-        onPressMove={onPressMove}
-      />
+    <Card style={styles.card}>
+      <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false}>
+        <View style={{ width: moves.length * cellWidth }}>
+          <MoveGrid
+            playback={playback}
+            gridSize={{ columnCount: moves.length, rowCount: 1 }}
+            visibleRowCount={1}
+            onPressMove={onPressMove}
+          />
+        </View>
+      </ScrollView>
       <PlaybackControls playback={playback} />
     </Card>
   );

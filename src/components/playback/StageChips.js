@@ -1,24 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/tokens';
-import Chip from '../Chip';
+import StageChip from './StageChip';
 import { findStageIndex } from './timeline';
 
 // Keeps part of the previous chip in view, which shows that the row scrolls.
 const SCROLL_MARGIN = 72;
 
-function getChipProps(stage, { moveIndex, timeline }) {
-  if (stage.skipped) {
-    return { label: `${stage.name} · skipped`, icon: 'debug-step-over', tone: 'primary' };
-  }
-  const moveCount = timeline.moveCounts[stage.end] - timeline.moveCounts[stage.start];
-  const label = moveCount > 0 ? `${stage.name} · ${moveCount}` : stage.name;
-  return moveIndex >= stage.end ? { label, icon: 'check', tone: 'success' } : { label };
+function getStageStatus({ start, end, skipped }, moveIndex) {
+  if (skipped) return 'skipped';
+  if (moveIndex >= end) return 'done';
+  return moveIndex >= start ? 'current' : 'upcoming';
 }
 
 /** A row of the timeline's stages that follows the current one. Tapping a stage seeks to it. */
 export default function StageChips({ playback }) {
-  const { stages } = playback.timeline;
+  const { stages, moveCounts } = playback.timeline;
   const scrollViewRef = useRef(null);
   const [chipOffsets, setChipOffsets] = useState({});
   const currentIndex = findStageIndex(stages, playback.moveIndex);
@@ -28,9 +25,10 @@ export default function StageChips({ playback }) {
     scrollViewRef.current.scrollTo({ x: Math.max(0, currentOffset - SCROLL_MARGIN) });
   }, [currentOffset]);
 
-  function saveChipOffset(index, { x }) {
-    setChipOffsets((offsets) => ({ ...offsets, [index]: x }));
-  }
+  const saveChipOffset = useCallback(
+    (index, x) => setChipOffsets((offsets) => ({ ...offsets, [index]: x })),
+    [],
+  );
 
   return (
     <ScrollView
@@ -41,12 +39,14 @@ export default function StageChips({ playback }) {
       contentContainerStyle={styles.row}
     >
       {stages.map((stage, index) => (
-        <Chip
+        <StageChip
           key={index}
-          {...getChipProps(stage, playback)}
-          selected={index === currentIndex}
-          onLayout={(event) => saveChipOffset(index, event.nativeEvent.layout)}
-          onPress={() => playback.seek(stage.start)}
+          stage={stage}
+          stageIndex={index}
+          moveCount={moveCounts[stage.end] - moveCounts[stage.start]}
+          status={getStageStatus(stage, playback.moveIndex)}
+          onMeasure={saveChipOffset}
+          onSeek={playback.seek}
         />
       ))}
     </ScrollView>

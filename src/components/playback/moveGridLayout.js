@@ -7,13 +7,17 @@ export const NOTATION_CHARACTER_WIDTH = 0.6;
 
 const TOKEN_PADDING = 12;
 
-/** Returns `{ columnCount, rowCount }` of equal cells that fit the longest move within `width`. */
-export function computeGridSize(moves, width, fontScale) {
+/** Returns the width of a cell that fits the longest of `moves`. */
+export function computeCellWidth(moves, fontScale) {
   const fontSize = TEXT_STYLES.notation.fontSize * Math.min(fontScale, MAX_FONT_SCALE);
   const maxLength = Math.max(0, ...moves.map((move) => move.length));
   const textWidth = maxLength * fontSize * NOTATION_CHARACTER_WIDTH;
-  const cellWidth = Math.max(TOUCH_TARGET_SIZE, textWidth + TOKEN_PADDING);
-  const columnCount = Math.max(1, Math.floor(width / cellWidth));
+  return Math.max(TOUCH_TARGET_SIZE, textWidth + TOKEN_PADDING);
+}
+
+/** Returns `{ columnCount, rowCount }` for equal cells of `moves` within `width`. */
+export function computeGridSize(moves, width, fontScale) {
+  const columnCount = Math.max(1, Math.floor(width / computeCellWidth(moves, fontScale)));
   return { columnCount, rowCount: Math.ceil(moves.length / columnCount) };
 }
 

@@ -1,10 +1,12 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import IconButton from '../../components/IconButton';
 import PuzzleView from '../../rendering/PuzzleView';
 import { SPACING } from '../../theme/tokens';
 import HoldHint from './HoldHint';
+
+const MemoizedPuzzleView = memo(PuzzleView);
 
 /** The 3D puzzle, below the way to hold it while `showsHold` is true. */
 export default function PuzzleArea({ playback, showsHold }) {
@@ -30,7 +32,7 @@ export default function PuzzleArea({ playback, showsHold }) {
   return (
     <View style={styles.fill} onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}>
       <Animated.View style={[styles.fill, puzzleStyle]}>
-        <PuzzleView
+        <MemoizedPuzzleView
           rotatable
           puzzle={puzzle}
           frameStore={playback.frameStore}

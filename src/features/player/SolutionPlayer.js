@@ -1,18 +1,15 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import IconButton from '../../components/IconButton';
 import MoveList from '../../components/playback/MoveList';
 import PlaybackCard from '../../components/playback/PlaybackCard';
 import StageChips from '../../components/playback/StageChips';
 import { usePlayback } from '../../components/playback/usePlayback';
 import Screen from '../../components/Screen';
-import TopBar from '../../components/TopBar';
 import { getPuzzle } from '../../puzzles/catalog';
 import InstructionCard from './InstructionCard';
-import NotationDialog from './NotationDialog';
+import PlayerHeader from './PlayerHeader';
 import PlayerLinks from './PlayerLinks';
-import { formatMoveCount, getMethodTitle } from './playerText';
+import { getMethodTitle } from './playerText';
 import PuzzleArea from './PuzzleArea';
 import { useSavedPosition } from './useSavedPosition';
 
@@ -35,28 +32,17 @@ export default function SolutionPlayer({
   const puzzle = getPuzzle(state.puzzleId);
   const playback = usePlayback({ puzzle, state, moves, stages, startIndex });
   const { timeline, moveIndex, isPlaying, isTurning } = playback;
-  const [isHelpOpen, setIsHelpOpen] = useState(false);
   const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   useSavedPosition(solution, moveIndex, !isExample);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  function openHelp() {
-    playback.pause();
-    setIsHelpOpen(true);
-  }
-
   const header = (
-    <TopBar
+    <PlayerHeader
       title={title}
-      subtitle={`${puzzle.name} · ${formatMoveCount(timeline.moveCounts.at(-1))}`}
-    >
-      <IconButton icon="help-circle-outline" label="How to read the moves" onPress={openHelp} />
-      <IconButton
-        icon="camera-flip-outline"
-        label="Reset view"
-        onPress={() => playback.viewController.reset()}
-      />
-    </TopBar>
+      timeline={timeline}
+      viewController={playback.viewController}
+      onOpenHelp={playback.pause}
+    />
   );
   const isBeforeFirstTurn =
     [0, startIndex].includes(moveIndex) && moveIndex < moves.length && !isPlaying && !isTurning;
@@ -69,7 +55,7 @@ export default function SolutionPlayer({
         solution={solution}
         isExample={isExample}
         offersReverse={offersReverse}
-        floating={isShortScreen}
+        floating={isShortScreen && moves.length > 0}
       />
     </>
   );
@@ -85,7 +71,6 @@ export default function SolutionPlayer({
       )}
       <InstructionCard playback={playback} endLabel={endLabel} isExample={isExample} />
       {moves.length > 0 && <PlaybackCard playback={playback} />}
-      {isHelpOpen && <NotationDialog puzzle={puzzle} onClose={() => setIsHelpOpen(false)} />}
     </Screen>
   );
 }
