@@ -19,7 +19,7 @@ const THEME_OPTIONS = [
   { value: 'dark', label: 'Dark' },
 ];
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const settings = useAppStore((store) => store.settings);
   const updateSettings = useAppStore((store) => store.updateSettings);
 
@@ -69,6 +69,12 @@ export default function SettingsScreen() {
         />
       </Section>
       <Section title="Your data">
+        <ListRow
+          icon="swap-vertical"
+          label="Backup and import"
+          description="Keep a copy, or bring times from another timer"
+          onPress={() => navigation.navigate('Backup')}
+        />
         <DeleteDataRow />
       </Section>
       <Section title="About">

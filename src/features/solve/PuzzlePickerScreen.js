@@ -1,4 +1,5 @@
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import PuzzleGrid from '../../components/PuzzleGrid';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
@@ -25,7 +26,17 @@ export default function PuzzlePickerScreen({ navigation }) {
         label={lastPuzzleId ? 'Last used' : 'The classic cube'}
         puzzle={featuredPuzzle}
         onPress={() => openInput(featuredPuzzle.id)}
-      />
+      >
+        {featuredPuzzle.scannable && (
+          <Button
+            compact
+            variant="secondary"
+            icon="camera-outline"
+            label="Scan"
+            onPress={() => navigation.navigate('Scan')}
+          />
+        )}
+      </FeaturedPuzzleCard>
       <AppText variant="label">All puzzles</AppText>
       <PuzzleGrid puzzles={puzzles} onSelect={openInput} />
     </Screen>

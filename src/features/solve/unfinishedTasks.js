@@ -1,28 +1,33 @@
-import { listPuzzles } from '../../puzzles/catalog';
-
-function getPuzzleName(puzzleId) {
-  return listPuzzles().find((puzzle) => puzzle.id === puzzleId).name;
-}
+import { getPuzzle } from '../../puzzles/catalog';
 
 function describePlayback({ solution, moveIndex }) {
-  const position = `move ${moveIndex + 1} of ${solution.moves.length}`;
+  const puzzle = getPuzzle(solution.puzzleId);
+  const moveCount = puzzle.countMoves(solution.moves);
+  const moveNumber = Math.min(puzzle.countMoves(solution.moves.slice(0, moveIndex)) + 1, moveCount);
   return {
-    label: `${getPuzzleName(solution.puzzleId)}, ${position}`,
+    label: `${puzzle.name}, move ${moveNumber} of ${moveCount}`,
     route: 'Player',
     params: { solution, startIndex: moveIndex },
   };
 }
 
 function describeDraft({ state: { puzzleId } }) {
-  return { label: `${getPuzzleName(puzzleId)} entry`, route: 'Input', params: { puzzleId } };
+  return { label: `${getPuzzle(puzzleId).name} entry`, route: 'Input', params: { puzzleId } };
+}
+
+function isUnfinished({ state, isSubmitted }) {
+  const blankState = getPuzzle(state.puzzleId).createEntryState();
+  const hasEdits = Object.entries(blankState).some(
+    ([field, blankValue]) => JSON.stringify(state[field]) !== JSON.stringify(blankValue),
+  );
+  return hasEdits && !isSubmitted;
 }
 
 /** Returns `[{ label, route, params }]` for the solution and the entry that can be continued. */
 export function listUnfinishedTasks({ entry, playback }) {
   const draft = entry.drafts[entry.lastPuzzleId];
-  const isDraftInPlayer = JSON.stringify(draft?.state) === JSON.stringify(playback?.solution.state);
   return [
     ...(playback ? [describePlayback(playback)] : []),
-    ...(draft && !isDraftInPlayer ? [describeDraft(draft)] : []),
+    ...(draft && isUnfinished(draft) ? [describeDraft(draft)] : []),
   ];
 }

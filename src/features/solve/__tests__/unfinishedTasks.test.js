@@ -1,11 +1,11 @@
+import { getPuzzle } from '../../../puzzles/catalog';
 import { listUnfinishedTasks } from '../unfinishedTasks';
 
-const STATE = { puzzleId: '333', stickers: ['U', 'R'] };
-const OTHER_STATE = { puzzleId: '333', stickers: ['U', null] };
-const PLAYBACK = { solution: { puzzleId: '333', state: STATE, moves: ['R', 'U'] }, moveIndex: 1 };
+const cube = getPuzzle('333');
+const state = cube.createSolvedState();
 
-function listLabels({ draftState, playback = null }) {
-  const entry = { lastPuzzleId: '333', drafts: draftState ? { 333: { state: draftState } } : {} };
+function listLabels({ draft, playback = null }) {
+  const entry = { lastPuzzleId: '333', drafts: draft ? { 333: draft } : {} };
   return listUnfinishedTasks({ entry, playback }).map((task) => task.label);
 }
 
@@ -14,13 +14,19 @@ it('lists nothing on a new install', () => {
 });
 
 it('lists an unfinished entry', () => {
-  expect(listLabels({ draftState: STATE })).toEqual(['3×3 entry']);
+  expect(listLabels({ draft: { state } })).toEqual(['3×3 entry']);
 });
 
-it('lists only the solution when it belongs to the entry', () => {
-  expect(listLabels({ draftState: STATE, playback: PLAYBACK })).toEqual(['3×3, move 2 of 2']);
+it('omits an entry that has no edits', () => {
+  expect(listLabels({ draft: { state: cube.createEntryState() } })).toEqual([]);
 });
 
-it('lists both when the entry is another puzzle state', () => {
-  expect(listLabels({ draftState: OTHER_STATE, playback: PLAYBACK })).toHaveLength(2);
+it('omits an entry that was submitted', () => {
+  expect(listLabels({ draft: { state, isSubmitted: true } })).toEqual([]);
+});
+
+it('lists the position in a solution without counting rotations', () => {
+  const solution = { puzzleId: '333', state, moves: ['x', 'R', 'U', 'F'] };
+
+  expect(listLabels({ playback: { solution, moveIndex: 2 } })).toEqual(['3×3, move 2 of 3']);
 });
