@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createDocumentSlice } from './createDocumentSlice';
 import { DOCUMENTS } from './documents';
 import { createPersistence } from './persistence';
+import { createTimesSlice } from './times/createTimesSlice';
 
 const HEALTHY_STORAGE_STATUS = {
   hasUnreadableData: false,
@@ -14,7 +15,11 @@ export function createAppStore(services) {
   return createStore((set, get) => {
     const persistence = createPersistence({ ...services, onStatusChange: set });
     const context = { set, get, persistence, services };
-    const slices = DOCUMENTS.map((definition) => createDocumentSlice(definition, context));
+    const timesSlice = createTimesSlice(context);
+    const slices = [
+      ...DOCUMENTS.map((definition) => createDocumentSlice(definition, context)),
+      timesSlice,
+    ];
 
     function createDefaults() {
       return Object.assign(
@@ -27,16 +32,21 @@ export function createAppStore(services) {
       ...createDefaults(),
       ...Object.assign({}, ...slices.map((slice) => slice.actions)),
       isLoaded: false,
+      isHistoryLoaded: false,
       flushWrites: persistence.flushWrites,
 
+      /** Sets `isLoaded` as soon as Home can show, and then reads the history. */
       async loadData() {
         await Promise.all(slices.map((slice) => slice.loadData()));
+        const historyLoad = timesSlice.loadHistory();
         set({ isLoaded: true });
+        await historyLoad;
       },
 
       async deleteAllData() {
         await persistence.removeAllValues();
-        set(createDefaults());
+        timesSlice.resetHistory();
+        set({ ...createDefaults(), isHistoryLoaded: true });
       },
     };
   });

@@ -1,4 +1,5 @@
 import { createEnvelope, NewerVersionError, openEnvelope } from './storedFormat';
+import { createTaskQueue } from './taskQueue';
 
 /**
  * Reads and writes versioned JSON without ever destroying a stored value:
@@ -11,12 +12,16 @@ import { createEnvelope, NewerVersionError, openEnvelope } from './storedFormat'
 export function createPersistence({ storage, createId, onStatusChange }) {
   const lockedKeys = new Set();
   const pendingWrites = new Map();
-  let queue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
+  // Counts the calls of `removeAllValues`. Work that began before one must not outlive it.
+  let generation = 0;
 
-  function enqueueTask(task) {
-    const result = queue.then(task);
-    queue = result.catch(() => {});
-    return result;
+  /** Enqueues `task`, which is skipped with a rejection if every key is removed before it runs. */
+  function enqueueInGeneration(taskGeneration, task) {
+    return enqueueTask(() => {
+      if (taskGeneration !== generation) throw new Error('All values were removed before the task');
+      return task();
+    });
   }
 
   function decodeText(text, format) {
@@ -34,6 +39,7 @@ export function createPersistence({ storage, createId, onStatusChange }) {
 
   /** Resolves to the stored value, or the format's defaults. Never rejects. */
   async function readValue(key, format) {
+    const readGeneration = generation;
     let value = format.parse(undefined);
     try {
       const text = await storage.getItem(key);
@@ -41,15 +47,28 @@ export function createPersistence({ storage, createId, onStatusChange }) {
       const decoded = decodeText(text, format);
       value = decoded.value;
       if (decoded.isDamaged) {
-        await storage.setItem(`recovery:${key}:${createId()}`, text);
+        await enqueueInGeneration(readGeneration, () =>
+          storage.setItem(`recovery:${key}:${createId()}`, text),
+        );
         onStatusChange({ hasDamagedData: true });
         writeValue(key, format, value);
       }
     } catch {
+      if (readGeneration !== generation) return format.parse(undefined);
       lockedKeys.add(key);
       onStatusChange({ hasUnreadableData: true });
     }
     return value;
+  }
+
+  /** Resolves to the stored keys, or to null if they cannot be listed. */
+  async function listKeys() {
+    try {
+      return await storage.getAllKeys();
+    } catch {
+      onStatusChange({ hasUnreadableData: true });
+      return null;
+    }
   }
 
   async function writePendingValues() {
@@ -78,19 +97,41 @@ export function createPersistence({ storage, createId, onStatusChange }) {
     return flushWrites();
   }
 
+  /** Writes a new key without a retry. Rejects if the storage does. */
+  function writeValueOnce(key, format, value) {
+    return enqueueInGeneration(generation, () =>
+      storage.setItem(key, JSON.stringify(createEnvelope(format, value))),
+    );
+  }
+
+  async function removeKeys(keys) {
+    // AsyncStorage throws for an empty list.
+    if (keys.length > 0) await storage.multiRemove(keys);
+  }
+
+  /** Rejects if the storage does. */
+  function removeValues(keys) {
+    return enqueueInGeneration(generation, () => removeKeys(keys));
+  }
+
   /** Removes every key, locked and recovery keys included. Rejects if the storage does. */
   function removeAllValues() {
     return enqueueTask(async () => {
-      await storage.multiRemove(await storage.getAllKeys());
+      await removeKeys(await storage.getAllKeys());
       pendingWrites.clear();
       lockedKeys.clear();
+      generation++;
     });
   }
 
   return {
     readValue,
+    listKeys,
     writeValue,
+    writeValueOnce,
     flushWrites,
+    removeValues,
+    getGeneration: () => generation,
     removeAllValues,
     isLocked: (key) => lockedKeys.has(key),
   };

@@ -1,8 +1,25 @@
-import { isPlainObject, parseMap } from '../storedFormat';
+import { parseMap } from '../storedFormat';
 
+const DEFAULT_PUZZLE_ID = '333';
+
+/** `{ puzzleId, sessionIds: { [puzzleId]: sessionId } }`: what the Timer has selected. */
 export const timerDocument = {
   key: 'timer',
   migrations: [],
-  parse: (data, reportInvalid) => parseMap(data, isPlainObject, reportInvalid),
-  createActions: () => ({}),
+
+  parse: (data, reportInvalid) => ({
+    puzzleId: typeof data?.puzzleId === 'string' ? data.puzzleId : DEFAULT_PUZZLE_ID,
+    sessionIds: parseMap(data?.sessionIds, (id) => typeof id === 'string', reportInvalid),
+  }),
+
+  createActions: (updateValue) => ({
+    selectTimerPuzzle: (puzzleId) =>
+      updateValue((timer) => (timer.puzzleId === puzzleId ? timer : { ...timer, puzzleId })),
+
+    selectSession: ({ id, puzzleId }) =>
+      updateValue(({ sessionIds }) => ({
+        puzzleId,
+        sessionIds: { ...sessionIds, [puzzleId]: id },
+      })),
+  }),
 };

@@ -1,0 +1,111 @@
+import { mergeByDate } from '../../times/dateOrder';
+import { isValidTimeEntry } from '../../times/timeEntry';
+import { createHistory } from './createHistory';
+import { DEFAULT_SESSION_NAME, getCurrentSession, SESSIONS_FORMAT, SESSIONS_KEY } from './sessions';
+
+function checkEntry(entry) {
+  if (!isValidTimeEntry(entry)) throw new TypeError(`Invalid time entry ${JSON.stringify(entry)}`);
+  return entry;
+}
+
+/**
+ * Returns the store slice of `sessions` and `times`, which holds the entries of every puzzle, oldest
+ * first. Until `isHistoryLoaded`, `times` holds only what was recorded since the launch.
+ */
+export function createTimesSlice(context) {
+  const { set, get, persistence, services } = context;
+  let history = createHistory(context, updateSessions);
+
+  function updateSessions(computeSessions) {
+    set({ sessions: computeSessions(get().sessions) });
+    return persistence.writeValue(SESSIONS_KEY, SESSIONS_FORMAT, get().sessions);
+  }
+
+  function createRecord(fields) {
+    return { id: services.createId(), ...fields, createdAt: new Date().toISOString() };
+  }
+
+  function createSession(puzzleId, name) {
+    const session = createRecord({ puzzleId, name });
+    updateSessions((sessions) => [...sessions, session]);
+    return session;
+  }
+
+  function addEntry(entry) {
+    history.chunkStore.addEntry(checkEntry(entry));
+    set({ times: mergeByDate(get().times, [entry]) });
+    return entry;
+  }
+
+  function filterEntries(isKept) {
+    history.chunkStore.filterEntries(isKept);
+    set({ times: get().times.filter(isKept) });
+  }
+
+  const actions = {
+    createSession,
+
+    renameSession: (sessionId, name) =>
+      updateSessions((sessions) =>
+        sessions.map((session) => (session.id === sessionId ? { ...session, name } : session)),
+      ),
+
+    /** Deletes a session and its solves, once all of them are loaded. */
+    deleteSession: (sessionId) =>
+      history.enqueueTask(() => {
+        filterEntries((entry) => entry.sessionId !== sessionId);
+        updateSessions((sessions) => sessions.filter(({ id }) => id !== sessionId));
+      }),
+
+    /** Adds a timer solve to the puzzle's current session and returns its entry. */
+    recordSolve({ puzzleId, ms, penalty = 'none', scramble }) {
+      const { id: sessionId } =
+        getCurrentSession(get(), puzzleId) ?? createSession(puzzleId, DEFAULT_SESSION_NAME);
+      return addEntry(
+        createRecord({ sessionId, puzzleId, ms, penalty, scramble, source: 'timer' }),
+      );
+    },
+
+    /** Adds the result of a race and returns its entry. `scramble` is text. */
+    recordFreePlayResult({ puzzleId, ms, scramble, turnCount }) {
+      const fields = { puzzleId, ms: Math.floor(ms), penalty: 'none', scramble, turnCount };
+      return addEntry(createRecord({ sessionId: null, ...fields, source: 'freeplay' }));
+    },
+
+    /** `changes` holds `penalty`, `note` or both. */
+    updateTime(entryId, changes) {
+      const times = get().times.slice();
+      const index = times.findLastIndex(({ id }) => id === entryId);
+      if (index < 0) return;
+      const entry = checkEntry({ ...times[index], ...changes });
+      history.chunkStore.replaceEntry(times[index], entry);
+      times[index] = entry;
+      set({ times });
+    },
+
+    deleteTime: (entryId) => filterEntries(({ id }) => id !== entryId),
+
+    /** Undoes `deleteTime`, unless the entry's session has been deleted since. */
+    restoreTime(entry) {
+      const { sessions, times } = get();
+      const hasSession = entry.source !== 'timer' || sessions.some((s) => s.id === entry.sessionId);
+      if (hasSession && !times.some(({ id }) => id === entry.id)) addEntry(entry);
+    },
+
+    importTimes: (records, options) => history.importTimes(records, options),
+  };
+
+  return {
+    createDefaults: () => ({ sessions: [], times: [] }),
+    actions,
+    loadData: async () =>
+      set({ sessions: await persistence.readValue(SESSIONS_KEY, SESSIONS_FORMAT) }),
+    loadHistory: () => history.loadHistory(),
+
+    /** Starts an empty history after the storage has been cleared. */
+    resetHistory() {
+      history = createHistory(context, updateSessions);
+      history.setUsedKeys([]);
+    },
+  };
+}
