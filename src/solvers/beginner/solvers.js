@@ -1,1 +1,10 @@
-export const solvers = [];
+import { solveBeginner } from './solveBeginner';
+
+export const solvers = [
+  {
+    puzzleId: '333',
+    method: 'beginner',
+    tableSets: [],
+    solve: ({ state, prefs }) => solveBeginner(state, prefs.crossColorCode),
+  },
+];

@@ -1,0 +1,129 @@
+import ALGORITHMS from '../../../data/beginnerAlgorithms.json';
+import { FACE_CODES } from '../../cube/cubeLayout';
+import { solveBeginner } from '../solveBeginner';
+import { createRandomStates, LESSON_GOALS, puzzle } from './support/goals';
+
+const { stickers: stickerGeometry, facesByCode } = puzzle.geometry;
+const SOLUTIONS = createRandomStates(200, 1).map((state) => ({
+  state,
+  ...solveBeginner(state, 'U'),
+}));
+
+function getStateAt({ state, moves }, moveIndex) {
+  return puzzle.applyMoves(state, moves.slice(0, moveIndex));
+}
+
+function getCenterColor(state, faceCode) {
+  return state.stickers[facesByCode[faceCode].centerStickerIndex];
+}
+
+function solveScramble(text) {
+  return solveBeginner(puzzle.applyMoves(puzzle.createSolvedState(), puzzle.parseMoves(text)), 'U');
+}
+
+function listStages(namePattern) {
+  return SOLUTIONS.flatMap((solution) =>
+    solution.stages.filter(({ name }) => namePattern.test(name)).map((stage) => [solution, stage]),
+  );
+}
+
+/** Returns the colors among the stage's stickers that are on their own face when it ends. */
+function listMatchedColors(solution, stage) {
+  const indexState = { stickers: stickerGeometry.map((_, index) => index) };
+  const startIndices = getStateAt({ ...solution, state: indexState }, stage.end).stickers;
+  const endState = getStateAt(solution, stage.end);
+  return stage.stickerIndices
+    .map((startIndex) => startIndices.indexOf(startIndex))
+    .filter((i) => endState.stickers[i] === getCenterColor(endState, stickerGeometry[i].faceCode))
+    .map((index) => endState.stickers[index]);
+}
+
+function listNamedColors({ detail }) {
+  return [...detail.matchAll(/\{(\w)\}/g)].map((match) => match[1]);
+}
+
+it('solves random cubes', () => {
+  for (const { state, moves } of SOLUTIONS) {
+    expect(puzzle.isSolved(puzzle.applyMoves(state, moves))).toBe(true);
+  }
+});
+
+it('needs at most 120 moves on average', () => {
+  const moveCount = puzzle.countMoves(SOLUTIONS.flatMap(({ moves }) => moves));
+
+  expect(moveCount / SOLUTIONS.length).toBeLessThanOrEqual(120);
+});
+
+it('divides the moves into consecutive stages and flags the empty ones', () => {
+  for (const { moves, stages } of SOLUTIONS) {
+    expect([...stages.map(({ start }) => start), moves.length]).toEqual([
+      0,
+      ...stages.map(({ end }) => end),
+    ]);
+    expect(stages.every(({ start, end, skipped }) => skipped === (start === end))).toBe(true);
+  }
+});
+
+it('solves the piece that a stage of the first two layers names', () => {
+  for (const [solution, stage] of listStages(/^(Cross|Corner|Middle) \d/)) {
+    expect(listMatchedColors(solution, stage)).toEqual(listNamedColors(stage));
+  }
+});
+
+it('turns the named color of a corner upwards in each twist stage', () => {
+  for (const [solution, stage] of listStages(/^Twist/)) {
+    expect(listMatchedColors(solution, stage)).toContain(listNamedColors(stage).at(-1));
+  }
+});
+
+it.each(Object.keys(LESSON_GOALS))('meets the goal of lesson "%s" after its stages', (lessonId) => {
+  for (const solution of SOLUTIONS) {
+    const { end } = solution.stages.findLast((stage) => stage.lessonId === lessonId);
+    expect(LESSON_GOALS[lessonId](getStateAt(solution, end))).toBe(true);
+  }
+});
+
+it('uses only setup turns and the algorithms of the lessons', () => {
+  const algorithms = Object.values(ALGORITHMS).join('|');
+  const stagePattern = new RegExp(`^((y['2]? )?([UD]['2]? )?(${algorithms}) )*([UD]['2]? )?$`);
+
+  for (const [{ moves }, { start, end }] of listStages(/^(?!Hold)/)) {
+    const stageMoves = moves.slice(start, end);
+    expect(stageMoves.map((move) => `${move} `).join('')).toMatch(stagePattern);
+  }
+});
+
+it.each(FACE_CODES)('builds the cross of crossColorCode %s on the bottom', (crossColorCode) => {
+  const { state } = SOLUTIONS[0];
+  const solution = { state, ...solveBeginner(state, crossColorCode) };
+
+  const { end } = solution.stages.find(({ name }) => name === 'Cross 4');
+
+  expect(getCenterColor(getStateAt(solution, end), 'D')).toBe(crossColorCode);
+  expect(LESSON_GOALS.cross(getStateAt(solution, end))).toBe(true);
+});
+
+it('shows the rotation to the bottom as its first stage', () => {
+  const { moves, stages } = SOLUTIONS[0];
+
+  expect(stages[0].name).toBe('Hold');
+  expect(moves.slice(0, stages[0].end)).toEqual(['z2']);
+});
+
+it('skips the stages that the cube has already passed', () => {
+  for (const solution of SOLUTIONS.slice(0, 20)) {
+    const { end } = solution.stages.find(({ name }) => name === 'Middle 4');
+    const { stages } = solveBeginner(getStateAt(solution, end), 'U');
+
+    const firstLayerStages = stages.filter(({ group }) => ['cross', 'f2l'].includes(group));
+    expect(firstLayerStages.map(({ skipped }) => skipped)).toEqual(new Array(12).fill(true));
+  }
+});
+
+it('turns a misaligned first layer instead of rebuilding it', () => {
+  expect(solveScramble('U').moves).toEqual(['z2', "D'"]);
+});
+
+it('returns no moves for a solved cube', () => {
+  expect(solveScramble('').moves).toEqual([]);
+});
