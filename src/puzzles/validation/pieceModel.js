@@ -63,3 +63,18 @@ export function readOrbits({ orbits, identifyPiece }, stickers, solvedStickers) 
     return { ...orbit, permutation, orientation };
   });
 }
+
+/** Joins orbits from `readOrbits` into one, numbering their positions consecutively. */
+export function mergeOrbits(orbits) {
+  const permutation = [];
+  for (const orbit of orbits) {
+    const firstPosition = permutation.length;
+    permutation.push(...orbit.permutation.map((position) => firstPosition + position));
+  }
+  return {
+    pieces: orbits.flatMap(({ pieces }) => pieces),
+    stickerIndices: orbits.flatMap(({ stickerIndices }) => stickerIndices),
+    permutation,
+    orientation: orbits.flatMap(({ orientation }) => orientation),
+  };
+}
