@@ -27,7 +27,8 @@ const POLL_INTERVAL_MS = 20;
 const PHASE_1_TABLES_END = 0.5;
 const PHASE_2_TABLES_END = 0.9;
 
-function createPhaseSearches(job) {
+/** Returns the `searches` argument of `searchTwoPhases`, building any missing tables. */
+export function createPhaseSearches(job) {
   const phase1Tables = getTables(PHASE_1_TABLE_SET, job.createSubjob(0, PHASE_1_TABLES_END));
   const phase2Tables = getTables(
     PHASE_2_TABLE_SET,
