@@ -63,7 +63,9 @@ export function useSolution(request) {
 
 function serializeRequest({ state, method }, prefs) {
   // Omitting unused prefs keeps a change of setting from restarting the solve.
-  const methodPrefs = METHODS[method].ignoresPrefs ? {} : prefs;
+  const methodPrefs = Object.fromEntries(
+    METHODS[method].prefNames.map((name) => [name, prefs[name]]),
+  );
   return JSON.stringify({ puzzleId: state.puzzleId, state, method, prefs: methodPrefs });
 }
 

@@ -3,7 +3,6 @@ import AppText from '../../components/AppText';
 import PuzzlePicture from '../../components/PuzzlePicture';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
-import METHODS from '../../data/methods.json';
 import { getPuzzle } from '../../puzzles/catalog';
 import MethodCard from './MethodCard';
 
@@ -13,7 +12,6 @@ const PICTURE_HEIGHT_SHARE = 0.24;
 export default function MethodChoiceScreen({ navigation, route }) {
   const { state } = route.params;
   const puzzle = getPuzzle(state.puzzleId);
-  const methods = puzzle.methods.filter((method) => method in METHODS);
   const { height } = useWindowDimensions();
 
   return (
@@ -21,7 +19,7 @@ export default function MethodChoiceScreen({ navigation, route }) {
       <View style={styles.picture}>
         <PuzzlePicture shadow puzzle={puzzle} state={state} size={height * PICTURE_HEIGHT_SHARE} />
       </View>
-      {methods.map((method, index) => (
+      {puzzle.methods.map((method, index) => (
         <MethodCard
           key={method}
           state={state}

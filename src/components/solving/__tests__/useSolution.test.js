@@ -8,8 +8,6 @@ import { StoreContext } from '../../../store/useAppStore';
 import { useSolution } from '../useSolution';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.mock('../../../data/methods.json', () => ({ fastest: { ignoresPrefs: true }, cfop: {} }));
-
 const RESULT = { moves: ['R'], stages: [], computeMs: 5 };
 
 function createRequest(stickers, method = 'fastest') {
