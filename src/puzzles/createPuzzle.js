@@ -106,6 +106,7 @@ export function createPuzzle(definition, { createNotation, invariants }) {
     ...createValidationMethods(definition.colorSchemeId, geometry, moveMethods, invariants),
     getShape: () => getFixedShape(),
     getRotations: memoize(() => createRotations(geometry)),
-    describeHold: (state, palette, faceCode) => describeHold(geometry, state, palette, faceCode),
+    describeHold: (state, palette, faceCode) =>
+      describeHold(geometry, state, palette, faceCode, definition.entryHold),
   };
 }

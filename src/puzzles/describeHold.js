@@ -1,8 +1,9 @@
 import { EPSILON, getDotProduct } from './geometry/vector';
 import { formatColorText } from './palette';
-import { getKindName, joinColors, joinWords } from './text';
+import { getKindName, joinColors } from './text';
 
 const FRONT_CODE = 'F';
+const DEFAULT_ENTRY_HOLD = 'Pick a face as the front and hold it facing you';
 
 /** Returns the neighbor above `face`, or the two that meet there when a vertex is on top. */
 function getUpperNeighbors({ facesByCode }, { neighborCodes, up }) {
@@ -35,23 +36,34 @@ function describeByPiece(geometry, stickers, face) {
   return `${colors} ${getKindName(piece.kind)} at the ${position}, its {${stickers[index]}} side facing you`;
 }
 
-function describeByPosition(face, upperNeighbors) {
-  if (face.code === FRONT_CODE) return 'Pick a face as the front and hold it facing you';
-  const names = joinWords(upperNeighbors.map(({ name }) => name));
-  const noun = upperNeighbors.length === 1 ? 'face' : 'faces';
-  return `${face.name} face towards you, ${names} ${noun} above it`;
+function describeByPosition(face, upperNeighbors, entryHold) {
+  if (face.code === FRONT_CODE) return entryHold;
+  const facing = `${face.name} face towards you`;
+  if (upperNeighbors.length === 1) return `${facing}, ${upperNeighbors[0].name} face above it`;
+  const leftNeighbor = upperNeighbors.find(({ normal }) => getDotProduct(normal, face.right) < 0);
+  return `${facing} and pointing up, ${leftNeighbor.name} face to its upper left`;
 }
 
 /**
  * Returns a sentence on holding the puzzle with `faceCode` towards the user. It names the fixed
- * centers, otherwise a piece of a complete state, otherwise the positions of the faces.
+ * centers, otherwise a piece of a complete state, otherwise the positions of the faces. A puzzle
+ * that fits its net only in some orientations says which in the `entryHold` of its definition.
  */
-export function describeHold(geometry, { stickers }, palette, faceCode = FRONT_CODE) {
+export function describeHold(
+  geometry,
+  { stickers },
+  palette,
+  faceCode = FRONT_CODE,
+  entryHold = DEFAULT_ENTRY_HOLD,
+) {
   const face = geometry.facesByCode[faceCode];
   const upperNeighbors = getUpperNeighbors(geometry, face);
   const colorTemplate =
     face.centerStickerIndex === null
       ? describeByPiece(geometry, stickers, face)
       : describeByCenters(stickers, face, upperNeighbors);
-  return formatColorText(colorTemplate ?? describeByPosition(face, upperNeighbors), palette);
+  return formatColorText(
+    colorTemplate ?? describeByPosition(face, upperNeighbors, entryHold),
+    palette,
+  );
 }

@@ -2,6 +2,11 @@ import { splitMove } from './suffixes';
 
 const SUFFIXES_BY_TURN_ORDER = { 3: ['', "'"], 5: ['', "'", '2', "2'"] };
 
+/** Lists every move of the first group and the clockwise move of each other one. */
+function listGuideMoves([firstGroup, ...otherGroups]) {
+  return [...firstGroup, ...otherGroups.map(([move]) => move)];
+}
+
 /**
  * Returns a notation for axes of order 3 or 5, in which a letter names a block of layers.
  * `blocks[letter]` is `{ axisCode, lastLayer, name }`, where `name` follows the word "Turn".
@@ -29,7 +34,7 @@ export function createAxisNotation({ axes }, { blocks, intro }) {
     invertMove: (move) => (move.endsWith("'") ? move.slice(0, -1) : `${move}'`),
     describeMove,
     moveGroups,
-    guide: { intro, moves: [...moveGroups[0], ...Object.keys(blocks).slice(1)] },
+    guide: { intro, moves: listGuideMoves(moveGroups) },
   };
 }
 
@@ -60,6 +65,19 @@ export function createFaceNotation(geometry) {
   });
 }
 
+const DIAMOND_FRONT_FACE_COUNT = 4;
+
+/**
+ * Turning a face of a Skewb Diamond equals turning the opposite one, so scrambles and solutions use
+ * only the four faces around the corner that points at the viewer.
+ */
+export function createDiamondNotation(geometry) {
+  const notation = createFaceNotation(geometry);
+  const moveGroups = notation.moveGroups.slice(0, DIAMOND_FRONT_FACE_COUNT);
+  const intro = `${notation.guide.intro} Half of the puzzle turns with the face.`;
+  return { ...notation, moveGroups, guide: { intro, moves: listGuideMoves(moveGroups) } };
+}
+
 const CORNER_WORD_ORDER = ['U', 'D', 'F', 'B', 'L', 'R'];
 
 /** The notation of a corner-turning cube. */
@@ -72,6 +90,14 @@ export function createCornerNotation(geometry) {
     blocks: createOuterBlocks(geometry, getCornerName),
     intro: createIntro('corner', 'a third'),
   });
+}
+
+export function createSkewbNotation(geometry) {
+  const notation = createCornerNotation(geometry);
+  const intro =
+    `${notation.guide.intro} Half of the cube turns with the corner. ` +
+    'Hold the top front right corner still throughout.';
+  return { ...notation, guide: { ...notation.guide, intro } };
 }
 
 const PYRAMINX_CORNER_NAMES = { U: 'top', L: 'left', R: 'right', B: 'back' };

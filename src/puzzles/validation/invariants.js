@@ -1,3 +1,6 @@
+import { getKindName } from '../text';
+import { mergeOrbits } from './pieceModel';
+
 // An invariant is `(orbits) => problems`, where `orbits` comes from `readOrbits`. Twist, flip and
 // parity are sums that identify no piece, so each highlights every piece of the orbits it covers.
 
@@ -10,50 +13,68 @@ export function getParity(permutation) {
   return inversionCount % 2;
 }
 
-function createOrientationInvariant(kind, code, message) {
-  return (orbits) =>
-    orbits
-      .filter((orbit) => orbit.kind === kind)
-      .filter(({ orientation, pieces }) => {
-        const sum = orientation.reduce((total, value) => total + value, 0);
-        return sum % pieces[0].stickerIndices.length !== 0;
-      })
-      .map(({ stickerIndices }) => ({ code, message, stickerIndices }));
+function hasOrientationError({ orientation, pieces }) {
+  const sum = orientation.reduce((total, value) => total + value, 0);
+  return sum % pieces[0].stickerIndices.length !== 0;
 }
 
-export const checkCornerTwist = createOrientationInvariant(
-  'corner',
-  'cornerTwist',
-  'One corner is twisted. Check the highlighted pieces. If they match your puzzle, twist one ' +
-    'corner in place by hand and enter it again.',
-);
+export function createTwistProblem({ stickerIndices }) {
+  return {
+    code: 'cornerTwist',
+    message:
+      'One corner is twisted. Check the highlighted pieces. If they match your puzzle, twist one ' +
+      'corner in place by hand and enter it again.',
+    stickerIndices,
+  };
+}
 
-export const checkEdgeFlip = createOrientationInvariant(
-  'edge',
-  'edgeFlip',
-  'One edge is flipped. Check the highlighted pieces. If they match your puzzle, take one edge ' +
-    'out, put it back the other way round and enter it again.',
-);
+function createFlipProblem({ stickerIndices }) {
+  return {
+    code: 'edgeFlip',
+    message:
+      'One edge is flipped. Check the highlighted pieces. If they match your puzzle, take one edge ' +
+      'out, put it back the other way round and enter it again.',
+    stickerIndices,
+  };
+}
+
+function createParityProblem(orbits) {
+  const [{ kind }] = orbits;
+  const isOneKind = orbits.every((orbit) => orbit.kind === kind);
+  return {
+    code: 'parity',
+    message:
+      `Two ${isOneKind ? getKindName(kind) : 'piece'}s are swapped. Check the highlighted pieces. ` +
+      'If they match your puzzle, take two pieces of the same shape out, swap them and enter ' +
+      'them again.',
+    stickerIndices: orbits.flatMap(({ stickerIndices }) => stickerIndices),
+  };
+}
+
+/** A corner that no move turns is an orbit of its own, and may still be the twisted one. */
+export function checkCornerTwist(orbits) {
+  const corners = mergeOrbits(orbits.filter(({ kind }) => kind === 'corner'));
+  return hasOrientationError(corners) ? [createTwistProblem(corners)] : [];
+}
+
+export function checkEdgeFlip(orbits) {
+  return orbits
+    .filter((orbit) => orbit.kind === 'edge' && hasOrientationError(orbit))
+    .map(createFlipProblem);
+}
+
+function checkParity(orbits) {
+  return getParity(mergeOrbits(orbits).permutation) === 0 ? [] : [createParityProblem(orbits)];
+}
 
 /** Returns the invariant that the orbits passing `isIncluded` form an even permutation together. */
 export function createParityInvariant(isIncluded) {
-  return (orbits) => {
-    const includedOrbits = orbits.filter(isIncluded);
-    const sum = includedOrbits.reduce(
-      (total, { permutation }) => total + getParity(permutation),
-      0,
-    );
-    if (sum % 2 === 0) return [];
-    return [
-      {
-        code: 'parity',
-        message:
-          'Two pieces are swapped. Check the highlighted pieces. If they match your puzzle, take ' +
-          'two pieces of the same shape out, swap them and enter them again.',
-        stickerIndices: includedOrbits.flatMap(({ stickerIndices }) => stickerIndices),
-      },
-    ];
-  };
+  return (orbits) => checkParity(orbits.filter(isIncluded));
+}
+
+/** The invariant of a puzzle whose turns are all of odd order: each orbit is even by itself. */
+export function checkEvenOrbits(orbits) {
+  return orbits.flatMap((orbit) => checkParity([orbit]));
 }
 
 const MIDDLE_EDGE_COUNT = 12;

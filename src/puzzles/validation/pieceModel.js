@@ -1,4 +1,5 @@
 import { groupItems } from '../groupItems';
+import { memoize } from '../memoize';
 
 /** Returns, for each sticker, the lowest index that `permutations` can move it to. */
 function getStickerOrbitIds(stickerCount, permutations) {
@@ -21,12 +22,14 @@ function getStickerOrbitIds(stickerCount, permutations) {
  * - `identifyPiece(piece, getColor)`: `{ key, offset }` for the position `piece`. Two positions
  *   have the same `key` exactly when moves can carry the colors of one to the other, so the key
  *   tells mirror images and the two wings of a big cube's edge apart.
+ * - `listPlacements(piece)`: every way that moves can fill the position `piece`, each as the source
+ *   indices of its stickers in ascending order of their target indices.
  */
 export function createPieceModel(geometry, permutations) {
   const orbitIds = getStickerOrbitIds(geometry.stickers.length, permutations);
-  const piecesByOrbit = groupItems(geometry.pieces, ({ stickerIndices }) =>
-    Math.min(...stickerIndices.map((index) => orbitIds[index])),
-  );
+  const getOrbitId = ({ stickerIndices }) =>
+    Math.min(...stickerIndices.map((index) => orbitIds[index]));
+  const piecesByOrbit = groupItems(geometry.pieces, getOrbitId);
 
   function identifyPiece({ stickerIndices }, getColor) {
     const labels = stickerIndices.map((index) => `${orbitIds[index]}${getColor(index)}`);
@@ -34,12 +37,31 @@ export function createPieceModel(geometry, permutations) {
     return { key: [...labels.slice(offset), ...labels.slice(0, offset)].join(), offset };
   }
 
+  const listPlacements = memoize((piece) => {
+    const targets = piece.stickerIndices;
+    const slots = [...targets.keys()].sort((a, b) => targets[a] - targets[b]);
+    return piecesByOrbit
+      .get(getOrbitId(piece))
+      .flatMap(({ stickerIndices: sources }) =>
+        sources.map((_, offset) => slots.map((slot) => sources[(slot + offset) % sources.length])),
+      )
+      .filter((sources) =>
+        sources.every((source, i) => orbitIds[source] === orbitIds[targets[slots[i]]]),
+      );
+  });
+
   const orbits = [...piecesByOrbit.values()].map((pieces) => ({
     kind: pieces[0].kind,
     pieces,
     stickerIndices: pieces.flatMap(({ stickerIndices }) => stickerIndices),
   }));
-  return { geometry, orbits, identifyPiece, stickerOrbitCount: new Set(orbitIds).size };
+  return {
+    geometry,
+    orbits,
+    identifyPiece,
+    listPlacements,
+    stickerOrbitCount: new Set(orbitIds).size,
+  };
 }
 
 /**

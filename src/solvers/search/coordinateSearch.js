@@ -12,13 +12,32 @@ function createStepJob(job, index, count) {
 }
 
 /**
+ * Numbers the reachable encodings of `coordinate` from 0, which keeps the tables dense. Returns the
+ * `encodings` by value and the `moveTable` of those values.
+ */
+function buildDenseMoveTable({ size, encode }, model, job) {
+  const valuesByEncoding = new Map();
+  function getValue(state) {
+    const encoding = encode(state);
+    if (!valuesByEncoding.has(encoding)) valuesByEncoding.set(encoding, valuesByEncoding.size);
+    return valuesByEncoding.get(encoding);
+  }
+  const moveTable = buildMoveTable({ size, encode: getValue }, model, job);
+  if (valuesByEncoding.size > size) {
+    throw new RangeError(`coordinate has ${valuesByEncoding.size} values, but its size is ${size}`);
+  }
+  return { encodings: Float64Array.from(valuesByEncoding.keys()), moveTable };
+}
+
+/**
  * Returns `{ tableSet, findMoves(state, job) }` for a puzzle that is small enough to solve optimally.
  * `findMoves` returns the move names of a shortest solution, or null if there is none.
  *
  * - `id`, `version`: of the table set
  * - `getModel()`: returns `{ solvedState, turns, goalStates? }` as for `buildMoveTable`. It is called
  *   lazily. `goalStates` defaults to the solved state alone, and each must be reachable from it.
- * - `coordinates`: `{ [name]: { size, encode(state) } }`, which together identify a state
+ * - `coordinates`: `{ [name]: { size, encode(state) } }`, which together identify a state. `encode`
+ *   returns any number, and moves reach at most `size` different ones.
  * - `pruningGroups`: lists of one or two coordinate names, one list per pruning table
  * - `maxLength`: the greatest distance of any solvable state
  */
@@ -28,11 +47,16 @@ export function createCoordinateSearch(definition) {
   const getMoveTableKey = (name) => `moves:${name}`;
   const getPruningTableKey = (group) => `distances:${group.join('+')}`;
   const getGoalStates = ({ solvedState, goalStates = [solvedState] }) => goalStates;
-  const encodeState = (state) => names.map((name) => coordinates[name].encode(state));
+  const getEncodingTableKey = (name) => `encodings:${name}`;
 
-  function getPruningIndex(group, state) {
+  /** Returns -1 if no moves reach the encoding of `state`. */
+  function getValue(name, state, tables) {
+    return tables[getEncodingTableKey(name)].indexOf(coordinates[name].encode(state));
+  }
+
+  function getPruningIndex(group, state, tables) {
     return group.reduce(
-      (index, name) => index * coordinates[name].size + coordinates[name].encode(state),
+      (index, name) => index * coordinates[name].size + getValue(name, state, tables),
       0,
     );
   }
@@ -42,7 +66,9 @@ export function createCoordinateSearch(definition) {
     const tables = {};
     const moveTableJob = job.createSubjob(0, MOVE_TABLES_END_FRACTION);
     names.forEach((name, index) => {
-      tables[getMoveTableKey(name)] = buildMoveTable(coordinates[name], model, job);
+      const { encodings, moveTable } = buildDenseMoveTable(coordinates[name], model, job);
+      tables[getEncodingTableKey(name)] = encodings;
+      tables[getMoveTableKey(name)] = moveTable;
       moveTableJob.reportProgress((index + 1) / names.length);
     });
     const pruningJob = job.createSubjob(MOVE_TABLES_END_FRACTION, 1);
@@ -51,7 +77,7 @@ export function createCoordinateSearch(definition) {
         {
           moveTables: group.map((name) => tables[getMoveTableKey(name)]),
           moveCount: listMoves(model.turns).length,
-          goalIndices: getGoalStates(model).map((state) => getPruningIndex(group, state)),
+          goalIndices: getGoalStates(model).map((state) => getPruningIndex(group, state, tables)),
         },
         createStepJob(pruningJob, index, pruningGroups.length),
       );
@@ -65,6 +91,9 @@ export function createCoordinateSearch(definition) {
     const model = getModel();
     const moves = listMoves(model.turns);
     const tables = getTables(tableSet, job);
+    const getValues = (item) => names.map((name) => getValue(name, item, tables));
+    const start = getValues(state);
+    if (start.includes(-1)) return null;
     const problem = {
       moves,
       moveTables: names.map((name) => tables[getMoveTableKey(name)]),
@@ -72,8 +101,8 @@ export function createCoordinateSearch(definition) {
         distances: tables[getPruningTableKey(group)],
         coordinateIndices: group.map((name) => names.indexOf(name)),
       })),
-      start: encodeState(state),
-      goals: getGoalStates(model).map(encodeState),
+      start,
+      goals: getGoalStates(model).map(getValues),
       maxLength,
     };
     return searchIdaStar(problem, job)?.map((moveIndex) => moves[moveIndex].name) ?? null;

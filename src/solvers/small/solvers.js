@@ -1,34 +1,62 @@
 import { getPuzzle } from '../../puzzles/catalog';
-import { createRandomOrbit } from '../search/orbit';
+import { createRandomMoves } from '../../puzzles/randomMoves';
+import { createCube222Scramble, cube222Search } from './cube222';
+import { dinoSearch } from './dinoSearch';
 import { createPuzzleSearch } from './puzzleSearch';
-import { CUBE_222_SEARCH } from './searchDefinitions';
+import { createPyraminxScramble, findTipMoves, pyraminxSearch } from './pyraminx';
+import { IVY_SEARCH, SKEWB_DIAMOND_SEARCH, SKEWB_SEARCH, TOWER_SEARCH } from './searchDefinitions';
 
-const MOVING_CORNER_COUNT = 7;
-const MIN_SCRAMBLE_LENGTH = 4;
+// Each solver reads the stickers as pieces, encodes those as a few coordinates and runs IDA* with
+// exact distance tables over pairs of them, so every solution is a shortest one.
 
-const search = createPuzzleSearch(CUBE_222_SEARCH);
+/** Returns the solution that plays the moves of each stage in `movesByStageName` in order. */
+function joinStages(movesByStageName) {
+  const moves = [];
+  const stages = Object.entries(movesByStageName).map(([name, stageMoves]) => {
+    const start = moves.length;
+    moves.push(...stageMoves);
+    return { name, start, end: moves.length, skipped: stageMoves.length === 0 };
+  });
+  return { moves, stages };
+}
 
-function createScramble(random, job) {
-  const { permutation, orientation } = createRandomOrbit(MOVING_CORNER_COUNT, 3, random);
-  const corner = {
-    permutation: [...permutation, MOVING_CORNER_COUNT],
-    orientation: [...orientation, 0],
+function createSolver({ puzzleId, tableSet, solveState }, stageName) {
+  return {
+    puzzleId,
+    method: 'generic',
+    tableSets: [tableSet],
+    solve: ({ state }, job) => joinStages({ [stageName]: solveState(state, job) }),
   };
-  const moves = search.findMoves({ corner }, job);
-  if (moves.length < MIN_SCRAMBLE_LENGTH) return createScramble(random, job);
-  return getPuzzle('222').invertMoves(moves);
+}
+
+function createRandomMoveSolver(search, scrambleLength) {
+  return {
+    ...createSolver(search, 'Whole puzzle'),
+    scrambleTableSets: [],
+    createScramble: (random) =>
+      createRandomMoves(getPuzzle(search.puzzleId), scrambleLength, random),
+  };
 }
 
 export const cube222Solver = {
-  puzzleId: '222',
-  method: 'generic',
-  tableSets: [search.tableSet],
-  solve({ state }, job) {
-    const moves = search.solveState(state, job);
-    const stage = { name: 'Whole cube', start: 0, end: moves.length, skipped: moves.length === 0 };
-    return { moves, stages: [stage] };
-  },
-  createScramble,
+  ...createSolver(cube222Search, 'Whole cube'),
+  createScramble: createCube222Scramble,
 };
 
-export const solvers = [cube222Solver];
+const pyraminxSolver = {
+  ...createSolver(pyraminxSearch),
+  solve: ({ state }, job) =>
+    joinStages({ Tips: findTipMoves(state), Layers: pyraminxSearch.solveState(state, job) }),
+  scrambleTableSets: [],
+  createScramble: createPyraminxScramble,
+};
+
+export const solvers = [
+  cube222Solver,
+  pyraminxSolver,
+  createRandomMoveSolver(createPuzzleSearch(SKEWB_SEARCH), 25),
+  createRandomMoveSolver(createPuzzleSearch(SKEWB_DIAMOND_SEARCH), 20),
+  createRandomMoveSolver(createPuzzleSearch(IVY_SEARCH), 15),
+  createRandomMoveSolver(createPuzzleSearch(TOWER_SEARCH), 25),
+  createRandomMoveSolver(dinoSearch, 25),
+];
