@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import { createTimeline } from '../../components/playback/timeline';
+import PuzzlePicture from '../../components/PuzzlePicture';
+import Touchable from '../../components/Touchable';
+import { formatColorText } from '../../puzzles/palette';
+import { SPACING } from '../../theme/tokens';
+import { createExample } from './lessons';
+import { useHeldCube } from './useHeldCube';
+
+const PICTURE_TURN_FRACTION = 0.3;
+
+/** A lesson in the list, pictured by its first step. */
+export default function LessonRow({ lesson, lessonNumber, isDone, onPress }) {
+  const { puzzle, heldState, heldPalette } = useHeldCube();
+  const picture = useMemo(() => {
+    const example = createExample(lesson, lesson.steps[0], heldState);
+    const dimmedIndices = createTimeline({ puzzle, ...example }).getDimmedIndices(0);
+    return { state: example.state, move: example.moves[0], dimmedIndices };
+  }, [puzzle, lesson, heldState]);
+  const title = `${lessonNumber}. ${formatColorText(lesson.title, heldPalette)}`;
+
+  return (
+    <Touchable aria-label={isDone ? `${title}, done` : title} style={styles.row} onPress={onPress}>
+      <PuzzlePicture puzzle={puzzle} size={52} fraction={PICTURE_TURN_FRACTION} {...picture} />
+      <View style={styles.texts}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="secondary">{formatColorText(lesson.summary, heldPalette)}</AppText>
+      </View>
+      <Icon
+        name={isDone ? 'check-circle' : 'chevron-right'}
+        color={isDone ? 'success' : 'mutedText'}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap, paddingVertical: 2 },
+  texts: { flex: 1 },
+});
