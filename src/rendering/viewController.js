@@ -68,6 +68,12 @@ export function createViewController(puzzle) {
       animateTo(baseOrientation);
     },
 
+    /** `view` is `{ yaw, pitch }`, like a puzzle's `defaultView`. */
+    showView(view) {
+      baseOrientation = createOrientation(view);
+      animateTo(baseOrientation);
+    },
+
     showFace(faceCode) {
       baseOrientation = getFaceOrientation(
         puzzle.geometry.faces.find((face) => face.code === faceCode),

@@ -21,7 +21,14 @@ export default function PatternCard({ pattern }) {
   function openPlayer() {
     const state = puzzle.createSolvedState();
     navigation.navigate('Player', {
-      solution: { id: pattern.id, puzzleId: puzzle.id, state, method: 'generic', moves, stages: [] },
+      solution: {
+        id: pattern.id,
+        puzzleId: puzzle.id,
+        state,
+        method: 'generic',
+        moves,
+        stages: [],
+      },
       title: pattern.name,
       endLabel: pattern.name,
       offersReverse: true,
@@ -41,5 +48,10 @@ export default function PatternCard({ pattern }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', padding: SPACING.smallGap, paddingBottom: SPACING.gap },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    padding: SPACING.smallGap,
+    paddingBottom: SPACING.gap,
+  },
 });

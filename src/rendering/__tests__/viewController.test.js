@@ -27,6 +27,13 @@ it('moves the front face with a drag to the right and down', () => {
   expect(y).toBeLessThan(startY);
 });
 
+it('shows the bottom face in a view with a negative pitch', () => {
+  controller.showView({ yaw: 0, pitch: -0.6 });
+
+  jest.runAllTimers();
+  expect(getViewVector(controller, [0, -1, 0])[2]).toBeGreaterThan(0);
+});
+
 it('animates a reset to the default view', () => {
   controller.rotateBy(120, 40);
 
