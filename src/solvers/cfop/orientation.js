@@ -1,0 +1,13 @@
+import { CENTER_STICKERS, FACE_CODES } from '../cube/cubeLayout';
+
+/** The rotation that brings each face to the bottom, in order of preference. */
+export const ROTATIONS_TO_BOTTOM = { D: [], U: ['z2'], R: ['z'], L: ["z'"], F: ["x'"], B: ['x'] };
+
+export function getFaceColor({ stickers }, faceCode) {
+  return stickers[CENTER_STICKERS[FACE_CODES.indexOf(faceCode)]];
+}
+
+/** Returns the rotation that brings the centre of `colorCode` to the bottom. */
+export function findRotationToBottom(state, colorCode) {
+  return ROTATIONS_TO_BOTTOM[FACE_CODES.find((code) => getFaceColor(state, code) === colorCode)];
+}
