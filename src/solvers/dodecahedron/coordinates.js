@@ -1,0 +1,75 @@
+import { rankOrientation } from '../search/coordinates';
+import { buildMoveTable } from '../search/moveTable';
+
+/**
+ * A coordinate is `{ homes, size, encode }`. It follows the stickers that belong at `homes`, and
+ * `encode` maps their locations to an integer below `size`, which is 0 when they are solved.
+ */
+
+/** Returns every location that `subgroup` can move the sticker at `home` to, `home` first. */
+function listReachableLocations({ turns }, home) {
+  const reachedLocations = [home];
+  for (const location of reachedLocations) {
+    for (const turn of turns) {
+      const [nextLocation] = turn.apply([location]);
+      if (!reachedLocations.includes(nextLocation)) reachedLocations.push(nextLocation);
+    }
+  }
+  return reachedLocations;
+}
+
+/** Returns the coordinate of the position and orientation of one piece. */
+export function createPieceCoordinate(subgroup, { stickerIndices: [home] }) {
+  const reachableLocations = listReachableLocations(subgroup, home);
+  return {
+    homes: [home],
+    size: reachableLocations.length,
+    encode: (locations) => reachableLocations.indexOf(locations[0]),
+  };
+}
+
+/**
+ * Returns the coordinate of which edge positions of `subgroup` hold a flipped edge. `nextSubgroup`
+ * must be unable to flip one: the stickers that it exchanges define the unflipped side.
+ */
+export function createFlipCoordinate(subgroup, nextSubgroup) {
+  const isEdge = ({ kind }) => kind === 'edge';
+  const [firstHome] = nextSubgroup.pieces.find(isEdge).stickerIndices;
+  const unflippedSides = listReachableLocations(nextSubgroup, firstHome);
+  const homes = subgroup.pieces
+    .filter(isEdge)
+    .map(({ stickerIndices: [first, second] }) =>
+      unflippedSides.includes(second) ? second : first,
+    );
+  const listFlips = (locations) => homes.map((home) => (locations.includes(home) ? 0 : 1));
+  return {
+    homes,
+    size: 2 ** (homes.length - 1),
+    encode: (locations) => rankOrientation(listFlips(locations), 2),
+  };
+}
+
+/** Returns the value of `coordinate` in the state `locations`. */
+export function readCoordinate({ homes, encode }, locations) {
+  return encode(homes.map((home) => locations[home]));
+}
+
+export function buildCoordinateMoveTable(coordinate, { turns }, job) {
+  return buildMoveTable(coordinate, { solvedState: coordinate.homes, turns }, job);
+}
+
+/** Returns the move table of `firstValue * secondSize + secondValue`, which must fit in 16 bits. */
+export function combineMoveTables(firstMoves, secondMoves, moveCount) {
+  const secondLength = secondMoves.length;
+  const secondSize = secondLength / moveCount;
+  const table = new Uint16Array(firstMoves.length * secondSize);
+  let entry = 0;
+  for (let firstRow = 0; firstRow < firstMoves.length; firstRow += moveCount) {
+    for (let secondRow = 0; secondRow < secondLength; secondRow += moveCount) {
+      for (let move = 0; move < moveCount; move++) {
+        table[entry++] = firstMoves[firstRow + move] * secondSize + secondMoves[secondRow + move];
+      }
+    }
+  }
+  return table;
+}
