@@ -26,7 +26,8 @@ function buildDenseMoveTable({ size, encode }, model, job) {
   if (valuesByEncoding.size > size) {
     throw new RangeError(`coordinate has ${valuesByEncoding.size} values, but its size is ${size}`);
   }
-  return { encodings: Float64Array.from(valuesByEncoding.keys()), moveTable };
+  // Hermes reads an iterator passed to `Float64Array.from` as empty.
+  return { encodings: new Float64Array([...valuesByEncoding.keys()]), moveTable };
 }
 
 /**

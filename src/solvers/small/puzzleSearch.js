@@ -5,7 +5,7 @@ import { memoize } from '../../puzzles/memoize';
 import { createCoordinateSearch } from '../search/coordinateSearch';
 import { multiplyPieceStates, readPieceState } from './pieceState';
 
-const TABLE_VERSION = 2;
+const TABLE_VERSION = 3;
 
 /** Returns, for each move group, the index of the first one that turns about the same line. */
 function getAxisIndices(puzzle, moveGroups) {

@@ -81,6 +81,7 @@ export const TOWER_SEARCH = {
     edges: createPositionCoordinate('edge', [0, 1], 6),
   },
   pruningGroups: [
+    ['topCorners', 'bottomCorners'],
     ['topCorners', 'edges'],
     ['bottomCorners', 'edges'],
   ],
