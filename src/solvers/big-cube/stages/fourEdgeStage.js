@@ -1,0 +1,209 @@
+/**
+ * Second stage of an edge pass: pairs any four edges and puts them in the equator, and brings the
+ * side centers to where the last stage can solve them.
+ *
+ * Each candidate offers its most promising sets of four edges as roots. A state is the indices of
+ * those edges, in ascending order, then the front and right center indices.
+ */
+import { memoize } from '../../../puzzles/memoize';
+import { createRange } from '../../search/coordinates';
+import { listMoveIndices } from '../blockMoves';
+import {
+  getEdgeSlots,
+  listFourEdgeMoves,
+  listLastEdgeMoves,
+  listMidgeTargets,
+  listWingTargets,
+} from '../edgeSlots';
+import { getBitCounts } from '../masks';
+import { listRingOrbits } from '../slots';
+import { readCenterIndex } from '../tables/centerCoordinate';
+import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
+import { buildPairCosts, getCost } from '../tables/costTables';
+import { defineTableSet, readTables } from '../tables/tableSets';
+import { createCoordinateMover, createStage, listLowestIndices } from './createStage';
+import { buildRingCoordinate, getPassName, readOrientedEdges, scaleMoves } from './edgePass';
+
+const EDGE_COUNT = 12;
+const CHOSEN_EDGE_COUNT = 4;
+const EDGE_PAIR_COUNT = 6;
+const MAX_EDGE_PAIR_DISTANCE = 7;
+const MAX_CENTER_DISTANCE = 6;
+const RIGHT_CENTER_WEIGHT = 1.5;
+/** A set's cost is rounded down by this many bits, so that it fits a byte. */
+const SET_COST_SHIFT = 4;
+
+// An edge's key is the slots of its pieces, five bits each.
+const SLOT_BIT_COUNT = 5;
+const SLOT_MASK = 0b11111;
+
+function packEdge({ high, low, midge }, hasMidges) {
+  return high | (low << SLOT_BIT_COUNT) | (hasMidges ? midge << (2 * SLOT_BIT_COUNT) : 0);
+}
+
+function createBuilders(hasMidges) {
+  const moves = listFourEdgeMoves();
+  const wingTargets = listWingTargets(moves);
+  const midgeTargets = listMidgeTargets(moves);
+  const goalMoveIndices = listMoveIndices(moves, listLastEdgeMoves());
+  const centerOptions = { goalMoveIndices, maxDistance: MAX_CENTER_DISTANCE };
+  const { equatorSlots, partnerSlots } = getEdgeSlots();
+  const [solvedKey, otherSolvedKey] = equatorSlots.map((slot) =>
+    packEdge({ high: slot, low: partnerSlots[slot], midge: slot }, hasMidges),
+  );
+
+  function getNextKey(key, moveIndex) {
+    const high = wingTargets[moveIndex][key & SLOT_MASK];
+    const low = wingTargets[moveIndex][(key >> SLOT_BIT_COUNT) & SLOT_MASK];
+    const midge = midgeTargets[moveIndex][key >> (2 * SLOT_BIT_COUNT)];
+    return packEdge({ high, low, midge }, hasMidges);
+  }
+
+  return {
+    edge: (job) => buildCoordinate({ solvedKey, moves, getNextKey }, job),
+    front: (job) => buildRingCoordinate({ hasMidges, faceCodes: 'F', moves }, job),
+    right: (job) => buildRingCoordinate({ hasMidges, faceCodes: 'R', moves }, job),
+    edgeCosts(job, { edge }) {
+      const solvedIndex = findKeyIndex(edge, otherSolvedKey);
+      const options = { goalMoveIndices, solvedIndex, maxDistance: MAX_EDGE_PAIR_DISTANCE };
+      return buildPairCosts([edge, edge], options, job);
+    },
+    frontCosts: (job, { front, edge }) => buildPairCosts([front, edge], centerOptions, job),
+    rightCosts: (job, { right, edge }) => buildPairCosts([right, edge], centerOptions, job),
+  };
+}
+
+const getTableSet = memoize((hasMidges) =>
+  defineTableSet({
+    id: `four-edges-${getPassName(hasMidges)}`,
+    version: 1,
+    createBuilders: () => createBuilders(hasMidges),
+  }),
+);
+
+export function planFourEdgeStage(pass) {
+  const tableSet = getTableSet(pass.hasMidges);
+  return {
+    tableSets: [tableSet],
+    createStage: () => createFourEdgeStage(pass, readTables(tableSet)),
+  };
+}
+
+/** Sorts the edge indices of `state` in place, so that equivalent states have the same hash. */
+function sortEdges(state) {
+  for (let index = 1; index < CHOSEN_EDGE_COUNT; index++) {
+    const edge = state[index];
+    let position = index;
+    for (; position > 0 && state[position - 1] > edge; position--) {
+      state[position] = state[position - 1];
+    }
+    state[position] = edge;
+  }
+  return state;
+}
+
+/** Lists every set of four out of the twelve edges, each in ascending order. */
+const listEdgeSets = memoize(() => {
+  const bitCounts = getBitCounts();
+  return createRange(2 ** EDGE_COUNT)
+    .filter((mask) => bitCounts[mask] === CHOSEN_EDGE_COUNT)
+    .map((mask) => createRange(EDGE_COUNT).filter((edge) => (mask & (1 << edge)) !== 0));
+});
+
+/** Returns the sum of `pairCosts[a][b]` within each set, in the order of `listEdgeSets`. */
+function computeSetCosts(pairCosts) {
+  const setCosts = new Uint8Array(listEdgeSets().length);
+  let setIndex = 0;
+  for (let first = 0; first < EDGE_COUNT; first++) {
+    const firstCosts = pairCosts[first];
+    for (let second = 0; second < first; second++) {
+      const secondCosts = pairCosts[second];
+      for (let third = 0; third < second; third++) {
+        const thirdCosts = pairCosts[third];
+        const threeEdgeCost = firstCosts[second] + firstCosts[third] + secondCosts[third];
+        for (let fourth = 0; fourth < third; fourth++) {
+          const addedCost = firstCosts[fourth] + secondCosts[fourth] + thirdCosts[fourth];
+          setCosts[setIndex++] = (threeEdgeCost + addedCost) >> SET_COST_SHIFT;
+        }
+      }
+    }
+  }
+  return setCosts;
+}
+
+function createRootLister(pass, { edge, front, right, edgeCosts }) {
+  const ringOrbits = listRingOrbits(pass.size, pass.layer);
+  const rowLength = edge.keys.length;
+  const edgeSets = listEdgeSets();
+  const maxSetCost = (EDGE_PAIR_COUNT * getCost(MAX_EDGE_PAIR_DISTANCE + 1)) >> SET_COST_SHIFT;
+  const possibleCosts = createRange(maxSetCost + 1);
+
+  return function listRootStates({ stickers }, quota) {
+    const frontIndex = readCenterIndex(front, stickers, ringOrbits, 'F');
+    const rightIndex = readCenterIndex(right, stickers, ringOrbits, 'R');
+    const edges = readOrientedEdges(stickers, pass).map((slots) =>
+      findKeyIndex(edge, packEdge(slots, pass.hasMidges)),
+    );
+    const pairCosts = edges.map((row) => edges.map((other) => edgeCosts[row * rowLength + other]));
+    return listLowestIndices(computeSetCosts(pairCosts), quota, possibleCosts).map((setIndex) =>
+      sortEdges(edgeSets[setIndex].map((index) => edges[index]).concat(frontIndex, rightIndex)),
+    );
+  };
+}
+
+function createFourEdgeStage(pass, tables) {
+  const { edge, front, right, edgeCosts, frontCosts, rightCosts } = tables;
+  const moves = scaleMoves(listFourEdgeMoves(), pass);
+  const columnCount = moves.length + 1;
+  const rowLength = edge.keys.length;
+  const edgeMoves = edge.transitions;
+  const frontMoves = front.transitions;
+  const rightMoves = right.transitions;
+  const moveCoordinates = createCoordinateMover([edge, edge, edge, edge, front, right], moves);
+
+  // The score covers each two edges together, and each edge with each set of centers.
+  function scoreChildren(state, moveIndices, scores) {
+    const firstRow = state[0] * columnCount;
+    const secondRow = state[1] * columnCount;
+    const thirdRow = state[2] * columnCount;
+    const fourthRow = state[3] * columnCount;
+    const frontRow = state[4] * columnCount;
+    const rightRow = state[5] * columnCount;
+    for (let index = 0, count = moveIndices.length; index < count; index++) {
+      const move = moveIndices[index];
+      const first = edgeMoves[firstRow + move];
+      const second = edgeMoves[secondRow + move];
+      const third = edgeMoves[thirdRow + move];
+      const fourth = edgeMoves[fourthRow + move];
+      const firstOffset = first * rowLength;
+      const secondOffset = second * rowLength;
+      const frontOffset = frontMoves[frontRow + move] * rowLength;
+      const rightOffset = rightMoves[rightRow + move] * rowLength;
+      const edgeCost =
+        edgeCosts[firstOffset + second] +
+        edgeCosts[firstOffset + third] +
+        edgeCosts[firstOffset + fourth] +
+        edgeCosts[secondOffset + third] +
+        edgeCosts[secondOffset + fourth] +
+        edgeCosts[third * rowLength + fourth];
+      const frontCost =
+        frontCosts[frontOffset + first] +
+        frontCosts[frontOffset + second] +
+        frontCosts[frontOffset + third] +
+        frontCosts[frontOffset + fourth];
+      const rightCost =
+        rightCosts[rightOffset + first] +
+        rightCosts[rightOffset + second] +
+        rightCosts[rightOffset + third] +
+        rightCosts[rightOffset + fourth];
+      scores[index] = edgeCost + frontCost + RIGHT_CENTER_WEIGHT * rightCost;
+    }
+  }
+
+  return createStage({
+    moves,
+    listRootStates: createRootLister(pass, tables),
+    applyMove: (state, moveIndex) => sortEdges(moveCoordinates(state, moveIndex)),
+    scoreChildren,
+  });
+}

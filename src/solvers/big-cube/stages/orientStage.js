@@ -1,0 +1,180 @@
+/**
+ * First stage of an edge pass: puts one wing of every edge in a high slot and the other in a low one
+ * (see edgeSlots.js), with any midge facing to match. It also brings the front and back centers to
+ * where the next stage can solve them.
+ *
+ * Either wing of an edge may be the high one. A labeling is such a choice for all twelve edges, and
+ * each candidate offers its most promising labelings as roots. A state is the mask of the wings
+ * labeled high, the center index and, with midges, the index of the midge sides labeled high.
+ */
+import { memoize } from '../../../puzzles/memoize';
+import { createRange } from '../../search/coordinates';
+import { listMoveIndices } from '../blockMoves';
+import {
+  getEdgeSlots,
+  listFourEdgeMoves,
+  listMidgeTargets,
+  listOrientMoves,
+  listWingTargets,
+} from '../edgeSlots';
+import { createMask, createMaskMoves, getBitCounts, getRanking, moveMask } from '../masks';
+import { listRingOrbits, SLOT_COUNT } from '../slots';
+import { readCenterIndex } from '../tables/centerCoordinate';
+import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
+import { buildMaskCosts, buildSingleCosts, getCost } from '../tables/costTables';
+import { defineTableSet, readTables } from '../tables/tableSets';
+import { createStage, listLowestIndices } from './createStage';
+import { buildRingCoordinate, getPassName, readWingSlots, scaleMoves } from './edgePass';
+
+const CENTER_FACE = 'F';
+const MAX_WING_DISTANCE = 7;
+/** Far enough to fill the small center and midge tables. */
+const MAX_SMALL_TABLE_DISTANCE = 14;
+/** Only labelings that differ from the solved one on an even number of edges can be solved. */
+const LABELING_COUNT = 2 ** 11;
+
+const WING_WEIGHT = 3;
+const CENTER_WEIGHT = 2;
+const MIDGE_WEIGHT = 2;
+/** The cost of a slot in which the wing and the midge side have different labels. */
+const MISMATCH_WEIGHT = 20;
+
+const createWingMoves = () => createMaskMoves(listWingTargets(listOrientMoves()));
+
+const WING_TABLE_SET = defineTableSet({
+  id: 'wing-orientation',
+  version: 1,
+  createBuilders: () => ({
+    wingCosts(job) {
+      const goalMask = getEdgeSlots().highMask;
+      const maxDistance = MAX_WING_DISTANCE;
+      return buildMaskCosts({ maskMoves: createWingMoves(), goalMask, maxDistance }, job);
+    },
+  }),
+});
+
+function createBuilders(hasMidges) {
+  const moves = listOrientMoves();
+  const maxDistance = MAX_SMALL_TABLE_DISTANCE;
+  const goalMoveIndices = listMoveIndices(moves, listFourEdgeMoves());
+  const centerBuilders = {
+    centers: (job) => buildRingCoordinate({ hasMidges, faceCodes: CENTER_FACE, moves }, job),
+    centerCosts: (job, { centers }) =>
+      buildSingleCosts(centers, { goalMoveIndices, maxDistance }, job),
+  };
+  if (!hasMidges) return centerBuilders;
+
+  const midgeMoves = createMaskMoves(listMidgeTargets(moves));
+  const getNextKey = (mask, moveIndex) => moveMask(midgeMoves, mask, moveIndex);
+  const solvedKey = getEdgeSlots().highMask;
+  return {
+    ...centerBuilders,
+    midges: (job) => buildCoordinate({ solvedKey, moves, getNextKey }, job),
+    midgeCosts: (job, { midges }) => buildSingleCosts(midges, { maxDistance }, job),
+  };
+}
+
+const getTableSet = memoize((hasMidges) =>
+  defineTableSet({
+    id: `orient-${getPassName(hasMidges)}`,
+    version: 1,
+    createBuilders: () => createBuilders(hasMidges),
+  }),
+);
+
+export function planOrientStage(pass) {
+  const tableSet = getTableSet(pass.hasMidges);
+  return {
+    tableSets: [WING_TABLE_SET, tableSet],
+    createStage: () =>
+      createOrientStage(pass, {
+        ...readTables(WING_TABLE_SET),
+        ...readTables(tableSet),
+        ...getRanking(getEdgeSlots().highMask),
+        wingMoves: createWingMoves(),
+      }),
+  };
+}
+
+/** Returns the mask of each labeling, given the current slot of the piece that each slot labels. */
+function listLabelingMasks(pieceSlots) {
+  const { highSlots, partnerSlots } = getEdgeSlots();
+  const edgeMasks = highSlots.map((slot) =>
+    createMask([pieceSlots[slot], pieceSlots[partnerSlots[slot]]]),
+  );
+  // Relabeling the last edge along with each other one keeps the number of changes even.
+  const lastEdgeMask = edgeMasks.pop();
+  const masks = new Int32Array(LABELING_COUNT);
+  masks[0] = createMask(highSlots.map((slot) => pieceSlots[slot]));
+  edgeMasks.forEach((edgeMask, edge) => {
+    const change = edgeMask ^ lastEdgeMask;
+    const count = 1 << edge;
+    for (let index = 0; index < count; index++) masks[count + index] = masks[index] ^ change;
+  });
+  return masks;
+}
+
+function createRootLister(pass, { wingCosts, lowRanks, highRanks, centers, midges }) {
+  const ringOrbits = listRingOrbits(pass.size, pass.layer);
+  const possibleCosts = createRange(MAX_WING_DISTANCE + 2).map(getCost);
+  const midgeMasks = listLabelingMasks(createRange(SLOT_COUNT));
+  const labelingCosts = new Uint8Array(LABELING_COUNT);
+
+  return function listRootStates({ stickers }, quota) {
+    const center = readCenterIndex(centers, stickers, ringOrbits, CENTER_FACE);
+    const wingMasks = listLabelingMasks(readWingSlots(stickers, pass));
+    for (let labeling = 0; labeling < LABELING_COUNT; labeling++) {
+      const mask = wingMasks[labeling];
+      labelingCosts[labeling] = wingCosts[highRanks[mask >> 12] + lowRanks[mask & 0xfff]];
+    }
+    return listLowestIndices(labelingCosts, quota, possibleCosts).map((labeling) =>
+      midges
+        ? [wingMasks[labeling], center, findKeyIndex(midges, midgeMasks[labeling])]
+        : [wingMasks[labeling], center],
+    );
+  };
+}
+
+function createOrientStage(pass, tables) {
+  const { wingMoves, wingCosts, lowRanks, highRanks, centerCosts, midges, midgeCosts } = tables;
+  const moves = scaleMoves(listOrientMoves(), pass);
+  const columnCount = moves.length + 1;
+  const centerMoves = tables.centers.transitions;
+  const midgeMoves = midges?.transitions;
+  const midgeMasks = midges?.keys;
+  const bitCounts = getBitCounts();
+  const getMovedMask = moveMask;
+
+  function applyMove(state, moveIndex) {
+    const wings = getMovedMask(wingMoves, state[0], moveIndex);
+    const center = centerMoves[state[1] * columnCount + moveIndex];
+    if (!midges) return [wings, center];
+    return [wings, center, midgeMoves[state[2] * columnCount + moveIndex]];
+  }
+
+  function scoreChildren(state, moveIndices, scores) {
+    const wingLow = wingMoves.low[state[0] & 0xff];
+    const wingMiddle = wingMoves.middle[(state[0] >> 8) & 0xff];
+    const wingHigh = wingMoves.high[state[0] >> 16];
+    const centerRow = state[1] * columnCount;
+    const midgeRow = midges ? state[2] * columnCount : 0;
+    for (let index = 0, count = moveIndices.length; index < count; index++) {
+      const move = moveIndices[index];
+      const wings = wingLow[move] | wingMiddle[move] | wingHigh[move];
+      let score =
+        WING_WEIGHT * wingCosts[highRanks[wings >> 12] + lowRanks[wings & 0xfff]] +
+        CENTER_WEIGHT * centerCosts[centerMoves[centerRow + move]];
+      if (midges) {
+        const midge = midgeMoves[midgeRow + move];
+        const difference = wings ^ midgeMasks[midge];
+        score +=
+          MIDGE_WEIGHT * midgeCosts[midge] +
+          MISMATCH_WEIGHT * (bitCounts[difference & 0xfff] + bitCounts[difference >> 12]);
+      }
+      scores[index] = score;
+    }
+  }
+
+  const listRootStates = createRootLister(pass, tables);
+  return createStage({ moves, listRootStates, applyMove, scoreChildren });
+}
