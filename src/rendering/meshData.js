@@ -1,75 +1,51 @@
-import { ShapeUtils, Vector2 } from 'three';
-import { createStickerOutline, flattenPolygon, getPolygonNormal } from './planes';
-import { flattenCorners, isConvex } from './polygons';
-
-// Stickers lie this part of the shape's radius above the body, to pass the depth test.
-const STICKER_ELEVATION = 0.002;
+import { getPieceMesh } from './pieceMesh';
 
 const meshDataByShape = new WeakMap();
 
-/** Returns the vertex indices of the triangles that fill a counter-clockwise 2D polygon. */
-function triangulatePolygon(points) {
-  if (!isConvex(points)) {
-    const contour = points.map(([x, y]) => new Vector2(x, y));
-    return ShapeUtils.triangulateShape(contour, []).flat();
+function copyIndices(source, firstVertex, target) {
+  for (let offset = source.length - 1; offset >= 0; offset--) {
+    target[offset] = firstVertex + source[offset];
   }
-  const indices = [];
-  for (let index = 2; index < points.length; index++) indices.push(0, index - 1, index);
-  return indices;
 }
 
 function createMeshData(shape) {
-  const positions = [];
-  const normals = [];
-  const indices = [];
+  const meshes = shape.pieces.map((piece) => getPieceMesh(piece, shape));
+  const sumLengths = (name) => meshes.reduce((sum, mesh) => sum + mesh[name].length, 0);
+  const positions = new Float32Array(sumLengths('positions'));
+  const normals = new Float32Array(positions.length);
+  const indices = new Uint32Array(sumLengths('indices'));
   const pieces = [];
   const stickers = [];
-  const elevation = shape.radius * STICKER_ELEVATION;
-  const getVertexCount = () => positions.length / 3;
+  let vertexCount = 0;
+  let indexCount = 0;
 
-  function addPolygon(vertices, points, normal) {
-    const firstVertex = getVertexCount();
-    for (const index of triangulatePolygon(points)) indices.push(firstVertex + index);
-    for (const vertex of vertices) {
-      positions.push(vertex[0], vertex[1], vertex[2]);
-      normals.push(normal[0], normal[1], normal[2]);
-    }
-  }
-
-  function addSticker(sticker) {
-    const { corners, center, inradius, toSpace } = createStickerOutline(sticker, shape, elevation);
-    const outline = flattenCorners(corners);
-    const firstVertex = getVertexCount();
-    addPolygon(outline.map(toSpace), outline, sticker.normal);
-    const endVertex = getVertexCount();
-    stickers.push({ sticker, firstVertex, endVertex, center: toSpace(center), inradius });
-  }
-
-  for (const piece of shape.pieces) {
-    const firstVertex = getVertexCount();
+  meshes.forEach((mesh, pieceIndex) => {
+    const firstVertex = vertexCount;
     const firstSticker = stickers.length;
-    for (const polygon of piece.bodyPolygons) {
-      const normal = getPolygonNormal(polygon);
-      addPolygon(polygon, flattenPolygon(polygon, normal).points, normal);
-    }
-    piece.stickers.forEach(addSticker);
-    const endVertex = getVertexCount();
-    pieces.push({ firstVertex, endVertex, firstSticker, endSticker: stickers.length });
-  }
+    positions.set(mesh.positions, 3 * firstVertex);
+    normals.set(mesh.normals, 3 * firstVertex);
+    copyIndices(mesh.indices, firstVertex, indices.subarray(indexCount));
+    mesh.stickerRanges.forEach((range, position) => {
+      stickers.push({
+        sticker: shape.pieces[pieceIndex].stickers[position],
+        firstVertex: firstVertex + range.firstVertex,
+        endVertex: firstVertex + range.endVertex,
+        center: range.center,
+        inradius: range.inradius,
+      });
+    });
+    vertexCount += mesh.positions.length / 3;
+    indexCount += mesh.indices.length;
+    pieces.push({ firstVertex, endVertex: vertexCount, firstSticker, endSticker: stickers.length });
+  });
 
-  return {
-    positions: new Float32Array(positions),
-    normals: new Float32Array(normals),
-    indices: new Uint32Array(indices),
-    vertexCount: getVertexCount(),
-    pieces,
-    stickers,
-  };
+  return { positions, normals, indices, vertexCount, pieces, stickers };
 }
 
 /**
  * Returns the triangles of a whole shape. Each piece and each sticker owns one range of vertices,
- * so changing its motion or colour is a single `fill`.
+ * so changing its motion or colour is a single `fill`. A new shape only copies the pieces that it
+ * shares with an earlier one.
  */
 export function getMeshData(shape) {
   if (!meshDataByShape.has(shape)) meshDataByShape.set(shape, createMeshData(shape));

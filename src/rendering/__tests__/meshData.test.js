@@ -1,3 +1,4 @@
+import { createRotationPose, posePiece } from '../../puzzles/geometry/pose';
 import { getCrossProduct, subtractVectors } from '../../puzzles/geometry/vector';
 import { getMeshData } from '../meshData';
 
@@ -21,4 +22,25 @@ it('fills a concave polygon with outward triangles that do not overlap', () => {
   });
   expect(Math.min(...areas)).toBeGreaterThanOrEqual(0);
   expect(areas.reduce((sum, area) => sum + area)).toBeCloseTo(3);
+});
+
+describe('a posed piece', () => {
+  const template = {
+    bodyPolygons: [L_SHAPE],
+    stickers: [{ index: 0, polygon: L_SHAPE, normal: [0, 0, 1] }],
+  };
+  const pose = createRotationPose({ axis: [0, 1, 0], angle: Math.PI / 2, origin: [1, 0, 0] });
+  const piece = posePiece(template, pose, [7]);
+  const { bodyPolygons, stickers } = piece;
+  const posedData = getMeshData({ radius: 3, pieces: [piece] });
+
+  it.each(['positions', 'normals'])('has the %s of the same piece triangulated anew', (name) => {
+    const expectedData = getMeshData({ radius: 3, pieces: [{ bodyPolygons, stickers }] });
+
+    expect([...posedData[name]]).toEqual([...expectedData[name]].map((x) => expect.closeTo(x, 4)));
+  });
+
+  it('takes its own sticker indices', () => {
+    expect(posedData.stickers[0].sticker.index).toBe(7);
+  });
 });
