@@ -14,3 +14,7 @@ const KIND_NAMES = { center: 'centre', axial: 'corner' };
 export function getKindName(kind) {
   return KIND_NAMES[kind] ?? kind;
 }
+
+export function formatMoveCount(moveCount) {
+  return `${moveCount} ${moveCount === 1 ? 'move' : 'moves'}`;
+}

@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
 import IconButton from '../../components/IconButton';
 import TopBar from '../../components/TopBar';
+import { formatMoveCount } from '../../puzzles/text';
 import NotationDialog from './NotationDialog';
-import { formatMoveCount } from './playerText';
 
 function PlayerHeader({ title, timeline, viewController, onOpenHelp }) {
   const { puzzle, moveCounts } = timeline;

@@ -1,5 +1,6 @@
 import METHODS from '../../data/methods.json';
 import { formatColorText } from '../../puzzles/palette';
+import { formatMoveCount } from '../../puzzles/text';
 
 const CUBE_FACE_COUNT = 6;
 
@@ -9,10 +10,6 @@ export function getPuzzleNoun(puzzle) {
 
 export function getMethodTitle(method) {
   return METHODS[method]?.name ?? 'Solution';
-}
-
-export function formatMoveCount(moveCount) {
-  return `${moveCount} ${moveCount === 1 ? 'move' : 'moves'}`;
 }
 
 export function formatStageLabel({ name, detail }, palette) {
