@@ -104,20 +104,15 @@ export function createPersistence({ storage, createId, onStatusChange }) {
     );
   }
 
-  async function removeKeys(keys) {
-    // AsyncStorage throws for an empty list.
-    if (keys.length > 0) await storage.multiRemove(keys);
-  }
-
   /** Rejects if the storage does. */
   function removeValues(keys) {
-    return enqueueInGeneration(generation, () => removeKeys(keys));
+    return enqueueInGeneration(generation, () => storage.multiRemove(keys));
   }
 
   /** Removes every key, locked and recovery keys included. Rejects if the storage does. */
   function removeAllValues() {
     return enqueueTask(async () => {
-      await removeKeys(await storage.getAllKeys());
+      await storage.multiRemove(await storage.getAllKeys());
       pendingWrites.clear();
       lockedKeys.clear();
       generation++;

@@ -2,6 +2,8 @@ import { MAX_SOLVE_MS, PENALTIES } from './results';
 
 /** The longest scramble or note. It keeps every stored chunk below Android's read limit. */
 export const MAX_TEXT_LENGTH = 20000;
+/** The longest note that can be typed. */
+export const MAX_NOTE_LENGTH = 500;
 
 // The form of `Date.toISOString`, in which text order is date order.
 const TIMESTAMP_PATTERN =

@@ -1,1 +1,7 @@
-export const timerFeature = { screens: {} };
+import TimerScreen from './TimerScreen';
+import TimerTile from './TimerTile';
+
+export const timerFeature = {
+  Tile: TimerTile,
+  screens: { Timer: { component: TimerScreen, options: { gestureEnabled: false } } },
+};

@@ -1,3 +1,4 @@
+import { listPuzzles } from '../../puzzles/catalog';
 import { parseMap } from '../storedFormat';
 
 const DEFAULT_PUZZLE_ID = '333';
@@ -8,7 +9,7 @@ export const timerDocument = {
   migrations: [],
 
   parse: (data, reportInvalid) => ({
-    puzzleId: typeof data?.puzzleId === 'string' ? data.puzzleId : DEFAULT_PUZZLE_ID,
+    puzzleId: listPuzzles().find(({ id }) => id === data?.puzzleId)?.id ?? DEFAULT_PUZZLE_ID,
     sessionIds: parseMap(data?.sessionIds, (id) => typeof id === 'string', reportInvalid),
   }),
 

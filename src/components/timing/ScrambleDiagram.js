@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import PuzzleDiagram from '../PuzzleDiagram';
+
+/** Draws a scrambled `state` across the available width. A null `state` leaves the space empty. */
+export default function ScrambleDiagram({ puzzle, state, height }) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      role="img"
+      aria-label="The scrambled puzzle"
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {state && width > 0 && (
+        <View style={styles.drawing}>
+          <PuzzleDiagram puzzle={puzzle} state={state} width={width} height={height} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ drawing: { position: 'absolute', pointerEvents: 'none' } });

@@ -1,0 +1,89 @@
+import { computeCurrentAverageMs, computeRollingAverages, findLowestIndex } from './averages';
+import { getResultMs, roundAverageMs } from './results';
+import { selectSolves } from './timeEntry';
+
+const RECORD_SIZES = { ao5: 5, ao12: 12 };
+const RECENT_COUNT = 12;
+const EMPTY_RECORDS = { count: 0, recent: [], best: { single: null, ao5: null, ao12: null } };
+
+function getLowest(previousMs, values) {
+  const lowestMs = values[findLowestIndex(values)];
+  if (lowestMs === undefined) return previousMs;
+  return Math.min(previousMs ?? lowestMs, lowestMs);
+}
+
+/** Returns `{ count, recent, best }` after `newSolves`, without reading the earlier solves again. */
+function extendRecords(records, newSolves) {
+  const solves = records.recent.concat(newSolves);
+  const results = solves.map(getResultMs);
+  const best = { single: getLowest(records.best.single, results) };
+  for (const [name, size] of Object.entries(RECORD_SIZES)) {
+    const lowestMs = getLowest(records.best[name], computeRollingAverages(results, size));
+    best[name] = lowestMs === null ? null : roundAverageMs(lowestMs);
+  }
+  return { count: records.count + newSolves.length, recent: solves.slice(-RECENT_COUNT), best };
+}
+
+function countCommonEntries(first, second, maxCount) {
+  let count = 0;
+  while (count < maxCount && first[count] === second[count]) count++;
+  return count;
+}
+
+/** Returns the latest solve's `{ single, ao5, ao12 }`. */
+function getCurrentResults({ recent }) {
+  return {
+    single: recent.length > 0 ? getResultMs(recent.at(-1)) : null,
+    ao5: computeCurrentAverageMs(recent, RECORD_SIZES.ao5),
+    ao12: computeCurrentAverageMs(recent, RECORD_SIZES.ao12),
+  };
+}
+
+/** The first result of a kind beats nothing, so it is not listed. */
+function listBeatenRecords(results, { best }) {
+  return Object.keys(results).filter(
+    (name) => results[name] !== null && best[name] !== null && results[name] < best[name],
+  );
+}
+
+/**
+ * Returns `summarize(times, latestEntry?)`, which gives the Timer's figures for one session:
+ * `{ count, bestMs, ao5Ms, ao12Ms }`, and in `puzzleRecords` and `sessionRecords` the names of the
+ * records that `latestEntry` beat. It caches the records before `latestEntry`, so that recording
+ * or editing that entry does not process the history again.
+ */
+export function createSessionSummarizer({ puzzleId, sessionId }) {
+  const emptyCache = { times: [], length: 0, puzzle: EMPTY_RECORDS, session: EMPTY_RECORDS };
+  let cache = emptyCache;
+
+  function updateCache(times, length) {
+    const isReusable =
+      cache.length <= length &&
+      countCommonEntries(cache.times, times, cache.length) === cache.length;
+    const base = isReusable ? cache : emptyCache;
+    const solves = selectSolves(times.slice(base.length, length), { puzzleId });
+    const sessionSolves = selectSolves(solves, { puzzleId, sessionId });
+    const puzzle = extendRecords(base.puzzle, solves);
+    const isSameList = base.session === base.puzzle && sessionSolves.length === solves.length;
+    const session = isSameList ? puzzle : extendRecords(base.session, sessionSolves);
+    cache = { times, length, puzzle, session };
+  }
+
+  return function summarize(times, latestEntry) {
+    updateCache(times, latestEntry ? times.lastIndexOf(latestEntry) : times.length);
+    const laterSolves = selectSolves(times.slice(cache.length), { puzzleId, sessionId });
+    const session = extendRecords(cache.session, laterSolves);
+    const { ao5, ao12 } = getCurrentResults(session);
+    const latestResults = latestEntry
+      ? getCurrentResults(extendRecords(cache.session, [latestEntry]))
+      : {};
+    return {
+      count: session.count,
+      bestMs: session.best.single,
+      ao5Ms: ao5,
+      ao12Ms: ao12,
+      puzzleRecords: listBeatenRecords(latestResults, cache.puzzle),
+      sessionRecords: listBeatenRecords(latestResults, cache.session),
+    };
+  };
+}
