@@ -30,12 +30,20 @@ function createBeamStage({ id, subgroup: { moves }, coordinates, pairs }, tables
     }
   }
 
+  function applyMove(state, move) {
+    const child = state.slice();
+    for (let index = state.length - 1; index >= 0; index--) {
+      child[index] = moveTables[index][state[index] * moveCount + move];
+    }
+    return child;
+  }
+
   return {
     moves,
     listRootStates: ({ locations }) => [coordinates.map((item) => readCoordinate(item, locations))],
     scoreState: (state) => pairs.reduce((sum, pair) => sum + costs[getEntry(state, pair)], 0),
     scoreChildren,
-    applyMove: (state, move) => state.map((value, i) => moveTables[i][value * moveCount + move]),
+    applyMove,
     hashState: hashIntegers,
   };
 }

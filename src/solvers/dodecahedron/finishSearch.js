@@ -1,83 +1,106 @@
 import { extendCandidate } from './candidates';
 import { readCoordinate } from './coordinates';
-import { hashPerimeterEntry, NO_TURN } from './finishTables';
+import { NO_TURN } from './finishTables';
+import { MOVES_PER_TURN } from './model';
 
-const NODES_PER_POLL = 4096;
+const EXPANSIONS_PER_POLL = 2048;
 
-function readPieceGroup(coordinates, locations) {
+function readGroupValue(coordinates, locations) {
   return coordinates.reduce(
     (value, coordinate) => value * coordinate.size + readCoordinate(coordinate, locations),
     0,
   );
 }
 
-/**
- * Returns `findMoves(first, second, third, fourth, length, previousTurnIndex)`, which returns exactly
- * `length` moves that solve the state, or null. It tries every sequence until `radius` moves remain,
- * and from there only those that stay inside the perimeter.
- */
-function createDepthSearch({ subgroup: { moves }, pieceGroups, radius, bitCount }, tables, poll) {
-  const [firstMoves, secondMoves, thirdMoves, fourthMoves] = pieceGroups.map(
-    (_, index) => tables[`finish:moves${index}`],
+function isSolvedAfter({ pieces }, locations, moves) {
+  return pieces.every(
+    ({ stickerIndices: [home] }) =>
+      moves.reduce((location, { targets }) => targets[location], locations[home]) === home,
   );
-  const bitmap = tables['finish:perimeter'];
-  const bitMask = bitCount - 1;
-  const hashEntry = hashPerimeterEntry;
-  const moveCount = moves.length;
-  const turnIndices = moves.map(({ turnIndex }) => turnIndex);
-  let nodesUntilPoll = NODES_PER_POLL;
+}
 
-  return function findMoves(first, second, third, fourth, length, previousTurnIndex) {
-    if (length === 0) return first + second + third + fourth === 0 ? [] : null;
-    if (--nodesUntilPoll === 0) {
-      nodesUntilPoll = NODES_PER_POLL;
-      poll();
+/**
+ * Returns `findMoves({ locations, values }, length)`, which returns exactly `length` moves that solve
+ * the state, or null. It tries every sequence until `radius` moves remain, and from there only those
+ * inside the perimeter (see finishTables.js).
+ */
+function createDepthSearch({ subgroup, coordinateGroups, radius }, tables, poll) {
+  const getGroupTables = (name) => coordinateGroups.map((_, i) => tables[`finish:${name}${i}`]);
+  const [firstMoves, secondMoves, thirdMoves] = getGroupTables('moves');
+  const [firstKeys, secondKeys, thirdKeys] = getGroupTables('keys');
+  const bitmap = tables['finish:perimeter'];
+  const turnCount = subgroup.turns.length;
+  const powerCount = MOVES_PER_TURN;
+  let expansionsUntilPoll = EXPANSIONS_PER_POLL;
+  let startLocations = null;
+  /** The move indices of the current sequence, last move first. */
+  let reversedPath = [];
+
+  const listPathMoves = () => reversedPath.map((index) => subgroup.moves[index]).reverse();
+
+  function searchNode(first, second, third, length, previousTurn) {
+    // The three groups leave out a few pieces, so a replay has the last word.
+    if (length === 0) {
+      return (
+        first + second + third === 0 && isSolvedAfter(subgroup, startLocations, listPathMoves())
+      );
     }
-    const distance = length - 1;
-    for (let move = 0; move < moveCount; move++) {
-      const turnIndex = turnIndices[move];
-      if (turnIndex === previousTurnIndex) continue;
-      const nextFirst = firstMoves[first * moveCount + move];
-      const nextSecond = secondMoves[second * moveCount + move];
-      const nextThird = thirdMoves[third * moveCount + move];
-      const nextFourth = fourthMoves[fourth * moveCount + move];
-      if (distance <= radius) {
-        const bit = hashEntry(nextFirst, nextSecond, nextThird, nextFourth, distance) & bitMask;
+    for (let turn = 0; turn < turnCount; turn++) {
+      if (turn === previousTurn) continue;
+      const firstEntry = first * turnCount + turn;
+      const secondEntry = second * turnCount + turn;
+      const thirdEntry = third * turnCount + turn;
+      if (length <= radius) {
+        const bit =
+          firstKeys[firstEntry] ^ secondKeys[secondEntry] ^ thirdKeys[thirdEntry] ^ length;
         if ((bitmap[bit >> 3] & (1 << (bit & 7))) === 0) continue;
       }
-      const laterMoves = findMoves(
-        nextFirst,
-        nextSecond,
-        nextThird,
-        nextFourth,
-        distance,
-        turnIndex,
-      );
-      if (laterMoves !== null) return [moves[move], ...laterMoves];
+      if (--expansionsUntilPoll === 0) {
+        expansionsUntilPoll = EXPANSIONS_PER_POLL;
+        poll();
+      }
+      for (let power = 0; power < powerCount; power++) {
+        reversedPath[length - 1] = turn * powerCount + power;
+        const isSolved = searchNode(
+          firstMoves[firstEntry * powerCount + power],
+          secondMoves[secondEntry * powerCount + power],
+          thirdMoves[thirdEntry * powerCount + power],
+          length - 1,
+          turn,
+        );
+        if (isSolved) return true;
+      }
     }
-    return null;
+    return false;
+  }
+
+  return function findMoves({ locations, values }, length) {
+    startLocations = locations;
+    reversedPath = new Array(length).fill(0);
+    return searchNode(...values, length, NO_TURN) ? listPathMoves() : null;
   };
 }
 
 /**
  * Returns the shortest full solution that continues any of `candidates`, by iterative deepening of
- * the total length. The progress is a half after `typicalNodeCount` nodes, and then slows down.
+ * the total length. The progress is a half after `typicalExpansionCount`, and then slows down.
  */
 export function searchFinish({ step, tables }, candidates, job) {
-  let nodeCount = 0;
+  let expansionCount = 0;
   const findMoves = createDepthSearch(step, tables, () => {
     job.checkCancelled();
-    nodeCount += NODES_PER_POLL;
-    job.reportProgress(nodeCount / (nodeCount + step.typicalNodeCount));
+    expansionCount += EXPANSIONS_PER_POLL;
+    job.reportProgress(expansionCount / (expansionCount + step.typicalExpansionCount));
   });
-  const states = candidates.map(({ locations }) =>
-    step.pieceGroups.map((coordinates) => readPieceGroup(coordinates, locations)),
-  );
+  const states = candidates.map(({ locations }) => ({
+    locations,
+    values: step.coordinateGroups.map((coordinates) => readGroupValue(coordinates, locations)),
+  }));
 
   for (let totalLength = candidates[0].moves.length; ; totalLength++) {
     for (const [index, candidate] of candidates.entries()) {
       if (candidate.moves.length > totalLength) break;
-      const moves = findMoves(...states[index], totalLength - candidate.moves.length, NO_TURN);
+      const moves = findMoves(states[index], totalLength - candidate.moves.length);
       if (moves !== null) return extendCandidate(candidate, moves, []);
     }
   }

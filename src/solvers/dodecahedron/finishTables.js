@@ -1,88 +1,112 @@
+import { createRandom, getRandomIndex } from '../../puzzles/random';
 import { buildCoordinateMoveTable, combineMoveTables, createPieceCoordinate } from './coordinates';
-import { createSubgroup } from './model';
+import { createSubgroup, MOVES_PER_TURN } from './model';
 
-/** The `previousTurnIndex` at the start of a sequence. */
+/**
+ * The perimeter is a bitmap that answers: can `length` moves, the first of them on a given face, solve
+ * this state? Other questions share its bits, so only a clear bit, which means no, is conclusive.
+ *
+ * The answer does not depend on how far that face is turned already, so one bit serves all five
+ * positions. That makes the perimeter one move deeper for the same size and build time.
+ *
+ *   bit = firstKeys[first * turnCount + turn] ^ secondKeys[...] ^ thirdKeys[...] ^ length
+ */
+
+/** The `previousTurn` at the start of a sequence. */
 export const NO_TURN = -1;
 
-const MOVE_TABLES_END_FRACTION = 0.1;
+const KEY_SEED = 1;
+const NO_KEY = -1;
+const PERIMETER_START_FRACTION = 0.1;
 /** The perimeter build polls once for each subtree of this height. */
-const POLL_HEIGHT = 5;
+const POLL_HEIGHT = 4;
 
 /**
- * Returns the last step, which solves every piece of `faceCodes`. Its state is four values, each of
- * which combines the coordinates of one of `pieceGroups`; `groupSizes` are their piece counts.
+ * Returns the last step, which solves every piece of `faceCodes`. Its search follows three groups of
+ * those pieces, each combined into one value; `pieceIndexGroups` indexes the subgroup's pieces.
  */
-export function createFinishStep(puzzleId, { faceCodes, groupSizes, ...searchOptions }) {
+export function createFinishStep(puzzleId, { faceCodes, pieceIndexGroups, ...searchOptions }) {
   const subgroup = createSubgroup(puzzleId, faceCodes);
-  const coordinates = subgroup.pieces.map((piece) => createPieceCoordinate(subgroup, piece));
-  const pieceGroups = groupSizes.map((size) => coordinates.splice(0, size));
-  return { subgroup, pieceGroups, ...searchOptions };
-}
-
-/** Returns an integer whose low bits depend on all arguments. The multipliers are arbitrary and odd. */
-export function hashPerimeterEntry(first, second, third, fourth, distance) {
-  return (
-    first * 82904771 +
-    second * 51362459 +
-    third * 109873513 +
-    fourth * 30271847 +
-    distance * 7368787
+  const coordinateGroups = pieceIndexGroups.map((pieceIndices) =>
+    pieceIndices.map((index) => createPieceCoordinate(subgroup, subgroup.pieces[index])),
   );
+  return { subgroup, coordinateGroups, ...searchOptions };
 }
 
-/**
- * Returns a bitmap with the bit of `(state, distance)` set if `distance` moves, at most `radius`, can
- * solve the state. Other entries share those bits, so only a clear bit is conclusive.
- */
-function buildPerimeter({ subgroup: { moves }, radius, bitCount }, moveTables, job) {
-  const [firstMoves, secondMoves, thirdMoves, fourthMoves] = moveTables;
-  const moveCount = moves.length;
-  const turnIndices = moves.map(({ turnIndex }) => turnIndex);
+/** Returns a random key for each value and turn, which the moves of that turn do not change. */
+function buildKeys({ subgroup: { turns }, bitCount }, moveTable, random) {
+  const turnCount = turns.length;
+  const powerCount = MOVES_PER_TURN;
+  const keys = new Int32Array(moveTable.length / powerCount).fill(NO_KEY);
+  for (let entry = 0; entry < keys.length; entry++) {
+    if (keys[entry] !== NO_KEY) continue;
+    const turn = entry % turnCount;
+    keys[entry] = getRandomIndex(bitCount, random);
+    for (let power = 0; power < powerCount; power++) {
+      keys[moveTable[entry * powerCount + power] * turnCount + turn] = keys[entry];
+    }
+  }
+  return keys;
+}
+
+/** Returns the perimeter of every `length` up to `radius`, by a depth-first search from solved. */
+function buildPerimeter({ subgroup: { turns }, radius, bitCount }, moveTables, keyTables, job) {
+  const [firstMoves, secondMoves, thirdMoves] = moveTables;
+  const [firstKeys, secondKeys, thirdKeys] = keyTables;
+  const turnCount = turns.length;
+  const powerCount = MOVES_PER_TURN;
   const bitmap = new Uint8Array(bitCount / 8);
-  const bitMask = bitCount - 1;
-  const hashEntry = hashPerimeterEntry;
-  const pollDistance = radius - POLL_HEIGHT;
-  const successorCount = turnIndices.filter((turnIndex) => turnIndex !== 0).length;
-  const expectedPollCount = moveCount * successorCount ** (pollDistance - 1);
+  const pollLength = radius - POLL_HEIGHT;
+  const branchCount = (turnCount - 1) * powerCount;
+  const expectedPollCount = turnCount * powerCount * branchCount ** (pollLength - 2);
   let pollCount = 0;
 
-  function markChildren(first, second, third, fourth, distance, previousTurnIndex) {
-    if (distance === pollDistance + 1) {
+  function markTurns(first, second, third, length, previousTurn) {
+    if (length === pollLength) {
       job.checkCancelled();
       job.reportProgress(pollCount++ / expectedPollCount);
     }
-    for (let move = 0; move < moveCount; move++) {
-      const turnIndex = turnIndices[move];
-      if (turnIndex === previousTurnIndex) continue;
-      const nextFirst = firstMoves[first * moveCount + move];
-      const nextSecond = secondMoves[second * moveCount + move];
-      const nextThird = thirdMoves[third * moveCount + move];
-      const nextFourth = fourthMoves[fourth * moveCount + move];
-      const bit = hashEntry(nextFirst, nextSecond, nextThird, nextFourth, distance) & bitMask;
+    for (let turn = 0; turn < turnCount; turn++) {
+      if (turn === previousTurn) continue;
+      const firstEntry = first * turnCount + turn;
+      const secondEntry = second * turnCount + turn;
+      const thirdEntry = third * turnCount + turn;
+      const bit = firstKeys[firstEntry] ^ secondKeys[secondEntry] ^ thirdKeys[thirdEntry] ^ length;
       bitmap[bit >> 3] |= 1 << (bit & 7);
-      if (distance < radius) {
-        markChildren(nextFirst, nextSecond, nextThird, nextFourth, distance + 1, turnIndex);
+      if (length === radius) continue;
+      for (let power = 0; power < powerCount; power++) {
+        markTurns(
+          firstMoves[firstEntry * powerCount + power],
+          secondMoves[secondEntry * powerCount + power],
+          thirdMoves[thirdEntry * powerCount + power],
+          length + 1,
+          turn,
+        );
       }
     }
   }
 
-  // The solved state at distance 0 has the hash 0.
-  bitmap[0] = 1;
-  markChildren(0, 0, 0, 0, 1, NO_TURN);
+  markTurns(0, 0, 0, 1, NO_TURN);
   return bitmap;
 }
 
-/** Returns the move table of each piece group, from `finish:moves0` on, and `finish:perimeter`. */
+/** Returns `finish:perimeter`, and `finish:moves0`, `finish:keys0` and so on for each group. */
 export function buildFinishTables(step, job) {
-  const { subgroup, pieceGroups } = step;
-  const moveTables = pieceGroups.map((coordinates) =>
+  const { subgroup, coordinateGroups } = step;
+  const random = createRandom(KEY_SEED);
+  const moveTables = coordinateGroups.map((coordinates) =>
     coordinates
       .map((coordinate) => buildCoordinateMoveTable(coordinate, subgroup, job))
       .reduce((first, second) => combineMoveTables(first, second, subgroup.moves.length)),
   );
-  const perimeterJob = job.createSubjob(MOVE_TABLES_END_FRACTION, 1);
-  return {
-    ...Object.fromEntries(moveTables.map((table, index) => [`finish:moves${index}`, table])),
-    'finish:perimeter': buildPerimeter(step, moveTables, perimeterJob),
-  };
+  const keyTables = moveTables.map((moveTable) => {
+    job.checkCancelled();
+    return buildKeys(step, moveTable, random);
+  });
+  const perimeterJob = job.createSubjob(PERIMETER_START_FRACTION, 1);
+  return Object.fromEntries([
+    ...moveTables.map((table, index) => [`finish:moves${index}`, table]),
+    ...keyTables.map((table, index) => [`finish:keys${index}`, table]),
+    ['finish:perimeter', buildPerimeter(step, moveTables, keyTables, perimeterJob)],
+  ]);
 }

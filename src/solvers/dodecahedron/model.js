@@ -11,6 +11,8 @@ import { invertPermutation } from '../search/orbit';
 /** In order of clockwise steps, as move tables expect. */
 const TURN_SUFFIXES = ['', '2', "2'", "'"];
 
+export const MOVES_PER_TURN = TURN_SUFFIXES.length;
+
 /** Returns `locations` after the permutation that sends index `i` to `targets[i]`. */
 export function moveLocations(locations, targets) {
   return locations.map((location) => targets[location]);

@@ -13,8 +13,17 @@ export const FACE_ORDER = ['U', 'R', 'F', 'L', 'BR', 'BL', 'DR', 'DL', 'DBR', 'D
 export const KILOMINX_PLAN = {
   puzzleId: 'kilominx',
   faceCounts: [12, 6, 3],
-  beamOptions: { width: 2000, pathLimit: 1000 },
-  finish: { groupSizes: [3, 3, 2, 2], radius: 7, bitCount: 2 ** 26, typicalNodeCount: 1e4 },
+  beamOptions: { width: 600, pathLimit: 600 },
+  finish: {
+    pieceIndexGroups: [
+      [0, 1, 2],
+      [3, 4, 5],
+      [6, 7, 8],
+    ],
+    radius: 7,
+    bitCount: 2 ** 25,
+    typicalExpansionCount: 5e3,
+  },
   finishShare: 0.1,
   scrambleLineCount: 4,
   stages: [
@@ -27,9 +36,18 @@ export const KILOMINX_PLAN = {
 export const MEGAMINX_PLAN = {
   puzzleId: 'megaminx',
   faceCounts: [12, 9, 8, 7, 6, 5, 4, 3, 2],
-  beamOptions: { width: 1000, pathLimit: 400 },
-  // Eight corners and seven edges. Parity determines the other two edges.
-  finish: { groupSizes: [3, 3, 4, 5], radius: 11, bitCount: 2 ** 27, typicalNodeCount: 1e6 },
+  beamOptions: { width: 700, pathLimit: 300 },
+  finish: {
+    // Six of the eight corners and four of the nine edges. More would outgrow the processor's cache.
+    pieceIndexGroups: [
+      [0, 1, 2],
+      [3, 4, 5],
+      [8, 9, 10, 11],
+    ],
+    radius: 12,
+    bitCount: 2 ** 27,
+    typicalExpansionCount: 2e5,
+  },
   finishShare: 0.5,
   scrambleLineCount: 7,
   stages: [
