@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Chip from '../../components/Chip';
+import { formatCount } from '../../components/timing/formatCount';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { getAverageName } from '../../times/averages';
+import { DNF } from '../../times/results';
+import TimeChart, { SINGLES_OPACITY } from './TimeChart';
+
+const RECENT_COUNT = 100;
+
+function chooseAverageSize(solveCount) {
+  if (solveCount < 25) return 5;
+  return solveCount < 500 ? 12 : 100;
+}
+
+export default function ChartCard({ statistics: { results, averages } }) {
+  const { colors } = useTheme();
+  const [showsAll, setShowsAll] = useState(false);
+  const solveCount = showsAll ? results.length : Math.min(results.length, RECENT_COUNT);
+  const startIndex = results.length - solveCount;
+  const averageSize = chooseAverageSize(solveCount);
+  const { rolling } = averages[averageSize];
+  const title = `${showsAll ? 'All' : 'Last'} ${formatCount(solveCount, 'solve')}`;
+  const legend = [
+    { label: 'single', opacity: rolling.length > 0 ? SINGLES_OPACITY : 1 },
+    ...(rolling.length > 0 ? [{ label: getAverageName(averageSize), opacity: 1 }] : []),
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        {results.length > RECENT_COUNT ? (
+          <View style={styles.ranges}>
+            <Chip label="Last 100" selected={!showsAll} onPress={() => setShowsAll(false)} />
+            <Chip label="All time" selected={showsAll} onPress={() => setShowsAll(true)} />
+          </View>
+        ) : (
+          <AppText variant="label">{title}</AppText>
+        )}
+        <View style={styles.legend}>
+          {legend.map(({ label, opacity }) => (
+            <View key={label} style={styles.legendItem}>
+              <View style={[styles.swatch, { opacity, backgroundColor: colors.primary }]} />
+              <AppText variant="secondary">{label}</AppText>
+            </View>
+          ))}
+        </View>
+      </View>
+      {results.slice(startIndex).some((ms) => ms !== DNF) ? (
+        <View accessible role="img" aria-label={`Chart: ${title}`}>
+          <TimeChart results={results} rolling={rolling} startIndex={startIndex} />
+        </View>
+      ) : (
+        <AppText color="mutedText">Finish a solve without a DNF to start the chart.</AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 2 },
+  header: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+  },
+  ranges: { flexDirection: 'row', gap: 6 },
+  legend: { flexDirection: 'row', gap: SPACING.smallGap },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  swatch: { width: 10, height: 3, borderRadius: 2 },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import { formatCount } from '../../components/timing/formatCount';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { formatEntry } from '../../times/results';
+import { COLUMN_COUNT } from './timeRows';
+
+/** One row of the time list. `onOpen` receives an entry. */
+export default function TimeRow({ entries, bestEntry, onOpen }) {
+  function renderEntry(entry) {
+    const isDnf = entry.penalty === 'dnf';
+    const isBest = entry === bestEntry && !isDnf;
+    const turns = entry.turnCount !== undefined && formatCount(entry.turnCount, 'turn');
+    const descriptions = [formatEntry(entry), turns, isBest && 'best', entry.note && 'has a note'];
+    return (
+      <Card
+        aria-label={descriptions.filter(Boolean).join(', ')}
+        style={styles.card}
+        onPress={() => onOpen(entry)}
+      >
+        <View style={styles.result}>
+          {isBest && <Icon name="trophy" size={14} color="success" />}
+          <AppText
+            variant="strong"
+            color={(isDnf && 'error') || (isBest && 'success') || 'text'}
+            style={styles.time}
+          >
+            {formatEntry(entry)}
+          </AppText>
+          {entry.note ? <Icon name="note-text-outline" size={14} color="mutedText" /> : null}
+        </View>
+        {turns && <AppText variant="secondary">{turns}</AppText>}
+      </Card>
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          {entries[index] && renderEntry(entries[index])}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.smallGap, paddingBottom: SPACING.smallGap },
+  cell: { flex: 1 },
+  card: {
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 4,
+  },
+  result: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  time: { fontVariant: ['tabular-nums'] },
+});
