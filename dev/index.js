@@ -4,6 +4,7 @@ import App from '../src/App';
 import { createId, createSeed } from '../src/services/deviceRandom';
 import { createPreviewSolver } from './previewSolver';
 import { previewStorage } from './previewStorage';
+import { addSampleTimes } from './sampleTimes';
 
 const services = {
   storage: previewStorage,
@@ -13,4 +14,10 @@ const services = {
   createSeed,
 };
 
-registerRootComponent(() => <App services={services} />);
+async function startPreview() {
+  const sample = new URLSearchParams(window.location.search).get('sample');
+  if (sample === 'times') await addSampleTimes(services);
+  registerRootComponent(() => <App services={services} />);
+}
+
+startPreview();
