@@ -1,5 +1,6 @@
 import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
-import { openApp, tapButton } from '../support/app';
+import { tapButton } from '../support/app';
+import { openDraft } from '../support/entry';
 import { test } from '../support/fixtures';
 
 const VIEW_ANIMATION_MS = 700;
@@ -13,24 +14,20 @@ function replaceStickers(state, codesByIndex) {
   return { ...state, stickers: Object.assign([...state.stickers], codesByIndex) };
 }
 
-async function openDraft(page, draft, settings = {}) {
-  const { puzzleId } = draft.state;
-  const entry = { lastPuzzleId: puzzleId, drafts: { [puzzleId]: draft } };
-  await openApp(page, { documents: { entry, settings } });
-  await tapButton(page, /^Continue/);
-  await page.getByTestId('face-editor').waitFor();
+async function showDraft(page, draft, settings) {
+  await openDraft(page, draft, settings);
   await page.waitForTimeout(VIEW_ANIMATION_MS);
 }
 
 test('empty', async ({ page, captureScreen }) => {
-  await openDraft(page, { state: cube.createEntryState() });
+  await showDraft(page, { state: cube.createEntryState() });
   await captureScreen('entry-empty');
   await tapButton(page, 'Solve');
   await captureScreen('entry-incomplete');
 });
 
 test('filled', async ({ page, captureScreen }) => {
-  await openDraft(page, { state: SCRAMBLED_STATE });
+  await showDraft(page, { state: SCRAMBLED_STATE });
   await tapButton(page, 'Next face');
   await page.waitForTimeout(VIEW_ANIMATION_MS);
   await captureScreen('entry-filled');
@@ -38,7 +35,7 @@ test('filled', async ({ page, captureScreen }) => {
 
 test('error', async ({ page, captureScreen }) => {
   const index = SCRAMBLED_STATE.stickers.indexOf('R');
-  await openDraft(page, { state: replaceStickers(SCRAMBLED_STATE, { [index]: 'U' }) });
+  await showDraft(page, { state: replaceStickers(SCRAMBLED_STATE, { [index]: 'U' }) });
   await tapButton(page, 'Solve');
   await captureScreen('entry-fix');
   await tapButton(page, 'Check my entry');
@@ -48,19 +45,19 @@ test('error', async ({ page, captureScreen }) => {
 
 test('flagged, with letters', async ({ page, captureScreen }) => {
   const draft = { state: SCRAMBLED_STATE, flaggedIndices: [18, 23, 40] };
-  await openDraft(page, draft, { showLetters: true });
+  await showDraft(page, draft, { showLetters: true });
   await captureScreen('entry-flagged');
 });
 
 test('already solved', async ({ page, captureScreen }) => {
-  await openDraft(page, { state: cube.createSolvedState() });
+  await showDraft(page, { state: cube.createSolvedState() });
   await tapButton(page, 'Solve');
   await captureScreen('entry-solved');
 });
 
 test('overview hidden', async ({ page, captureScreen }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openDraft(page, { state: SCRAMBLED_STATE });
+  await showDraft(page, { state: SCRAMBLED_STATE });
   await tapButton(page, 'Hide overview');
   await tapButton(page, 'Next face');
   await captureScreen('entry-overview-hidden');
@@ -73,7 +70,7 @@ for (const { id } of listPuzzles().filter(({ inputKind }) => inputKind === 'net'
     const stickers = state.stickers.map((_, index) =>
       index % 5 === 3 ? null : state.stickers[(index * 13) % length],
     );
-    await openDraft(page, { state: { ...state, stickers } });
+    await showDraft(page, { state: { ...state, stickers } });
     await captureScreen(`entry-puzzle-${id}`);
   });
 }

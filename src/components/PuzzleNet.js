@@ -58,7 +58,10 @@ export default function PuzzleNet({
     palette[codes[index]]?.hex ?? EMPTY_COLORS[isDark ? 'dark' : 'light'];
   const getGlyphStroke = (sticker) => getGlyphColor(getFill(sticker));
   const markedStickers = stickers.filter(({ index }) => markedIndices?.includes(index));
-  const letteredStickers = showLetters ? stickers.filter(({ index }) => palette[codes[index]]) : [];
+  const hasLetter = ({ index }) =>
+    palette[codes[index]] && !puzzle.geometry.stickers[index].isDerived;
+  // Heights are all shades of one colour, so they always show their numbers.
+  const letteredStickers = showLetters || puzzle.hasHeights ? stickers.filter(hasLetter) : [];
   const glyphPaths = [
     ...mergePathsByFill(letteredStickers, getGlyphStroke, (sticker) =>
       createGlyphPath(getTextStrokes(palette[codes[sticker.index]].letter), sticker),

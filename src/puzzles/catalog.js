@@ -26,11 +26,15 @@ const ENTRIES = [
   ...SQUARE_ONE_ENTRIES,
 ];
 
-/** Returns the PuzzleType record of every puzzle, without building any geometry. */
+/**
+ * Returns the PuzzleType record of every puzzle, without building any geometry. `entryStepCount` is
+ * defined only where entry has more steps than the puzzle has faces.
+ */
 export function listPuzzles() {
   return ENTRIES.map(({ definition }) => {
     const { id, name, faceCount, stickerCount, inputKind, scannable, freePlay } = definition;
-    return { id, name, faceCount, stickerCount, inputKind, scannable, freePlay };
+    const { entryStepCount } = definition;
+    return { id, name, faceCount, stickerCount, inputKind, scannable, freePlay, entryStepCount };
   }).sort((a, b) => DISPLAY_ORDER.indexOf(a.id) - DISPLAY_ORDER.indexOf(b.id));
 }
 

@@ -9,7 +9,7 @@ import { createValidator } from './validation/createValidator';
 import { findFix } from './validation/findFix';
 import { createPieceModel } from './validation/pieceModel';
 
-function createStateMethods(puzzleId, { faces, facesByCode, stickers }) {
+export function createStateMethods(puzzleId, { faces, facesByCode, stickers }) {
   return {
     createSolvedState: () => ({ puzzleId, stickers: stickers.map(({ faceCode }) => faceCode) }),
     createEntryState: () => ({

@@ -4,8 +4,14 @@ export const GLYPH_STROKE_WIDTH = 0.15;
 const MARK_RADIUS = 0.66;
 const MARK_SEGMENT_COUNT = 20;
 
-// Capitals on a grid of 6 by 8, y down. Each two digits are a point; a comma starts a new stroke.
+// Capitals and the digits of heights on a grid of 6 by 8, y down. Each two digits are a point; a comma starts a new stroke.
 const LETTER_STROKES = {
+  1: '12 40 48',
+  2: '01 10 50 61 63 07 08 68',
+  3: '00 60 23 53 64 67 58 18 07',
+  4: '58 50 06 66',
+  5: '60 10 04 53 64 67 58 18 07',
+  6: '50 20 03 07 18 58 67 65 54 04',
   A: '08 30 68, 15 55',
   B: '04 44 53 51 40 00 08 48 57 66 55 44',
   C: '62 51 40 20 11 02 06 17 28 48 57 66',
@@ -37,7 +43,7 @@ const GRID_WIDTH = 6;
 const GRID_HEIGHT = 8;
 const LETTER_ADVANCE = 9.5;
 
-/** Returns the strokes of `text`, one or two capitals, scaled to fit a sticker. */
+/** Returns the strokes of `text`, one or two characters, scaled to fit a sticker. */
 export function getTextStrokes(text) {
   const unit = text.length === 1 ? 0.1 : 0.075;
   const textWidth = GRID_WIDTH + (text.length - 1) * LETTER_ADVANCE;

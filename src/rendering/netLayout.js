@@ -20,11 +20,14 @@ export function createNetLayout(geometry, width, height, margin) {
     const polygon = netPolygon.map(toView);
     const [centerX, centerY] = measurePolygon(polygon).center;
     for (const index of stickerIndices) {
-      const touchPolygon = geometry.stickers[index].netPolygon.map(toView);
-      const drawnPolygon = touchPolygon.map(([x, y]) => [
-        centerX + (x - centerX) * FACE_SCALE,
-        centerY + (y - centerY) * FACE_SCALE,
-      ]);
+      const sticker = geometry.stickers[index];
+      const touchPolygon = (sticker.touchArea ?? sticker).netPolygon.map(toView);
+      const drawnPolygon = sticker.netPolygon
+        .map(toView)
+        .map(([x, y]) => [
+          centerX + (x - centerX) * FACE_SCALE,
+          centerY + (y - centerY) * FACE_SCALE,
+        ]);
       stickers.push({ index, polygon: drawnPolygon, touchPolygon });
     }
     return { code, polygon };

@@ -32,6 +32,7 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
     groupTranslations: { value: new Float32Array(3 * MAX_GROUP_COUNT) },
     orientation: { value: IDENTITY_TRANSFORM.rotation },
     radius: { value: 1 },
+    metalness: { value: 0 },
     bodyColor: { value: parseHex(puzzleColors.body).map((channel) => channel / 255) },
   };
   const body = createPuzzleMesh(uniforms);
@@ -55,6 +56,7 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
     body.setMeshData(getMeshData(shape));
     glyphs.setMeshData(getMeshData(shape));
     uniforms.radius.value = shape.radius;
+    uniforms.metalness.value = shape.isMetallic ? 1 : 0;
   });
 
   const updateStickers = memoizeLastCall((shape, state, dimmedIndices, markedIndices) => {

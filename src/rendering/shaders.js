@@ -1,4 +1,5 @@
 import { CAMERA_DISTANCE, FOCAL_RATIO } from './projection';
+import { METAL_AMBIENT_SHADE, METAL_LIGHT } from './stickerColors';
 
 /** The number of rigid groups in one frame, including group 0, the pieces at rest. */
 export const MAX_GROUP_COUNT = 32;
@@ -37,15 +38,23 @@ const TRANSFORM_CHUNK = /* glsl */ `
 export const PUZZLE_VERTEX_SHADER = /* glsl */ `
   ${TRANSFORM_CHUNK}
   uniform vec3 bodyColor;
+  uniform float metalness; // 1 shades the stickers, so that a one-colour puzzle shows its shape.
   attribute vec4 stickerColor; // Alpha is 0 on the body.
   varying vec3 fillColor;
 
   void main() {
     vec3 viewNormal = applyRotation(orientation, moveDirection(normal));
-    float stickerShade = mix(0.88, 1.0, smoothstep(0.05, 0.38, viewNormal.z));
-    float bodyHighlight = 0.06 * max(dot(viewNormal, vec3(0.2, 0.95, 0.2)), 0.0);
+    vec3 point = movePoint(position);
+    vec3 light = vec3(${METAL_LIGHT.join(', ')});
+    float sheen = 0.14 * dot(applyRotation(orientation, point), light) / radius - 0.04;
+    float metalShade =
+      mix(${METAL_AMBIENT_SHADE}, 1.0, max(dot(viewNormal, light), 0.0)) + sheen;
+    float matteShade = mix(0.88, 1.0, smoothstep(0.05, 0.38, viewNormal.z));
+    float stickerShade = mix(matteShade, metalShade, metalness);
+    float bodyHighlight =
+      mix(0.06, 0.16, metalness) * max(dot(viewNormal, vec3(0.2, 0.95, 0.2)), 0.0);
     fillColor = mix(bodyColor + bodyHighlight, stickerColor.rgb * stickerShade, stickerColor.a);
-    gl_Position = projectPoint(movePoint(position));
+    gl_Position = projectPoint(point);
   }
 `;
 

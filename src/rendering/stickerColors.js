@@ -1,3 +1,4 @@
+import { getDotProduct } from '../puzzles/geometry/vector';
 import { PUZZLE_BODY_COLOR } from '../theme/tokens';
 
 const LIGHT_PUZZLE_COLORS = { body: PUZZLE_BODY_COLOR, empty: '#b9bec8', dimmed: '#555962' };
@@ -7,6 +8,10 @@ const DIMMING = 0.8;
 const DARK_GLYPH_COLOR = '#101114';
 const LIGHT_GLYPH_COLOR = '#ffffff';
 const DARK_GLYPH_MIN_LUMA = 110;
+
+/** The unit vector towards the light of a metallic shape, in view space. */
+export const METAL_LIGHT = [-0.36, 0.8, 0.48];
+export const METAL_AMBIENT_SHADE = 0.68;
 
 /** Returns the colours of the body, an unentered sticker, and the tint of a dimmed sticker. */
 export function getPuzzleColors(isDark) {
@@ -24,6 +29,12 @@ function mixHex(hex, otherHex, fraction) {
     Math.round(channel + (other[index] - channel) * fraction),
   );
   return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** Returns the colour of a metallic sticker whose normal in view space is `viewNormal`. */
+export function shadeMetal(hex, viewNormal) {
+  const exposure = Math.max(0, getDotProduct(viewNormal, METAL_LIGHT));
+  return mixHex(hex, '#000000', (1 - METAL_AMBIENT_SHADE) * (1 - exposure));
 }
 
 /** Returns the colour of a letter or mark that contrasts with a sticker of colour `hex`. */

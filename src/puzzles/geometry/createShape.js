@@ -17,7 +17,7 @@ function createCutBodies({ faces, pieces, axes }) {
 }
 
 /** Returns the closed cone from `polygon` to the center of the puzzle. */
-function createCone(polygon) {
+export function createCone(polygon) {
   return [polygon, ...polygon.map((vertex, index) => [vertex, polygon.at(index - 1), ORIGIN])];
 }
 

@@ -21,7 +21,8 @@ function isValidDraft(draft, puzzleId) {
   const puzzle = findPuzzle(puzzleId);
   if (!puzzle || !isPlainObject(draft) || draft.state?.puzzleId !== puzzleId) return false;
   const { state, faceIndex, flaggedIndices } = completeDraft(draft);
-  const hasFace = Number.isInteger(faceIndex) && faceIndex >= 0 && faceIndex < puzzle.faceCount;
+  const stepCount = puzzle.entryStepCount ?? puzzle.faceCount;
+  const hasFace = Number.isInteger(faceIndex) && faceIndex >= 0 && faceIndex < stepCount;
   const hasStickers = puzzle.inputKind !== 'net' || Array.isArray(state.stickers);
   return hasFace && hasStickers && Array.isArray(flaggedIndices);
 }

@@ -20,7 +20,7 @@ export default function EntryHeader({
   const titles =
     width / fontScale < MIN_WIDTH_FOR_FULL_TITLE
       ? { title: puzzle.name, subtitle: step }
-      : { title, subtitle: `${puzzle.name} · ${step.toLowerCase()}` };
+      : { title: puzzle.entryTitle ?? title, subtitle: `${puzzle.name} · ${step.toLowerCase()}` };
   return (
     <TopBar {...titles}>
       {onScan && <IconButton icon="camera-outline" label="Scan with camera" onPress={onScan} />}

@@ -5,14 +5,16 @@ import { getGlyphColor } from '../../../../rendering/stickerColors';
 import { useAppStore } from '../../../../store/useAppStore';
 import { RADII } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
+import HeightSymbol from './heights/HeightSymbol';
 
 function getCountColorRole(count, expectedCount) {
   if (count > expectedCount) return 'error';
   return count === expectedCount ? 'success' : 'mutedText';
 }
 
-/** One colour of the palette, over the number of stickers that have it. */
+/** One colour or height of the palette, over the number of stickers that have it. */
 export default function ColorButton({
+  puzzle,
   color,
   count,
   expectedCount,
@@ -35,11 +37,15 @@ export default function ColorButton({
         style={[
           styles.ring,
           isCompact ? styles.compactRing : styles.regularRing,
+          isCompact && puzzle.hasHeights && styles.compactHeightRing,
           { borderColor: isSelected ? colors.text : 'transparent' },
         ]}
       >
         <View style={[styles.swatch, { backgroundColor: color.hex, borderColor: colors.border }]}>
-          {showLetters && (
+          {puzzle.hasHeights && (
+            <HeightSymbol puzzle={puzzle} tile={color} size={isCompact ? 29 : 35} />
+          )}
+          {showLetters && !puzzle.hasHeights && (
             <AppText
               variant="caption"
               allowFontScaling={false}
@@ -68,6 +74,7 @@ const styles = StyleSheet.create({
   ring: { padding: 2, borderWidth: 2, borderRadius: RADII.card },
   regularRing: { width: 50, height: 50 },
   compactRing: { width: 44, height: 31 },
+  compactHeightRing: { height: 42 },
   swatch: {
     flex: 1,
     alignItems: 'center',

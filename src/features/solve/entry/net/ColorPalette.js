@@ -17,14 +17,19 @@ export default function ColorPalette({ puzzle, state, selectedCode, onSelect }) 
   const rowCount = Math.ceil(codes.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(codes.length / rowCount);
   return (
-    <Card role="radiogroup" aria-label="Colours" style={[styles.card, isCompact && styles.compact]}>
+    <Card
+      role="radiogroup"
+      aria-label={puzzle.hasHeights ? 'Heights' : 'Colours'}
+      style={[styles.card, isCompact && styles.compact]}
+    >
       {codes.map((code) => (
         <ColorButton
           key={code}
           testID={`color-${code}`}
+          puzzle={puzzle}
           color={palette[code]}
-          count={countColor(state, code)}
-          expectedCount={countColor(solvedState, code)}
+          count={countColor(puzzle, state, code)}
+          expectedCount={countColor(puzzle, solvedState, code)}
           isSelected={code === selectedCode}
           isCompact={isCompact}
           style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}

@@ -9,12 +9,12 @@ const BLANK_STICKER_COLOR = '#4a4e58';
 const BODY_CORNER_RATIO = 0.14;
 const MARK_COLOR = '#ffffff';
 
-/** Draws a layout from createFaceLayout in the colours of `state`. */
-export default function FaceDrawing({ size, layout, state, palette, markedIndices }) {
+/** Draws a layout from createFaceLayout in the colours of `codes`, one per sticker. */
+export default function FaceDrawing({ size, layout, codes, palette, markedIndices }) {
   const { colors, isDark } = useTheme();
 
   function getHex(stickerIndex) {
-    return palette[state.stickers[stickerIndex]]?.hex;
+    return palette[codes[stickerIndex]]?.hex;
   }
 
   return (
@@ -25,7 +25,7 @@ export default function FaceDrawing({ size, layout, state, palette, markedIndice
           fill={getPuzzleColors(isDark).body}
           stroke={colors.border}
         />
-        {layout.stickers.map(({ index, polygon }) => (
+        {layout.drawnStickers.map(({ index, polygon }) => (
           <Path
             key={index}
             d={createStickerPath(polygon)}

@@ -55,7 +55,7 @@ export default function FaceEditor({
           <FaceDrawing
             size={size}
             layout={layout}
-            state={state}
+            codes={puzzle.getStickerCodes(state)}
             palette={palette}
             markedIndices={markedIndices}
           />
@@ -63,8 +63,9 @@ export default function FaceEditor({
         {stickers.map((sticker, position) => (
           <StickerLabel
             key={sticker.index}
+            puzzle={puzzle}
             sticker={sticker}
-            name={`Sticker ${position + 1} of ${stickers.length}`}
+            name={`${puzzle.hasHeights ? 'Tile' : 'Sticker'} ${position + 1} of ${stickers.length}`}
             color={palette[state.stickers[sticker.index]]}
             isMarked={markedIndices.includes(sticker.index)}
             onActivate={() => onPaint([sticker.index])}

@@ -5,7 +5,11 @@ import { usePalette } from '../../../../theme/usePalette';
 import { useIsCompact } from '../useIsCompact';
 import { describeTurn } from './describeTurn';
 
-const PAINTING_HINT = 'Pick a colour, then tap or drag';
+function getPaintingHint({ hasHeights, hasTilts }) {
+  if (hasHeights) return 'Pick a height, then tap each tile that has it';
+  if (hasTilts) return 'Give each gear the colour of its middle tooth';
+  return 'Pick a colour, then tap or drag';
+}
 
 /** Says how to hold the puzzle for `faceCode`, and how to get there from the face shown before. */
 export default function HoldGuide({ puzzle, state, faceCode }) {
@@ -20,7 +24,9 @@ export default function HoldGuide({ puzzle, state, faceCode }) {
         {puzzle.describeHold(state, palette, faceCode)}
       </AppText>
       <AppText variant="secondary">
-        {turn.fromCode ? describeTurn(puzzle.geometry, turn.fromCode, turn.toCode) : PAINTING_HINT}
+        {turn.fromCode
+          ? describeTurn(puzzle.geometry, turn.fromCode, turn.toCode)
+          : getPaintingHint(puzzle)}
       </AppText>
     </View>
   );

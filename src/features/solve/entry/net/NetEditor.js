@@ -7,10 +7,17 @@ import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
 import ColorPalette from './ColorPalette';
 import FaceEditor from './FaceEditor';
-import { getFace } from './faces';
+import { getFace, getStepCount, isTiltStep } from './faces';
+import HeightGuideButton from './heights/HeightGuideButton';
 import HoldGuide from './HoldGuide';
 import NetOverview from './NetOverview';
-import { getFillIndices, paintStickers } from './painting';
+import { getFillIndices, listPaintableIndices, paintEntry } from './painting';
+import TiltStep from './tilts/TiltStep';
+
+function getNextLabel(puzzle, faceIndex) {
+  if (isTiltStep(puzzle, faceIndex)) return 'First face';
+  return isTiltStep(puzzle, faceIndex + 1) && puzzle.hasTilts ? 'Gear tilts' : 'Next face';
+}
 
 /** Enters sticker colours one face at a time. editors.js describes the props. */
 export default function NetEditor({
@@ -31,8 +38,8 @@ export default function NetEditor({
   // The stickers under the current touch. They are drawn at once and stored when it ends.
   const [strokeIndices, setStrokeIndices] = useState([]);
   const visibleState = useMemo(
-    () => paintStickers(state, strokeIndices, colorCode),
-    [state, strokeIndices, colorCode],
+    () => paintEntry(puzzle, state, strokeIndices, colorCode),
+    [puzzle, state, strokeIndices, colorCode],
   );
   const face = getFace(puzzle, faceIndex);
 
@@ -40,12 +47,29 @@ export default function NetEditor({
     setStrokeIndices([]);
     if (stickerIndices.length === 0) return;
     playTick();
-    onEdit((latestState) => paintStickers(latestState, stickerIndices, colorCode), stickerIndices);
+    onEdit(
+      (latestState) => paintEntry(puzzle, latestState, stickerIndices, colorCode),
+      stickerIndices,
+    );
   }
 
   function stepFace(offset) {
-    onSelectFace((faceIndex + offset + entryOrder.length) % entryOrder.length);
+    const stepCount = getStepCount(puzzle);
+    onSelectFace((faceIndex + offset + stepCount) % stepCount);
   }
+
+  function fillFace() {
+    const stickerIndices = listPaintableIndices(puzzle.geometry, face.stickerIndices);
+    commitPaint(getFillIndices(state, { ...face, stickerIndices }));
+  }
+
+  const showOverviewButton = !isOverviewVisible && (
+    <IconButton
+      icon="cube-unfolded"
+      label="Show overview"
+      onPress={() => setIsOverviewVisible(true)}
+    />
+  );
 
   return (
     <>
@@ -60,35 +84,41 @@ export default function NetEditor({
         />
       )}
       {notice}
-      <View style={styles.row}>
-        <HoldGuide puzzle={puzzle} state={state} faceCode={face.code} />
-        {!isOverviewVisible && (
-          <IconButton
-            icon="cube-unfolded"
-            label="Show overview"
-            onPress={() => setIsOverviewVisible(true)}
+      {isTiltStep(puzzle, faceIndex) ? (
+        <TiltStep puzzle={puzzle} state={state} markedIndices={markedIndices} onEdit={onEdit}>
+          {showOverviewButton}
+        </TiltStep>
+      ) : (
+        <>
+          <View style={styles.row}>
+            <HoldGuide puzzle={puzzle} state={state} faceCode={face.code} />
+            {showOverviewButton}
+            {puzzle.hasHeights ? (
+              <HeightGuideButton puzzle={puzzle} />
+            ) : (
+              <IconButton
+                icon="format-color-fill"
+                label={`Fill face with ${palette[colorCode].name}`}
+                onPress={fillFace}
+              />
+            )}
+          </View>
+          <FaceEditor
+            puzzle={puzzle}
+            state={visibleState}
+            face={face}
+            markedIndices={markedIndices}
+            onStrokeChange={setStrokeIndices}
+            onPaint={commitPaint}
           />
-        )}
-        <IconButton
-          icon="format-color-fill"
-          label={`Fill face with ${palette[colorCode].name}`}
-          onPress={() => commitPaint(getFillIndices(state, face))}
-        />
-      </View>
-      <FaceEditor
-        puzzle={puzzle}
-        state={visibleState}
-        face={face}
-        markedIndices={markedIndices}
-        onStrokeChange={setStrokeIndices}
-        onPaint={commitPaint}
-      />
-      <ColorPalette
-        puzzle={puzzle}
-        state={visibleState}
-        selectedCode={colorCode}
-        onSelect={setColorCode}
-      />
+          <ColorPalette
+            puzzle={puzzle}
+            state={visibleState}
+            selectedCode={colorCode}
+            onSelect={setColorCode}
+          />
+        </>
+      )}
       <View style={styles.row}>
         <Button
           icon="arrow-left"
@@ -98,7 +128,7 @@ export default function NetEditor({
           onPress={() => stepFace(-1)}
         />
         <Button
-          label="Next face"
+          label={getNextLabel(puzzle, faceIndex)}
           variant="secondary"
           style={styles.nextButton}
           onPress={() => stepFace(1)}

@@ -3,19 +3,25 @@ import Icon from '../../../../components/Icon';
 import { getGlyphColor } from '../../../../rendering/stickerColors';
 import { useAppStore } from '../../../../store/useAppStore';
 import { FONTS, LIGHT_COLORS } from '../../../../theme/tokens';
+import HeightSymbol from './heights/HeightSymbol';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 const MAX_SYMBOL_SIZE = 24;
+const MAX_HEIGHT_SYMBOL_SIZE = 72;
 
 /**
- * Lies over a sticker, with its letter and warning mark. A screen reader calls `onActivate`;
+ * Lies over a sticker, with its letter or height and its warning mark. A screen reader calls `onActivate`;
  * touches belong to the editor's gesture. `color` is a palette entry, undefined while blank.
  */
-export default function StickerLabel({ sticker, name, color, isMarked, onActivate }) {
+export default function StickerLabel({ puzzle, sticker, name, color, isMarked, onActivate }) {
   const showLetters = useAppStore((store) => store.settings.showLetters);
   const { index, center, inradius } = sticker;
-  const hasLetter = showLetters && color !== undefined;
-  const symbolSize = Math.min(inradius * (hasLetter && isMarked ? 0.7 : 0.95), MAX_SYMBOL_SIZE);
+  const hasHeight = puzzle.hasHeights && color !== undefined;
+  const hasLetter = showLetters && color !== undefined && !hasHeight;
+  const symbolSize = Math.min(
+    inradius * ((hasLetter || hasHeight) && isMarked ? 0.7 : 0.95),
+    MAX_SYMBOL_SIZE,
+  );
   const bounds = {
     left: center[0] - inradius,
     top: center[1] - inradius,
@@ -33,6 +39,13 @@ export default function StickerLabel({ sticker, name, color, isMarked, onActivat
       onAccessibilityTap={onActivate}
       style={[styles.label, bounds]}
     >
+      {hasHeight && (
+        <HeightSymbol
+          puzzle={puzzle}
+          tile={color}
+          size={Math.min(1.15 * inradius, MAX_HEIGHT_SYMBOL_SIZE)}
+        />
+      )}
       {hasLetter && (
         <Text
           allowFontScaling={false}
@@ -43,7 +56,7 @@ export default function StickerLabel({ sticker, name, color, isMarked, onActivat
         </Text>
       )}
       {isMarked && color && (
-        <View style={styles.mark}>
+        <View style={[styles.mark, hasHeight && styles.cornerMark]}>
           <Icon name="alert-circle" size={symbolSize} color={LIGHT_COLORS.text} />
         </View>
       )}
@@ -61,4 +74,5 @@ const styles = StyleSheet.create({
   },
   letter: { fontFamily: FONTS.bold },
   mark: { borderRadius: MAX_SYMBOL_SIZE, backgroundColor: LIGHT_COLORS.surface },
+  cornerMark: { position: 'absolute', top: '10%', right: '10%' },
 });

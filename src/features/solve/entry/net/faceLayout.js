@@ -1,4 +1,5 @@
 import { containsPoint, measurePolygon } from '../../../../rendering/polygons';
+import { listPaintableIndices } from './painting';
 
 // All in points. The neighbour marks lie outside the body, which is wider than the face.
 export const BODY_MARGIN = 5;
@@ -83,19 +84,26 @@ function createNeighborMarks(geometry, face, outline, stickers) {
 }
 
 /**
- * Positions `face` in a view of `size`, in points. Returns its `outline`, its `stickers` as
+ * Positions `face` in a view of `size`, in points. Returns its `outline`, its `drawnStickers` as
+ * `{ index, polygon }`, the touch areas of its paintable `stickers` as
  * `{ index, polygon, center, inradius }` and its `neighborMarks` as `{ index, line }`.
  */
 export function createFaceLayout(geometry, face, size) {
   const projectPoint = createProjection(face.facePolygon, size);
   const outline = face.facePolygon.map(projectPoint);
-  const stickers = face.stickerIndices.map((index) => {
-    const polygon = geometry.stickers[index].facePolygon.map(projectPoint);
+  const drawnStickers = face.stickerIndices.map((index) => ({
+    index,
+    polygon: geometry.stickers[index].facePolygon.map(projectPoint),
+  }));
+  const stickers = listPaintableIndices(geometry, face.stickerIndices).map((index) => {
+    const sticker = geometry.stickers[index];
+    const polygon = (sticker.touchArea ?? sticker).facePolygon.map(projectPoint);
     const { inradius } = measurePolygon(polygon);
     return { index, polygon, center: findInteriorPoint(polygon), inradius };
   });
   return {
     outline,
+    drawnStickers,
     stickers,
     neighborMarks: createNeighborMarks(geometry, face, outline, stickers),
   };

@@ -1,8 +1,18 @@
 export function paintStickers(state, stickerIndices, colorCode) {
-  if (stickerIndices.length === 0) return state;
   const stickers = [...state.stickers];
   for (const index of stickerIndices) stickers[index] = colorCode;
   return { ...state, stickers };
+}
+
+/** Like `paintStickers`, but also updates the stickers that `puzzle` derives from those painted. */
+export function paintEntry(puzzle, state, stickerIndices, colorCode) {
+  if (stickerIndices.length === 0) return state;
+  return (puzzle.paintStickers ?? paintStickers)(state, stickerIndices, colorCode);
+}
+
+/** Returns those of `stickerIndices` that the user paints. */
+export function listPaintableIndices(geometry, stickerIndices) {
+  return stickerIndices.filter((index) => !geometry.stickers[index].isDerived);
 }
 
 /** Returns the blank stickers of `face`, or all but its fixed centre when none is blank. */
@@ -12,6 +22,8 @@ export function getFillIndices(state, face) {
   return face.stickerIndices.filter((index) => index !== face.centerStickerIndex);
 }
 
-export function countColor(state, colorCode) {
-  return state.stickers.filter((code) => code === colorCode).length;
+export function countColor({ geometry }, state, colorCode) {
+  return state.stickers.filter(
+    (code, index) => code === colorCode && !geometry.stickers[index].isDerived,
+  ).length;
 }

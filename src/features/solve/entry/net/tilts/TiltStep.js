@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import AppText from '../../../../../components/AppText';
+import { useHaptics } from '../../../../../components/useHaptics';
+import { SPACING } from '../../../../../theme/tokens';
+import { usePalette } from '../../../../../theme/usePalette';
+import { useIsCompact } from '../../useIsCompact';
+import TiltRow from './TiltRow';
+
+/** The step after the faces: one tilt for each slice of gears. `children` follow the sentence. */
+export default function TiltStep({ puzzle, state, markedIndices, onEdit, children }) {
+  const palette = usePalette(puzzle);
+  const isCompact = useIsCompact();
+  const playTick = useHaptics();
+  const { slices, stickers } = puzzle.geometry;
+  const markedTeeth = markedIndices.filter((index) => stickers[index].isDerived);
+
+  function selectTilt(sliceIndex, tilt) {
+    playTick();
+    onEdit((latestState) => puzzle.setTilt(latestState, sliceIndex, tilt));
+  }
+
+  return (
+    <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
+      <View style={styles.header}>
+        <View accessible aria-live="polite" style={styles.fill}>
+          <AppText variant={isCompact ? 'caption' : 'strong'}>
+            {puzzle.describeHold(state, palette)}
+          </AppText>
+          <AppText variant="secondary">
+            Look straight at each of these gears and pick its picture
+          </AppText>
+        </View>
+        {children}
+      </View>
+      {slices.map(({ sampleName, stickerIndices }, sliceIndex) => (
+        <TiltRow
+          key={sampleName}
+          puzzle={puzzle}
+          state={state}
+          sliceIndex={sliceIndex}
+          isMarked={stickerIndices.some((index) => markedTeeth.includes(index))}
+          onSelect={(tilt) => selectTilt(sliceIndex, tilt)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: 6 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap, minHeight: 54 },
+});

@@ -1,0 +1,100 @@
+import { getLayerIndex } from '../geometry/axes';
+import { applyPermutation } from '../geometry/permutations';
+import { areVectorsEqual, rotateVector } from '../geometry/vector';
+import { memoize } from '../memoize';
+import {
+  describeMove,
+  invertMove,
+  listFaceMoves,
+  NOTATION_GUIDE,
+  parseMove,
+  TURN_FACE_CODES,
+  TURN_ORDER,
+} from './gearNotation';
+import { TOOTH_ANGLE } from './outlines';
+
+/** A clockwise half turn rolls each gear five teeth counter-clockwise, seen from outside. */
+const GEAR_SPIN_ANGLE = 5 * TOOTH_ANGLE;
+
+function createMotions({ axes, pieces }, { faceCode, turnCount }) {
+  const axis = axes.find(({ code }) => code === faceCode);
+  const listLayer = (layerIndex) =>
+    [...pieces.keys()].filter((index) => getLayerIndex(axis, pieces[index].center) === layerIndex);
+  const isGear = (index) => pieces[index].kind === 'edge';
+  const faceRotation = { axis: axis.direction, angle: -Math.PI * turnCount };
+  const sliceRotation = { axis: axis.direction, angle: faceRotation.angle / 2 };
+  const sliceIndices = listLayer(1);
+  return [
+    { pieceIndices: listLayer(0), rotations: [faceRotation] },
+    { pieceIndices: sliceIndices.filter((index) => !isGear(index)), rotations: [sliceRotation] },
+    ...sliceIndices.filter(isGear).map((index) => ({
+      pieceIndices: [index],
+      rotations: [{ axis: pieces[index].axle, angle: GEAR_SPIN_ANGLE * turnCount }, sliceRotation],
+    })),
+  ];
+}
+
+/** Returns one point per sticker. Those of a gear's six teeth are evenly spaced about its axle. */
+function createStickerPoints({ cells, stickers, pieces }) {
+  const points = [];
+  for (const { stickerIndices, mainIndex } of cells) {
+    const { center, pieceIndex } = stickers[mainIndex];
+    for (const index of stickerIndices) {
+      points[index] = rotateVector(
+        center,
+        pieces[pieceIndex].axle,
+        (index - mainIndex) * TOOTH_ANGLE,
+      );
+    }
+  }
+  return points;
+}
+
+/** Returns the permutation that `motions` cause, where `permutation[target]` is the source index. */
+function createPermutation(geometry, motions) {
+  const points = createStickerPoints(geometry);
+  const permutation = [...points.keys()];
+  for (const { pieceIndices, rotations } of motions) {
+    for (const index of pieceIndices.flatMap((i) => geometry.pieces[i].stickerIndices)) {
+      const target = rotations.reduce(
+        (point, { axis, angle }) => rotateVector(point, axis, angle),
+        points[index],
+      );
+      permutation[points.findIndex((point) => areVectorsEqual(point, target))] = index;
+    }
+  }
+  return permutation;
+}
+
+/** Returns the move methods of a puzzle. Permutations follow from the animated motions. */
+export function createGearMoveMethods(geometry) {
+  const getMoveMotions = memoize((move) => createMotions(geometry, parseMove(move)));
+  const getTurnPermutation = memoize((code) => createPermutation(geometry, getMoveMotions(code)));
+  const getMovePermutation = memoize((move) => {
+    const { faceCode, turnCount } = parseMove(move);
+    const repeatCount = (turnCount + TURN_ORDER) % TURN_ORDER;
+    return new Array(repeatCount).fill(getTurnPermutation(faceCode)).reduce(applyPermutation);
+  });
+
+  return {
+    moveGroups: TURN_FACE_CODES.map(listFaceMoves),
+    getMovePermutation,
+    /** Returns, for each sticker index, the index to which `move` carries it. */
+    getMoveTargets: memoize((move) => getMovePermutation(invertMove(move))),
+    // The `tilts` of an entry describe the state before the moves, so they are dropped.
+    applyMoves: ({ tilts, ...state }, moves) => ({
+      ...state,
+      stickers: moves.map(getMovePermutation).reduce(applyPermutation, state.stickers),
+    }),
+    invertMoves: (moves) => moves.map(invertMove).reverse(),
+    parseMoves: (text) => {
+      const moves = text.split(/\s+/).filter(Boolean);
+      moves.forEach(parseMove);
+      return moves;
+    },
+    countMoves: (moves) => moves.length,
+    getMotions: (state, move) => getMoveMotions(move),
+    describeMove,
+    notationGuide: NOTATION_GUIDE,
+  };
+}
