@@ -21,11 +21,11 @@ test('solving', async ({ page, captureScreen }) => {
   await expect(page.getByRole('heading', { name: 'The solver stopped' })).toBeVisible();
   await captureScreen('solve-failed');
   await tapButton(page, 'Back');
-  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(4);
   await captureScreen('method-failed');
 
   await worker.setMode('normal');
   await tapCardAction(page, 'Retry');
   await expect(getSolvedCard(page)).toBeVisible();
-  await captureScreen('method-choice');
+  await captureScreen('method-retried');
 });

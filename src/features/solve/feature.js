@@ -1,6 +1,7 @@
 import InputScreen from './InputScreen';
 import MethodChoiceScreen from './MethodChoiceScreen';
 import PuzzlePickerScreen from './PuzzlePickerScreen';
+import SolveAnalysisScreen from './SolveAnalysisScreen';
 import SolveTile from './SolveTile';
 
 export const solveFeature = {
@@ -9,5 +10,6 @@ export const solveFeature = {
     PuzzlePicker: { component: PuzzlePickerScreen },
     Input: { component: InputScreen, options: { gestureEnabled: false } },
     MethodChoice: { component: MethodChoiceScreen },
+    SolveAnalysis: { component: SolveAnalysisScreen },
   },
 };

@@ -66,7 +66,7 @@ export function solveLastLayer(startState, looks, algPrefs) {
     );
     if (!isSolved(endState)) {
       steps.push({
-        name: 'Rotate',
+        name: 'Hold',
         detail: 'Cross to the bottom',
         moves: rotation,
         look,
@@ -80,6 +80,12 @@ export function solveLastLayer(startState, looks, algPrefs) {
   const look = looks.at(-1);
   return [
     ...steps,
-    { name: 'Align', detail: 'Last turn', moves: finalTurn, look, isOptional: true },
+    {
+      name: 'Last turn',
+      detail: 'Line up the top layer',
+      moves: finalTurn,
+      look,
+      isOptional: true,
+    },
   ];
 }

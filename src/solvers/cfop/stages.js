@@ -25,8 +25,8 @@ function listCrossSteps({ hold, crossMoves, isXCross, steps: [{ slot }] }) {
   return [
     {
       ...shared,
-      name: 'Rotate',
-      detail: `${color} to the bottom`,
+      name: 'Hold',
+      detail: `${color} centre to the bottom`,
       moves: hold.rotation,
       isOptional: true,
     },

@@ -11,11 +11,11 @@ const RESULT = {
   computeMs: 1,
 };
 
-/** Resolves to a function that lists the solver's jobs for the Fastest method. */
+/** Resolves to a function that lists the solver's jobs for a method, by default Fastest. */
 async function renderMethodChoice() {
   const solver = createManualSolver();
   await renderApp({ route: 'MethodChoice', params: { state }, services: { solver } });
-  return () => solver.jobs.filter(({ request }) => request.method === 'fastest');
+  return (method = 'fastest') => solver.jobs.filter(({ request }) => request.method === method);
 }
 
 function pressButton(name) {
@@ -65,4 +65,32 @@ it('cancels the solve on going back', async () => {
   await pressButton('Back');
 
   expect(listJobs()[0].cancel).toHaveBeenCalled();
+});
+
+it('shows a result although another method has failed', async () => {
+  const listJobs = await renderMethodChoice();
+
+  await act(async () => listJobs('beginner')[0].reject(new Error('Out of memory')));
+  await act(async () => listJobs('cfop')[0].resolve(RESULT));
+
+  expect(screen.getByRole('button', { name: 'Full CFOP, 2 moves' })).toBeOnTheScreen();
+});
+
+it('solves only Full CFOP again when colour neutral is switched off', async () => {
+  const listJobs = await renderMethodChoice();
+
+  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Colour neutral' })));
+
+  expect(listJobs('cfop').map(({ request }) => request.prefs.colourNeutral)).toEqual([true, false]);
+  expect([...listJobs(), ...listJobs('beginner'), ...listJobs('cfop2')]).toHaveLength(3);
+});
+
+it('compares a finished solution without solving again', async () => {
+  const listJobs = await renderMethodChoice();
+  await act(async () => listJobs()[0].resolve(RESULT));
+
+  await pressButton('Compare');
+
+  expect(screen.getByRole('button', { name: 'Fastest Total, 2 moves' })).toBeOnTheScreen();
+  expect(listJobs()).toHaveLength(1);
 });

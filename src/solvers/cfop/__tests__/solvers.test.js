@@ -146,7 +146,7 @@ describe('the cross', () => {
 
     const [rotation] = solveState(RANDOM_STATES[0], method, prefs).stages;
 
-    expect(rotation).toMatchObject({ name: 'Rotate', moves: ['z'] });
+    expect(rotation).toMatchObject({ name: 'Hold', moves: ['z'] });
   });
 
   it('has the colour with the fewest cross and first pair moves when colour neutral', () => {
@@ -220,7 +220,7 @@ describe('Full CFOP', () => {
 
     const { stages } = solveState(state, 'cfop', { algPrefs: { 'PLL-Ab': 1 } });
 
-    expect(stages.slice(-3).map(({ name }) => name)).toEqual(['PLL Ab', 'Rotate', 'Align']);
+    expect(stages.slice(-3).map(({ name }) => name)).toEqual(['PLL Ab', 'Hold', 'Last turn']);
   });
 });
 
