@@ -36,6 +36,14 @@ export function listBlockMoves(quarterAxesByDepth) {
   );
 }
 
+/**
+ * Turning either half of an even cube is the same but for a rotation of the whole cube. Returns true
+ * for the half that a stage can leave out if that rotation preserves its goal.
+ */
+export function isSecondHalfTurn({ face, depth }, size) {
+  return 2 * depth === size && face >= AXIS_CODES.length;
+}
+
 /** Returns the indices in `moves` of those that `subset` also has. */
 export function listMoveIndices(moves, subset) {
   return subset.map(({ name }) => moves.findIndex((move) => move.name === name));

@@ -1,5 +1,6 @@
 import { FACE_CODES } from '../cube/cubeLayout';
 import { createCubeFromStickers } from '../cube/cubeStickers';
+import { conjugateCube } from '../cube/cubeSymmetry';
 import { listAxisRoots } from '../two-phase/searchRoots';
 import { createPhaseSearches, solveCube } from '../two-phase/solveCube';
 import { searchTwoPhases } from '../two-phase/twoPhaseSearch';
@@ -10,6 +11,9 @@ import { searchTwoPhases } from '../two-phase/twoPhaseSearch';
  */
 const SHORTENING_POLL_COUNT = 4000;
 const POLLS_PER_JOB_POLL = 32;
+const MAX_CUBE_COUNT = 8;
+/** The identity, x2, y2 and z2, by which the reductions of an even cube often differ. */
+const HALF_ROTATIONS = ['URFDLB', 'DRBULF', 'ULBDRF', 'DLFURB'];
 
 /** Returns the 3x3 that a reduced cube's corners, edges and centers form. */
 function readReducedCube(size, stickers) {
@@ -18,6 +22,23 @@ function readReducedCube(size, stickers) {
     lines.flatMap((row) => lines.map((column) => (face * size + row) * size + column)),
   );
   return createCubeFromStickers(stickerIndices.map((index) => stickers[index]));
+}
+
+/** Lists `{ candidate, cube }` for the shortest candidates that give different cubes to solve. */
+function listDistinctCubes(size, candidates, job) {
+  const entries = [];
+  const seenKeys = new Set();
+  for (const candidate of candidates) {
+    const isLonger = candidate.moves.length > candidates[0].moves.length;
+    if (isLonger || entries.length === MAX_CUBE_COUNT) break;
+    job.checkCancelled();
+    const cube = readReducedCube(size, candidate.stickers);
+    if (seenKeys.has(JSON.stringify(cube))) continue;
+    for (const rotation of HALF_ROTATIONS)
+      seenKeys.add(JSON.stringify(conjugateCube(cube, rotation)));
+    entries.push({ candidate, cube });
+  }
+  return entries;
 }
 
 /** Returns the shortest solution of at most `maxLength` moves found in `pollLimit` polls, or null. */
@@ -39,20 +60,17 @@ function searchWithinLimit(searches, cube, { maxLength, pollLimit }, job) {
  * `{ candidate, moveNames }` with the shortest total found.
  */
 export function finishCube(size, candidates, job) {
-  const shortestCandidates = candidates.filter(
-    ({ moves }) => moves.length === candidates[0].moves.length,
-  );
-  const cubes = shortestCandidates.map(({ stickers }) => readReducedCube(size, stickers));
+  const entries = listDistinctCubes(size, candidates, job);
   const silentJob = job.createSubjob(0, 0);
   const searches = createPhaseSearches(silentJob);
-  const pollLimit = SHORTENING_POLL_COUNT / cubes.length;
-  let best = { candidate: candidates[0], moveNames: solveCube(cubes[0], silentJob) };
+  const pollLimit = SHORTENING_POLL_COUNT / entries.length;
+  let best = { candidate: entries[0].candidate, moveNames: solveCube(entries[0].cube, silentJob) };
 
-  cubes.forEach((cube, index) => {
+  entries.forEach(({ candidate, cube }, index) => {
     const limits = { maxLength: best.moveNames.length - 1, pollLimit };
-    const subjob = job.createSubjob(index / cubes.length, (index + 1) / cubes.length);
+    const subjob = job.createSubjob(index / entries.length, (index + 1) / entries.length);
     const moveNames = searchWithinLimit(searches, cube, limits, subjob);
-    if (moveNames) best = { candidate: shortestCandidates[index], moveNames };
+    if (moveNames) best = { candidate, moveNames };
   });
   return best;
 }

@@ -4,7 +4,7 @@ import { getCubePuzzle } from './slots';
 import { listStartCandidates } from './startCandidates';
 
 /** The number of reductions from which the 3x3 search may choose. */
-const FINAL_CANDIDATE_COUNT = 8;
+const FINAL_CANDIDATE_COUNT = 64;
 
 function extendCandidate(size, candidate, moves) {
   const { getMovePermutation } = getCubePuzzle(size);

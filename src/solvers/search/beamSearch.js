@@ -9,6 +9,7 @@
  *   without creating that child; most of the search time is spent here
  * - `applyMove(state, moveIndex)`: the child, as a new array
  * - `hashState(state)`: a number that is equal only for equivalent states (see `hashIntegers`)
+ * - optionally `searchedMoveIndices`, if the search needs only some of `moves`
  *
  * A candidate is a result of the previous stage. The search reads only its `moves.length`: a level
  * holds the states of one total length, so a longer candidate joins at a later level.
@@ -77,9 +78,9 @@ function searchAtWidth(stage, candidates, { width, pathLimit, levelLimit }, job,
 }
 
 /** Lists for each move the moves of other turns, which may follow it. */
-function listSuccessors(moves) {
+function listSuccessors(moves, moveIndices) {
   return moves.map(({ turnIndex }) =>
-    createRange(moves.length).filter((index) => moves[index].turnIndex !== turnIndex),
+    moveIndices.filter((index) => moves[index].turnIndex !== turnIndex),
   );
 }
 
@@ -93,8 +94,8 @@ function listSuccessors(moves) {
 function createLevelSearch(stage, graph, width, job) {
   const { scoreState, scoreChildren, applyMove, hashState } = stage;
   const moveCount = stage.moves.length;
-  const allMoveIndices = createRange(moveCount);
-  const successorLists = listSuccessors(stage.moves);
+  const allMoveIndices = stage.searchedMoveIndices ?? createRange(moveCount);
+  const successorLists = listSuccessors(stage.moves, allMoveIndices);
   const noMove = NO_MOVE;
   const childScores = new Int32Array(moveCount);
   const firstOfferByScore = new Int32Array(MAX_SCORE + 1);

@@ -9,10 +9,10 @@
  */
 import { memoize } from '../../../puzzles/memoize';
 import { getPermutationParity } from '../../search/coordinates';
-import { ALL_AXES, listBlockMoves, NO_AXES } from '../blockMoves';
+import { ALL_AXES, isSecondHalfTurn, listBlockMoves, NO_AXES } from '../blockMoves';
 import { readEdgeHomes } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, getRanking, moveMask, readMask } from '../masks';
-import { createOrbit, hasTCenters, listSlotTargets, REFERENCE_SIZE } from '../slots';
+import { createOrbit, listSlotTargets, REFERENCE_SIZE } from '../slots';
 import { buildMaskCosts } from '../tables/costTables';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createStage } from './createStage';
@@ -35,7 +35,6 @@ export const UP_DOWN_ROUND = {
 
 const EVEN_SLOT = 8;
 const ODD_SLOT = 9;
-const PRIMARY_FACE_COUNT = 3;
 
 function getGoalMask({ faceCodes, tracksParity }) {
   return getFaceMask(faceCodes) | (tracksParity ? 1 << EVEN_SLOT : 0);
@@ -88,13 +87,9 @@ export function readCenterCosts(kind, round) {
 /** Lists the round's moves that reach as deep as ring `layer`. */
 export function listRingMoves(round, size, layer) {
   const moves = listBlockMoves([ALL_AXES, ...new Array(layer).fill(round.wideAxes)]);
-  if (hasTCenters(size, layer)) return moves;
-  // Turning either half of an even cube is the same but for a rotation, so one half is enough. The
-  // exception is the second round's quarter turns, where the rotation would change the goal faces.
-  return moves.filter(
-    ({ depth, face, isQuarterTurn }) =>
-      depth <= layer || face < PRIMARY_FACE_COUNT || (round.tracksParity && isQuarterTurn),
-  );
+  // In the second round, the rotation by a quarter turn would change the goal faces.
+  const isNeeded = (move) => round === UP_DOWN_ROUND && move.isQuarterTurn;
+  return moves.filter((move) => !isSecondHalfTurn(move, size) || isNeeded(move));
 }
 
 /**

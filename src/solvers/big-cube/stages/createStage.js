@@ -4,14 +4,15 @@ import { hashIntegers } from '../../search/hashIntegers';
  * Completes a stage for search/beamSearch.js. `scoreChildren` must accept the move index
  * `moves.length`, the identity.
  */
-export function createStage({ moves, listRootStates, applyMove, scoreChildren }) {
+export function createStage(stage) {
+  const { moves, scoreChildren } = stage;
   const identityIndices = [moves.length];
   const identityScores = new Int32Array(1);
   function scoreState(state) {
     scoreChildren(state, identityIndices, identityScores);
     return identityScores[0];
   }
-  return { moves, listRootStates, applyMove, scoreChildren, scoreState, hashState: hashIntegers };
+  return { ...stage, scoreState, hashState: hashIntegers };
 }
 
 /** Returns `applyMove` for states that hold one index for each of `coordinates`. */

@@ -4,7 +4,7 @@
  * are the edges paired so far. So all sizes share two sets of tables.
  */
 import { invertPermutation } from '../../search/orbit';
-import { createMove } from '../blockMoves';
+import { createMove, isSecondHalfTurn, listMoveIndices } from '../blockMoves';
 import { getEdgeSlots, readEdgeHomes } from '../edgeSlots';
 import { hasTCenters, listRingOrbits, REFERENCE_SIZE } from '../slots';
 import { buildCenterCoordinate } from '../tables/centerCoordinate';
@@ -27,6 +27,12 @@ export function buildRingCoordinate({ hasMidges, faceCodes, moves }, job) {
 /** Converts the `moves` of a 4x4 or 5x5 to those of the real cube. */
 export function scaleMoves(moves, { layer }) {
   return moves.map((move) => (move.depth === 1 ? move : createMove({ ...move, depth: layer + 1 })));
+}
+
+/** Returns the moves to search in the first two stages, whose goals allow for a rotated cube. */
+export function listSearchedMoveIndices(moves, { size }) {
+  const searchedMoves = moves.filter((move) => !isSecondHalfTurn(move, size));
+  return listMoveIndices(moves, searchedMoves);
 }
 
 /**

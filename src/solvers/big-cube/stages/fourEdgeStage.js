@@ -22,7 +22,13 @@ import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
 import { buildPairCosts, getCost } from '../tables/costTables';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createCoordinateMover, createStage, listLowestIndices } from './createStage';
-import { buildRingCoordinate, getPassName, readOrientedEdges, scaleMoves } from './edgePass';
+import {
+  buildRingCoordinate,
+  getPassName,
+  listSearchedMoveIndices,
+  readOrientedEdges,
+  scaleMoves,
+} from './edgePass';
 
 const EDGE_COUNT = 12;
 const CHOSEN_EDGE_COUNT = 4;
@@ -202,6 +208,7 @@ function createFourEdgeStage(pass, tables) {
 
   return createStage({
     moves,
+    searchedMoveIndices: listSearchedMoveIndices(moves, pass),
     listRootStates: createRootLister(pass, tables),
     applyMove: (state, moveIndex) => sortEdges(moveCoordinates(state, moveIndex)),
     scoreChildren,

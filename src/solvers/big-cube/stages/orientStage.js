@@ -24,7 +24,13 @@ import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
 import { buildMaskCosts, buildSingleCosts, getCost } from '../tables/costTables';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createStage, listLowestIndices } from './createStage';
-import { buildRingCoordinate, getPassName, readWingSlots, scaleMoves } from './edgePass';
+import {
+  buildRingCoordinate,
+  getPassName,
+  listSearchedMoveIndices,
+  readWingSlots,
+  scaleMoves,
+} from './edgePass';
 
 const CENTER_FACE = 'F';
 const MAX_WING_DISTANCE = 7;
@@ -175,6 +181,11 @@ function createOrientStage(pass, tables) {
     }
   }
 
-  const listRootStates = createRootLister(pass, tables);
-  return createStage({ moves, listRootStates, applyMove, scoreChildren });
+  return createStage({
+    moves,
+    searchedMoveIndices: listSearchedMoveIndices(moves, pass),
+    listRootStates: createRootLister(pass, tables),
+    applyMove,
+    scoreChildren,
+  });
 }
