@@ -34,8 +34,18 @@ function describeCounts(entries) {
   );
 }
 
-/** Highlights the stickers of the excess colors, narrowed to `getSuspectIndices()` if it has any. */
-export function checkColorCounts(geometry, stickers, getSuspectIndices) {
+/** Returns those of `indices` at which the one missing color would make `stickers` legal. */
+function listExplainingIndices(stickers, indices, deficits, isLegal) {
+  const [{ code, count, expectedCount }] = deficits;
+  if (deficits.length > 1 || expectedCount - count > 1) return [];
+  return indices.filter((index) => isLegal(Object.assign([...stickers], { [index]: code })));
+}
+
+/**
+ * Highlights the stickers of the excess colors, narrowed to `getSuspectIndices()` and then to those
+ * that explain the mistake on their own, as long as any remain.
+ */
+export function checkColorCounts(geometry, stickers, { getSuspectIndices, isLegal }) {
   const counts = countColors(geometry, stickers);
   const excesses = counts.filter(({ count, expectedCount }) => count > expectedCount);
   const deficits = counts.filter(({ count, expectedCount }) => count < expectedCount);
@@ -43,14 +53,18 @@ export function checkColorCounts(geometry, stickers, getSuspectIndices) {
 
   const hasExcessColor = (index) => excesses.some(({ code }) => code === stickers[index]);
   const suspectIndices = getSuspectIndices().filter(hasExcessColor);
+  const stickerIndices = [
+    listExplainingIndices(stickers, suspectIndices, deficits, isLegal),
+    suspectIndices,
+    [...stickers.keys()].filter(hasExcessColor),
+  ].find((indices) => indices.length > 0);
   return [
     {
       code: 'colorCount',
       message:
         `Too many ${describeCounts(excesses)} and too few ${describeCounts(deficits)}. ` +
         'Check the highlighted stickers.',
-      stickerIndices:
-        suspectIndices.length > 0 ? suspectIndices : [...stickers.keys()].filter(hasExcessColor),
+      stickerIndices,
     },
   ];
 }

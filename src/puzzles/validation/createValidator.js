@@ -86,8 +86,9 @@ export function createValidator(pieceModel, invariants) {
     const unenteredProblems = checkUnentered(geometry, stickers);
     if (unenteredProblems.length > 0) return unenteredProblems;
     const centerProblems = checkDistinctCenters(geometry, stickers);
+    const getSuspectIndices = () => findSuspectIndices(stickers, centerProblems);
     const colorProblems = [
-      ...checkColorCounts(geometry, stickers, () => findSuspectIndices(stickers, centerProblems)),
+      ...checkColorCounts(geometry, stickers, { getSuspectIndices, isLegal }),
       ...centerProblems,
     ];
     return colorProblems.length > 0 ? colorProblems : findPieceProblems(stickers);
