@@ -4,7 +4,7 @@ import { test } from '../support/fixtures';
 import { continueSolution, createSolution } from '../support/playerSolutions';
 
 const ANIMATION_TIMEOUT_MS = 800;
-const MID_TURN_MS = 200;
+const MID_TURN_MS = 350;
 /** The first move of each is at the front, and the second is the most hidden one. */
 const NOTATIONS = {
   222: "R U' F2 R' U2 F R2 U'",

@@ -3,6 +3,7 @@ import { formatColorText } from './palette';
 import { getKindName, joinColors } from './text';
 
 const FRONT_CODE = 'F';
+const TOP_CODE = 'U';
 const DEFAULT_ENTRY_HOLD = 'Pick a face as the front and hold it facing you';
 
 /** Returns the neighbor above `face`, or the two that meet there when a vertex is on top. */
@@ -41,7 +42,7 @@ function describeByPosition(face, upperNeighbors, entryHold) {
   const facing = `${face.name} face towards you`;
   if (upperNeighbors.length === 1) return `${facing}, ${upperNeighbors[0].name} face above it`;
   const leftNeighbor = upperNeighbors.find(({ normal }) => getDotProduct(normal, face.right) < 0);
-  return `${facing} and pointing up, ${leftNeighbor.name} face to its upper left`;
+  return `${facing}, point up, ${leftNeighbor.name} face to its upper left`;
 }
 
 /**
@@ -66,4 +67,15 @@ export function describeHold(
     colorTemplate ?? describeByPosition(face, upperNeighbors, entryHold),
     palette,
   );
+}
+
+/** Returns a sentence on holding a complete octahedron with a corner towards the user. */
+export function describeCornerHold(geometry, { stickers }, palette) {
+  const getFaceCode = (index) => geometry.stickers[index].faceCode;
+  const { stickerIndices } = geometry.pieces.find(({ stickerIndices: indices }) =>
+    [TOP_CODE, FRONT_CODE].every((code) => indices.map(getFaceCode).includes(code)),
+  );
+  const colors = joinColors(stickerIndices.map((index) => stickers[index]));
+  const topColor = stickers[stickerIndices.find((index) => getFaceCode(index) === TOP_CODE)];
+  return formatColorText(`${colors} corner pointing at you, {${topColor}} side on top`, palette);
 }

@@ -13,8 +13,11 @@ it.each([
   ['333', 'x2', 'Turn the whole cube upwards twice'],
   ['777', '3Rw', 'Turn the three right layers upwards'],
   ['444', '2L', 'Turn only the second layer from the left downwards'],
-  ['pyraminx', "u'", 'Turn only the top tip anticlockwise, as you look at it'],
-  ['skewb', 'R', 'Turn the bottom back right corner clockwise, as you look at it'],
+  ['pyraminx', "u'", 'Turn only the top tip so its front side goes to the right'],
+  ['pyraminx', 'B', 'Turn the whole back corner so its right side goes to the left'],
+  ['skewb', 'R', 'Turn the bottom back right corner so its right side goes to the back'],
+  ['dino', "b'", 'Turn the bottom back left corner so its bottom side goes to the left'],
+  ['skewb-diamond', 'F', 'Turn the lower front face clockwise, as you look at it'],
   ['megaminx', 'F2', 'Turn the front face two steps clockwise, as you look at it'],
 ])('describes %s move %s', (id, move, sentence) => {
   expect(PLANE_CUT_PUZZLES[id].describeMove(move)).toBe(sentence);

@@ -6,6 +6,9 @@ import PYRAMINX from '../../data/puzzles/pyraminx.json';
 import SKEWB_DIAMOND from '../../data/puzzles/skewb-diamond.json';
 import SKEWB from '../../data/puzzles/skewb.json';
 import { createPuzzle } from '../createPuzzle';
+import { describeCornerHold } from '../describeHold';
+import { createIvyShape } from '../geometry/ivyShape';
+import { memoize } from '../memoize';
 import {
   createCornerNotation,
   createDiamondNotation,
@@ -16,8 +19,37 @@ import { createCubeNotation } from '../notation/cubeNotation';
 import { checkCornerTwist, checkEdgeFlip, checkEvenOrbits } from '../validation/invariants';
 import { checkSkewbTwist } from '../validation/skewbTwist';
 
-function createEntry(definition, createNotation, invariants) {
-  return { definition, create: () => createPuzzle(definition, { createNotation, invariants }) };
+/** Shows all four faces that solutions turn. */
+const DIAMOND_VIEW = { yaw: -0.2, pitch: 0.62 };
+
+/** `createOverrides(puzzle)` returns the members that differ from those of the geometry engine. */
+function createEntry(definition, createNotation, invariants, createOverrides = () => ({})) {
+  function create() {
+    const puzzle = createPuzzle(definition, { createNotation, invariants });
+    return { ...puzzle, ...createOverrides(puzzle) };
+  }
+  return { definition, create };
+}
+
+/** A Diamond is entered one face at a time, but turned with a corner towards the user. */
+function createDiamondOverrides({ geometry, describeHold }) {
+  return {
+    defaultView: DIAMOND_VIEW,
+    describeHold: (state, palette, faceCode) =>
+      faceCode
+        ? describeHold(state, palette, faceCode)
+        : describeCornerHold(geometry, state, palette),
+  };
+}
+
+function createIvyOverrides({ getShape }) {
+  const getIvyShape = memoize(() => createIvyShape(getShape()));
+  return { getShape: () => getIvyShape() };
+}
+
+function createTowerOverrides({ notationGuide }) {
+  const intro = `${notationGuide.intro} The four long faces take only half turns.`;
+  return { notationGuide: { ...notationGuide, intro } };
 }
 
 /** Puzzles with few enough states to solve optimally. */
@@ -25,9 +57,14 @@ export const SMALL_PUZZLE_ENTRIES = [
   createEntry(CUBE_222, createCubeNotation, [checkCornerTwist]),
   createEntry(PYRAMINX, createPyraminxNotation, [checkEdgeFlip, checkEvenOrbits]),
   createEntry(SKEWB, createSkewbNotation, [checkEvenOrbits, checkSkewbTwist]),
-  createEntry(SKEWB_DIAMOND, createDiamondNotation, [checkCornerTwist, checkEvenOrbits]),
-  createEntry(IVY, createCornerNotation, [checkEvenOrbits]),
+  createEntry(
+    SKEWB_DIAMOND,
+    createDiamondNotation,
+    [checkCornerTwist, checkEvenOrbits],
+    createDiamondOverrides,
+  ),
+  createEntry(IVY, createCornerNotation, [checkEvenOrbits], createIvyOverrides),
   createEntry(DINO, createCornerNotation, [checkEvenOrbits]),
   // Every arrangement of a Tower's pieces is reachable.
-  createEntry(TOWER, createCubeNotation, []),
+  createEntry(TOWER, createCubeNotation, [], createTowerOverrides),
 ];

@@ -1,3 +1,4 @@
+import { areVectorsEqual, rotateVector } from '../geometry/vector';
 import { splitMove } from './suffixes';
 
 const SUFFIXES_BY_TURN_ORDER = { 3: ['', "'"], 5: ['', "'", '2', "2'"] };
@@ -65,50 +66,85 @@ export function createFaceNotation(geometry) {
   });
 }
 
-const DIAMOND_FRONT_FACE_COUNT = 4;
+/** Named for the hold in which the corner that they share points at the viewer. */
+const DIAMOND_FACE_NAMES = { U: 'top', R: 'front right', L: 'front left', F: 'lower front' };
+
+/** Turning a face equals turning the opposite one, so solutions use only the four in view. */
+export function createDiamondNotation(geometry) {
+  const notation = createAxisNotation(geometry, {
+    blocks: createOuterBlocks(
+      geometry,
+      ({ code }) => `the ${DIAMOND_FACE_NAMES[code] ?? geometry.facesByCode[code].name} face`,
+    ),
+    intro: `${createIntro('face', 'a third')} Half of the puzzle turns with the face.`,
+  });
+  const moveGroups = notation.moveGroups.filter(([letter]) => letter in DIAMOND_FACE_NAMES);
+  return {
+    ...notation,
+    moveGroups,
+    guide: { ...notation.guide, moves: listGuideMoves(moveGroups) },
+  };
+}
+
+/** The sides of a corner that its sentence may follow, the easiest to see first. */
+const FOLLOWED_FACE_CODES = ['U', 'F', 'R', 'D'];
 
 /**
- * Turning a face of a Skewb Diamond equals turning the opposite one, so scrambles and solutions use
- * only the four faces around the corner that points at the viewer.
+ * Returns the notation of `blocks` that turn about corners. A corner that points away seems to turn
+ * the opposite way, so a sentence says where one of its sides goes instead of "clockwise".
  */
-export function createDiamondNotation(geometry) {
-  const notation = createFaceNotation(geometry);
-  const moveGroups = notation.moveGroups.slice(0, DIAMOND_FRONT_FACE_COUNT);
-  const intro = `${notation.guide.intro} Half of the puzzle turns with the face.`;
-  return { ...notation, moveGroups, guide: { intro, moves: listGuideMoves(moveGroups) } };
+function createVertexNotation(geometry, { blocks, intro }) {
+  const { axes, faces, facesByCode } = geometry;
+
+  function describeMove(move) {
+    const { block, stepCount } = splitMove(move);
+    const { axisCode, name } = blocks[block];
+    const { faceCodes, direction, turnOrder } = axes.find(({ code }) => code === axisCode);
+    const source = facesByCode[FOLLOWED_FACE_CODES.find((code) => faceCodes.includes(code))];
+    const angle = (-2 * Math.PI * stepCount) / turnOrder;
+    const targetNormal = rotateVector(source.normal, direction, angle);
+    const target = faces.find(({ normal }) => areVectorsEqual(normal, targetNormal));
+    return `Turn ${name} so its ${source.name} side goes to the ${target.name}`;
+  }
+
+  return { ...createAxisNotation(geometry, { blocks, intro }), describeMove };
 }
 
 const CORNER_WORD_ORDER = ['U', 'D', 'F', 'B', 'L', 'R'];
 
-/** The notation of a corner-turning cube. */
-export function createCornerNotation(geometry) {
-  function getCornerName({ faceCodes }) {
+function createCornerBlocks(geometry) {
+  return createOuterBlocks(geometry, ({ faceCodes }) => {
     const codes = CORNER_WORD_ORDER.filter((code) => faceCodes.includes(code));
     return `the ${codes.map((code) => geometry.facesByCode[code].name).join(' ')} corner`;
-  }
-  return createAxisNotation(geometry, {
-    blocks: createOuterBlocks(geometry, getCornerName),
+  });
+}
+
+/** The notation of a corner-turning cube. */
+export function createCornerNotation(geometry) {
+  return createVertexNotation(geometry, {
+    blocks: createCornerBlocks(geometry),
     intro: createIntro('corner', 'a third'),
   });
 }
 
 export function createSkewbNotation(geometry) {
-  const notation = createCornerNotation(geometry);
-  const intro =
-    `${notation.guide.intro} Half of the cube turns with the corner. ` +
-    'Hold the top front right corner still throughout.';
-  return { ...notation, guide: { ...notation.guide, intro } };
+  return createVertexNotation(geometry, {
+    blocks: createCornerBlocks(geometry),
+    intro:
+      `${createIntro('corner', 'a third')} Half of the cube turns with the corner. ` +
+      'Hold the top front right corner still throughout.',
+  });
 }
 
 const PYRAMINX_CORNER_NAMES = { U: 'top', L: 'left', R: 'right', B: 'back' };
 
 export function createPyraminxNotation(geometry) {
   const corners = Object.entries(PYRAMINX_CORNER_NAMES);
-  return createAxisNotation(geometry, {
+  return createVertexNotation(geometry, {
     blocks: Object.fromEntries([
       ...corners.map(([axisCode, name]) => [
         axisCode,
-        { axisCode, lastLayer: 1, name: `both layers of the ${name} corner` },
+        { axisCode, lastLayer: 1, name: `the whole ${name} corner` },
       ]),
       ...corners.map(([axisCode, name]) => [
         axisCode.toLowerCase(),

@@ -16,6 +16,14 @@ function getStickerOrbitIds(stickerCount, permutations) {
   return orbitIds;
 }
 
+/** Returns the sticker indices at `slots` for each rotation of `piece` in its position. */
+function listRotatedStickers({ stickerIndices }, slots) {
+  const { length } = stickerIndices;
+  return stickerIndices.map((_, offset) =>
+    slots.map((slot) => stickerIndices[(slot + offset) % length]),
+  );
+}
+
 /**
  * Returns how the pieces of `geometry` can travel under the move `permutations`:
  * - `orbits`: `[{ kind, pieces, stickerIndices }]`, the sets of positions that exchange pieces.
@@ -23,7 +31,8 @@ function getStickerOrbitIds(stickerCount, permutations) {
  *   have the same `key` exactly when moves can carry the colors of one to the other, so the key
  *   tells mirror images and the two wings of a big cube's edge apart.
  * - `listPlacements(piece)`: every way that moves can fill the position `piece`, each as the source
- *   indices of its stickers in ascending order of their target indices.
+ *   indices of its stickers in ascending order of their target indices. Positions with equal
+ *   placements share one array.
  */
 export function createPieceModel(geometry, permutations) {
   const orbitIds = getStickerOrbitIds(geometry.stickers.length, permutations);
@@ -37,17 +46,20 @@ export function createPieceModel(geometry, permutations) {
     return { key: [...labels.slice(offset), ...labels.slice(0, offset)].join(), offset };
   }
 
+  const placementsByPattern = new Map();
   const listPlacements = memoize((piece) => {
     const targets = piece.stickerIndices;
     const slots = [...targets.keys()].sort((a, b) => targets[a] - targets[b]);
-    return piecesByOrbit
-      .get(getOrbitId(piece))
-      .flatMap(({ stickerIndices: sources }) =>
-        sources.map((_, offset) => slots.map((slot) => sources[(slot + offset) % sources.length])),
-      )
-      .filter((sources) =>
-        sources.every((source, i) => orbitIds[source] === orbitIds[targets[slots[i]]]),
-      );
+    const targetOrbitIds = slots.map((slot) => orbitIds[targets[slot]]);
+    const pattern = `${slots}/${targetOrbitIds}`;
+    if (!placementsByPattern.has(pattern)) {
+      const placements = piecesByOrbit
+        .get(getOrbitId(piece))
+        .flatMap((source) => listRotatedStickers(source, slots))
+        .filter((sources) => sources.every((source, i) => orbitIds[source] === targetOrbitIds[i]));
+      placementsByPattern.set(pattern, placements);
+    }
+    return placementsByPattern.get(pattern);
   });
 
   const orbits = [...piecesByOrbit.values()].map((pieces) => ({

@@ -1,7 +1,7 @@
 import { createPuzzle } from '../../createPuzzle';
 import {
   createCornerNotation,
-  createFaceNotation,
+  createDiamondNotation,
   createPyraminxNotation,
 } from '../../notation/axisNotation';
 import { createCubeNotation } from '../../notation/cubeNotation';
@@ -17,7 +17,7 @@ const NOTATIONS = {
   777: createCubeNotation,
   pyraminx: createPyraminxNotation,
   skewb: createCornerNotation,
-  'skewb-diamond': createFaceNotation,
+  'skewb-diamond': createDiamondNotation,
   dino: createCornerNotation,
   ivy: createCornerNotation,
   kilominx: createMinxNotation,
