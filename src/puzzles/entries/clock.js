@@ -1,1 +1,4 @@
-export const CLOCK_ENTRIES = [];
+import CLOCK from '../../data/puzzles/clock.json';
+import { createClock } from '../clock/createClock';
+
+export const CLOCK_ENTRIES = [{ definition: CLOCK, create: createClock }];
