@@ -19,11 +19,11 @@ export function createArrowMesh() {
   return {
     mesh,
 
-    /** `layers` is the result of `measureTurnLayers`, or null to hide the arrow. */
+    /** `layers` lists results of `measureTurnLayers`, or is null to hide the arrows. */
     setLayers(layers, view) {
       mesh.visible = layers !== null;
       if (!mesh.visible) return;
-      const vertices = createArrowVertices(layers, view);
+      const vertices = layers.flatMap((turnLayers) => createArrowVertices(turnLayers, view));
       positions.array.set(vertices);
       positions.needsUpdate = true;
       mesh.geometry.setDrawRange(0, vertices.length / 3);

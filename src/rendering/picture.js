@@ -30,7 +30,7 @@ function fitPoints(points, size, margin) {
  */
 export function createPicture(puzzle, options) {
   const { state, size, move, fraction, palette, puzzleColors, dimmedIndices, shadow } = options;
-  const shape = puzzle.getShape(state);
+  const shape = puzzle.getShape(state, move);
   const orientation = createOrientation(puzzle.defaultView);
   const { projectPoint, cameraPosition } = createProjection({
     width: 1,

@@ -72,7 +72,10 @@ function groupPieces(pieces, motions, cameraPosition, isConvexShape) {
   return isConvexShape ? slabs.filter((slab) => slab.length > 0) : slabs.flatMap(separatePieces);
 }
 
-/** Returns the visible polygons as layers in painting order; a layer never covers itself. */
+/**
+ * Returns the visible polygons as layers in painting order; a layer never covers itself. A shape
+ * can list the piece indices of each layer in `pictureGroups`, and omit pieces from the picture.
+ */
 export function getVisibleLayers(shape, motions, fraction, cameraPosition) {
   const isVisible = (polygon, normal) =>
     getDotProduct(subtractVectors(cameraPosition, polygon[0]), normal) > 0;
@@ -90,7 +93,7 @@ export function getVisibleLayers(shape, motions, fraction, cameraPosition) {
   });
 
   const stickers = getVisibleStickers(shape.pieces);
-  const isConvexShape = !shape.hasMeshingPieces && hasFlatFaces(stickers);
+  const isConvexShape = !shape.hasMeshingPieces && !shape.pictureGroups && hasFlatFaces(stickers);
   if (isConvexShape && motions.length === 0) return [createStickerLayer(stickers)];
 
   const pieces = shape.pieces.map((piece, index) => {
@@ -98,7 +101,10 @@ export function getVisibleLayers(shape, motions, fraction, cameraPosition) {
     return movePiece(piece, motion ? getMotionTransform(motion, fraction) : IDENTITY_TRANSFORM);
   });
   if (!shape.hasMeshingPieces) {
-    return groupPieces(pieces, motions, cameraPosition, isConvexShape).map((group) => ({
+    const groups =
+      shape.pictureGroups?.map((indices) => indices.map((index) => pieces[index])) ??
+      groupPieces(pieces, motions, cameraPosition, isConvexShape);
+    return groups.map((group) => ({
       stickers: getVisibleStickers(group),
       bodyPolygons: getVisibleBodies(group),
     }));

@@ -21,6 +21,13 @@ function memoizeLastCall(compute) {
   };
 }
 
+/** The first motion has an arrow, and so has any other with `hasArrow`. */
+function measureArrowLayers(shape, motions) {
+  return motions
+    .filter((motion, index) => index === 0 || motion.hasArrow)
+    .map((motion) => measureTurnLayers(shape, [motion]));
+}
+
 /**
  * Creates the three scene of a puzzle. It holds no GL object, so it outlives a GL context.
  * `update` repeats only the work whose inputs changed: within a turn, that is a few uniforms.
@@ -40,8 +47,8 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
   const arrow = createArrowMesh();
   const scene = new Scene().add(body.mesh, glyphs.mesh, arrow.mesh);
 
-  const getShape = memoizeLastCall((state) => puzzle.getShape(state));
-  const getLayers = memoizeLastCall(measureTurnLayers);
+  const getShape = memoizeLastCall((state, move) => puzzle.getShape(state, move));
+  const getLayers = memoizeLastCall(measureArrowLayers);
   const getMotions = memoizeLastCall((state, move) => {
     const motions = move ? puzzle.getMotions(state, move) : [];
     if (motions.length >= MAX_GROUP_COUNT) {
@@ -95,7 +102,7 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
 
     /** `frame` is the state of a frame store. */
     update({ state, move, fraction, showArrow, dimmedIndices, markedIndices }, orientation) {
-      const shape = getShape(state);
+      const shape = getShape(state, move);
       const motions = getMotions(state, move);
       const hasArrow = showArrow && motions.length > 0;
       updateGeometry(shape);

@@ -75,7 +75,7 @@ function listFlipMotions() {
 export function createShapeMethods() {
   const [largeParts, smallParts] = COPIES.map(createParts);
   const [getLargePiece, getSmallPiece] = [largeParts, smallParts].map(createPieceGetter);
-  const pictureLayers = [
+  const pictureGroups = [
     listIndices(0, CORNERS.length),
     [CASE_INDEX],
     listIndices(FIRST_HAND_INDEX, SIDE_DIAL_COUNT),
@@ -94,7 +94,7 @@ export function createShapeMethods() {
         wheelPin: pins && mirrorPins(wheelPin),
       }),
     ];
-    return { radius: VIEW_RADIUS, stickerInset: 0, pieces, pictureLayers };
+    return { radius: VIEW_RADIUS, stickerInset: 0, pieces, pictureGroups };
   }
 
   function getMotions(state, move) {

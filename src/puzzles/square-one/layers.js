@@ -47,6 +47,11 @@ export function formatOrder({ top, bottom, middle }) {
     .join(' | ');
 }
 
+export function hasOnlyKnownPieces(sq1Order) {
+  const { top, bottom } = parseOrder(sq1Order);
+  return [...top, ...bottom].every((piece) => piece === null || PIECES.includes(piece));
+}
+
 /** Tests whether one corner fills `slot` and the slot before it. */
 function continuesCorner(slots, slot) {
   const piece = slots[slot];

@@ -82,12 +82,15 @@ function findPartIndices(parts, predicate) {
 }
 
 /** Returns the painting order for the default view: halves in a slice, otherwise single pieces. */
-function listPictureLayers(parts, move) {
+function listPictureGroups(parts, move) {
   if (move === SLICE_MOVE) {
     return [false, true].map((side) => findPartIndices(parts, ({ isRight }) => isRight === side));
   }
   const getNearness = (index) =>
-    getDotProduct(normalizeVector(getMeanVector(parts[index].piece.bodyPolygons[0])), VIEWER_DIRECTION);
+    getDotProduct(
+      normalizeVector(getMeanVector(parts[index].piece.bodyPolygons[0])),
+      VIEWER_DIRECTION,
+    );
   return ['bottom', 'middle', 'top'].flatMap((name) =>
     findPartIndices(parts, ({ layerName }) => layerName === name)
       .sort((first, second) => getNearness(first) - getNearness(second))
@@ -101,7 +104,7 @@ export function getShape(state, move) {
     radius: Math.sqrt(3),
     stickerInset: STICKER_INSET,
     pieces: parts.map(({ piece }) => piece),
-    pictureLayers: listPictureLayers(parts, move),
+    pictureGroups: listPictureGroups(parts, move),
   };
 }
 

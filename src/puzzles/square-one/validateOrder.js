@@ -1,6 +1,7 @@
 import { joinColors } from '../text';
 import {
   getSlotCount,
+  hasOnlyKnownPieces,
   isCorner,
   LAYER_NAMES,
   MIDDLE_INDEX,
@@ -19,12 +20,6 @@ export function getPieceName(piece) {
 
 function findIndices(slots, predicate) {
   return slots.flatMap((piece, index) => (predicate(piece) ? index : []));
-}
-
-function findUnknownPieces({ top, bottom }) {
-  if ([...top, ...bottom].every((piece) => piece === null || PIECES.includes(piece))) return [];
-  const message = 'One of these is not a Square-1 piece. Clear the entry and start again.';
-  return [{ code: 'unknown-piece', message, stickerIndices: [] }];
 }
 
 function findOverfullLayers(layers) {
@@ -84,8 +79,12 @@ function findBlanks({ top, bottom, middle }) {
  * Every arrangement of the 16 pieces is solvable, whatever its parity.
  */
 export function validateOrder(sq1Order) {
+  if (!hasOnlyKnownPieces(sq1Order)) {
+    const message = 'One of these is not a Square-1 piece. Clear the entry and start again.';
+    return [{ code: 'unknown-piece', message, stickerIndices: [] }];
+  }
   const layers = parseOrder(sq1Order);
-  for (const check of [findUnknownPieces, findOverfullLayers, findMisplacedPieces, findBlanks]) {
+  for (const check of [findOverfullLayers, findMisplacedPieces, findBlanks]) {
     const problems = check(layers);
     if (problems.length > 0) return problems;
   }

@@ -39,7 +39,11 @@ export function solveDials(dials, job) {
   const back = createSideSearch(backTargets, 0, tables, job);
 
   for (;;) {
-    const { length, frontRemainder, backRemainder } = findShortestPair(front, back, subtractCorners);
+    const { length, frontRemainder, backRemainder } = findShortestPair(
+      front,
+      back,
+      subtractCorners,
+    );
     // Any pair that is not listed yet has at least one of these lengths.
     const frontBound = front.getNextLength() + back.minLength;
     const backBound = back.getNextLength() + front.minLength;

@@ -61,7 +61,8 @@ export function createPathWalker(tables, job) {
   /** Returns the keys of the two pairs that join `first` and `second` into a layer. */
   function getJoinKey(first, second) {
     return (
-      pairKeys[((first & 15) << 4) | (second >> 20)] ^ pairKeys[((second & 15) << 4) | (first >> 20)]
+      pairKeys[((first & 15) << 4) | (second >> 20)] ^
+      pairKeys[((second & 15) << 4) | (first >> 20)]
     );
   }
 

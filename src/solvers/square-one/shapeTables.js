@@ -133,7 +133,9 @@ export function buildShapeTables(job) {
 
 /** Returns the shape of layers whose cut is clear. */
 export function getLayersShape({ top, bottom }) {
-  const piecesByLayer = [top, bottom].map((slots) => listPlacements(slots).map(({ piece }) => piece));
+  const piecesByLayer = [top, bottom].map((slots) =>
+    listPlacements(slots).map(({ piece }) => piece),
+  );
   const [topLayer, bottomLayer] = piecesByLayer.map((pieces) => {
     const pattern = pieces.map((piece) => (isCorner(piece) ? 'C' : 'e')).join('');
     return getLayerIndex(...splitPattern(pattern));

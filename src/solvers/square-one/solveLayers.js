@@ -24,7 +24,9 @@ function addTurns(first, second) {
 /** Returns the steps after which `predicate(slots, layerName)` holds for each layer, or null. */
 function findTurn(layers, predicate) {
   const turn = ['top', 'bottom'].map((name) =>
-    createRange(SLOT_COUNT).find((stepCount) => predicate(turnLayer(layers[name], stepCount), name)),
+    createRange(SLOT_COUNT).find((stepCount) =>
+      predicate(turnLayer(layers[name], stepCount), name),
+    ),
   );
   return turn.includes(undefined) ? null : turn;
 }

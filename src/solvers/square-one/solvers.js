@@ -37,7 +37,9 @@ export const squareOneSolver = {
   },
 
   createScramble: (random, job) =>
-    getPuzzle('sq1').invertMoves(solveLayers(createRandomLayers(random), SCRAMBLE_NODE_BUDGET, job)),
+    getPuzzle('sq1').invertMoves(
+      solveLayers(createRandomLayers(random), SCRAMBLE_NODE_BUDGET, job),
+    ),
 };
 
 export const solvers = [squareOneSolver];

@@ -1,5 +1,14 @@
 import { listPuzzles } from '../../puzzles/catalog';
+import { DIAL_COUNT } from '../../puzzles/clock/dials';
+import { hasOnlyKnownPieces } from '../../puzzles/square-one/layers';
 import { isPlainObject, parseMap } from '../storedFormat';
+
+/** For each `inputKind`, tests whether its editor can draw a stored state. */
+const STATE_CHECKS = {
+  net: ({ stickers }) => Array.isArray(stickers),
+  clock: ({ dials }) => Array.isArray(dials) && dials.length === DIAL_COUNT,
+  sq1: ({ sq1Order }) => typeof sq1Order === 'string' && hasOnlyKnownPieces(sq1Order),
+};
 
 /**
  * `flaggedIndices` are stickers for the user to check, and `notice` is a message for the Input
@@ -23,8 +32,7 @@ function isValidDraft(draft, puzzleId) {
   const { state, faceIndex, flaggedIndices } = completeDraft(draft);
   const stepCount = puzzle.entryStepCount ?? puzzle.faceCount;
   const hasFace = Number.isInteger(faceIndex) && faceIndex >= 0 && faceIndex < stepCount;
-  const hasStickers = puzzle.inputKind !== 'net' || Array.isArray(state.stickers);
-  return hasFace && hasStickers && Array.isArray(flaggedIndices);
+  return hasFace && STATE_CHECKS[puzzle.inputKind](state) && Array.isArray(flaggedIndices);
 }
 
 function parseDrafts(data, reportInvalid) {

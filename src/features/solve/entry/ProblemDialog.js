@@ -4,8 +4,8 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import Notice from '../../../components/Notice';
+import PuzzleDiagram from '../../../components/PuzzleDiagram';
 import { usePalette } from '../../../theme/usePalette';
-import { EDITORS } from './editors';
 import { useIsCompact } from './useIsCompact';
 
 const DIAGRAM_SIZES = {
@@ -15,7 +15,6 @@ const DIAGRAM_SIZES = {
 
 /** Explains why `state` cannot be solved, and offers the fix when there is exactly one. */
 export default function ProblemDialog({ puzzle, state, problem, onApplyFix, onReview }) {
-  const { Diagram } = EDITORS[puzzle.inputKind];
   const palette = usePalette(puzzle);
   const isCompact = useIsCompact();
   const fix = useMemo(() => puzzle.suggestFix(state, palette), [puzzle, state, palette]);
@@ -42,7 +41,7 @@ export default function ProblemDialog({ puzzle, state, problem, onApplyFix, onRe
       ))}
       {fix && <Notice message={fix.message} />}
       <View style={styles.diagram}>
-        <Diagram
+        <PuzzleDiagram
           puzzle={puzzle}
           state={state}
           markedIndices={stickerIndices}
