@@ -14,6 +14,8 @@ const FACE_VIEW = { yaw: -24 * DEGREE, pitch: 20 * DEGREE };
 
 // A layer whose face points further away than this cosine shows only as a thin strip.
 const MIN_LAYER_COSINE = -0.55;
+// A face that points towards the viewer by this cosine is wide enough to read its stickers.
+const MIN_FACE_COSINE = 0.45;
 // A ring this close to the centre, in shape radii, belongs to a slice or to the whole puzzle.
 const MIN_LAYER_OFFSET = 0.05;
 const REVEAL_ANGLES = [10, 20, 30, 40, 50, 60].map((degrees) => degrees * DEGREE);
@@ -34,6 +36,12 @@ export function getDraggedOrientation(orientation, dx, dy) {
 
 export function getFaceOrientation({ normal, up }) {
   return composeRotations(createFacingRotation(normal, up), createOrientation(FACE_VIEW));
+}
+
+/** Returns the first of `orientations` in which `face` shows well, or else the view of that face. */
+export function getFaceRevealingOrientation(orientations, face) {
+  const showsFace = (orientation) => applyRotation(orientation, face.normal)[2] >= MIN_FACE_COSINE;
+  return orientations.find(showsFace) ?? getFaceOrientation(face);
 }
 
 /** Returns `orientation` if the turning layers show well in it, else the nearest in which they do. */

@@ -1,7 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import { getDraggedOrientation, getFaceOrientation, getRevealingOrientation } from './orientations';
+import {
+  getDraggedOrientation,
+  getFaceOrientation,
+  getFaceRevealingOrientation,
+  getRevealingOrientation,
+} from './orientations';
 import { createOrientation } from './projection';
 import { interpolateRotations } from './quaternions';
 import { measureTurnLayers } from './turnLayers';
@@ -81,8 +86,16 @@ export function createViewController(puzzle) {
       animateTo(baseOrientation);
     },
 
-    /** Tilts the view if `move` turns a layer at the far side, and back again if it does not. */
+    /**
+     * Tilts the view if `move` turns a layer at the far side, and back again if it does not. A puzzle
+     * whose layers are too thin to see from the side has `getTurningFace`, and shows that face.
+     */
     revealMove(state, move) {
+      const face = move && puzzle.getTurningFace?.(move);
+      if (face) {
+        animateTo(getFaceRevealingOrientation([targetOrientation, baseOrientation], face));
+        return;
+      }
       const motions = move ? puzzle.getMotions(state, move) : [];
       if (motions.length === 0) {
         animateTo(baseOrientation);

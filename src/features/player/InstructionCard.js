@@ -18,9 +18,12 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
   const { colors } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { timeline, moveIndex, isPlaying } = playback;
-  const { puzzle, moves, stages } = timeline;
+  const { puzzle, moves, stages, states } = timeline;
   const palette = usePalette(puzzle);
-  const sentences = useMemo(() => moves.map((move) => puzzle.describeMove(move)), [puzzle, moves]);
+  const sentences = useMemo(
+    () => moves.map((move, index) => puzzle.describeMove(move, { state: states[index], palette })),
+    [puzzle, moves, states, palette],
+  );
   const layout = computeInstructionLayout({ moves, sentences, windowWidth, fontScale });
   const cardStyle = [styles.card, { minHeight: layout.minHeight }];
 

@@ -87,6 +87,35 @@ it('tilts the view for a move at the back and keeps the front in sight', () => {
   expect(getViewVector(controller, [0, 0, 1])[2]).toBeGreaterThan(0.3);
 });
 
+describe('on a puzzle with getTurningFace', () => {
+  const megaminx = getPuzzle('megaminx');
+
+  function revealMove(megaminxController, move) {
+    megaminxController.revealMove(megaminx.createSolvedState(), move);
+    jest.runAllTimers();
+  }
+
+  it('brings each turning face towards the viewer', () => {
+    const megaminxController = createViewController(megaminx);
+
+    for (const { code, normal } of megaminx.geometry.faces) {
+      revealMove(megaminxController, `${code}2'`);
+
+      expect(getViewVector(megaminxController, normal)[2]).toBeGreaterThan(0.4);
+    }
+  });
+
+  it('keeps the view while the turning face stays in sight', () => {
+    const megaminxController = createViewController(megaminx);
+    revealMove(megaminxController, 'B');
+    const backOrientation = megaminxController.getOrientation();
+
+    revealMove(megaminxController, 'BL');
+
+    expect(megaminxController.getOrientation()).toEqual(backOrientation);
+  });
+});
+
 it('returns from a tilt when the next move is in sight', () => {
   controller.revealMove(state, 'B');
   jest.runAllTimers();
