@@ -21,6 +21,10 @@ for (const puzzleId of Object.keys(SCRAMBLES)) {
     await openDraft(page, { state: createScrambledState(puzzleId) });
     await page.waitForTimeout(VIEW_ANIMATION_MS);
     await captureScreen(`${puzzleId}-filled`);
+    await tapButton(page, 'Enlarge the 3D picture');
+    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await captureScreen(`${puzzleId}-compare`);
+    await tapButton(page, 'Done');
     await tapButton(page, 'Solve');
     await waitForPlayer(page);
     await page.waitForTimeout(VIEW_ANIMATION_MS);
@@ -67,7 +71,7 @@ test('gear tilts', async ({ page, captureScreen }) => {
   await openDraft(page, { state: createScrambledState('gear'), faceIndex: 6 });
   await page.waitForTimeout(VIEW_ANIMATION_MS);
   await captureScreen('gear-tilts');
-  await page.getByTestId('tilt-0-0').tap();
+  await page.getByTestId('tilt-1-0').tap();
   await tapButton(page, 'Solve');
   await captureScreen('gear-problem');
   await tapButton(page, 'Check my entry');

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { getMarkStrokes, getTextStrokes, GLYPH_STROKE_WIDTH } from '../rendering/glyphs';
 import { createNetLayout, findStickerIndex } from '../rendering/netLayout';
 import {
+  createFlatStickerPath,
   createLinePath,
   createStickerPath,
   measurePolygon,
@@ -47,10 +48,10 @@ export default function PuzzleNet({
     () =>
       layout.stickers.map(({ index, polygon }) => ({
         index,
-        path: createStickerPath(polygon),
+        path: createFlatStickerPath(puzzle.geometry.stickers[index], polygon),
         ...measurePolygon(polygon),
       })),
-    [layout],
+    [puzzle, layout],
   );
 
   const codes = puzzle.getStickerCodes(state);

@@ -42,14 +42,16 @@ export function flattenPolygon(polygon, normal, elevation = 0) {
 
 /**
  * Returns a sticker of `shape` inset and rounded in its own plane: `corners` and `center` in 2D,
- * `inradius`, and `toSpace` as in `flattenPolygon`. `shape.stickerInset` overrides the inset.
+ * `inradius`, and `toSpace` as in `flattenPolygon`. The shape's optional
+ * `stickerInset` and `stickerCornerRatio` override the defaults.
  */
 export function createStickerOutline({ polygon, normal }, shape, elevation) {
   const { points, toSpace } = flattenPolygon(polygon, normal, elevation);
   const { center, inradius } = measurePolygon(points);
   const inset =
     shape.stickerInset ?? Math.min(getDefaultInset(inradius), MAX_INSET_RATIO * shape.radius);
-  return { corners: createStickerCorners(points, inset), center, inradius, toSpace };
+  const corners = createStickerCorners(points, inset, shape.stickerCornerRatio);
+  return { corners, center, inradius, toSpace };
 }
 
 /** Returns `{ normal, minOffset, maxOffset }` for each distinct normal of `stickers`. */

@@ -4,6 +4,7 @@ const CORNER_RATIO = 0.42;
 // A vertex that turns by less than about 25° belongs to a sampled curve and is not rounded.
 const SMOOTH_VERTEX_COSINE = 0.9;
 const CORNER_SEGMENT_COUNT = 5;
+const TRUE_OUTLINE_CORNER_RATIO = 0.2;
 const EPSILON = 1e-9;
 
 /** Returns the signed area, the centroid and the inradius (exact for a regular polygon). */
@@ -139,6 +140,16 @@ export function createCornersPath(corners) {
 /** Returns SVG path data for the inset, rounded sticker. `points` are in view points. */
 export function createStickerPath(points, inset, cornerRatio) {
   return createCornersPath(createStickerCorners(points, inset, cornerRatio));
+}
+
+/**
+ * Returns SVG path data for the sticker of a geometry, whose polygon is `points` in the view. A
+ * sticker with a separate `touchArea` has its true outline already, so it is not inset.
+ */
+export function createFlatStickerPath({ touchArea }, points) {
+  return touchArea
+    ? createStickerPath(points, 0, TRUE_OUTLINE_CORNER_RATIO)
+    : createStickerPath(points);
 }
 
 /** Tests `[x, y]` against a convex or concave polygon by the even-odd rule. */

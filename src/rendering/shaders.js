@@ -46,7 +46,7 @@ export const PUZZLE_VERTEX_SHADER = /* glsl */ `
     vec3 viewNormal = applyRotation(orientation, moveDirection(normal));
     vec3 point = movePoint(position);
     vec3 light = vec3(${METAL_LIGHT.join(', ')});
-    float sheen = 0.14 * dot(applyRotation(orientation, point), light) / radius - 0.04;
+    float sheen = 0.2 * dot(applyRotation(orientation, point), light) / radius - 0.03;
     float metalShade =
       mix(${METAL_AMBIENT_SHADE}, 1.0, max(dot(viewNormal, light), 0.0)) + sheen;
     float matteShade = mix(0.88, 1.0, smoothstep(0.05, 0.38, viewNormal.z));

@@ -11,7 +11,7 @@ const DARK_GLYPH_MIN_LUMA = 110;
 
 /** The unit vector towards the light of a metallic shape, in view space. */
 export const METAL_LIGHT = [-0.36, 0.8, 0.48];
-export const METAL_AMBIENT_SHADE = 0.68;
+export const METAL_AMBIENT_SHADE = 0.72;
 
 /** Returns the colours of the body, an unentered sticker, and the tint of a dimmed sticker. */
 export function getPuzzleColors(isDark) {

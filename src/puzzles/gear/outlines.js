@@ -3,7 +3,7 @@
 const DEGREE = Math.PI / 180;
 const ROOT_RADIUS = 0.29;
 const TIP_RADIUS = 0.46;
-const CENTER_HALF_WIDTH = 0.29;
+const CENTER_HALF_WIDTH = 0.28;
 
 export const TOOTH_ANGLE = 60 * DEGREE;
 
@@ -19,14 +19,7 @@ const TOOTH_PROFILE = [
 
 /** The side of the top right corner that meshes with the top gear, from the edge inwards. */
 const CORNER_FLANK = [
-  [0.32, 1],
-  [0.32, 0.94],
-  [0.47, 0.79],
-  [0.39, 0.53],
-  [0.23, 0.6],
-  [0.17, 0.5],
-  [0.17, 0.4],
-  [0.33, 0.33],
+[0.35, 1],[0.35, 0.95],[0.51, 0.8],[0.46, 0.6],[0.33, 0.5],[0.33, 0.33],
 ];
 
 /**

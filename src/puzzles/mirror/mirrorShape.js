@@ -3,12 +3,13 @@ import { posePiece } from '../geometry/pose';
 import { addVectors, getCrossProduct, scaleVector } from '../geometry/vector';
 import { memoize } from '../memoize';
 
-const TILE_COLOR = '#eef1f5';
-const BLANK_TILE_COLOR = '#555a66';
+const TILE_COLOR = '#eef3fb';
+const BLANK_TILE_COLOR = '#666c7a';
 /** An unentered tile lies where the face of an ordinary cube would. */
 const BLANK_EXTENT = 1;
 const BLANK_CODE = '-';
-const TILE_INSET = 0.035;
+const TILE_INSET = 0.028;
+const TILE_CORNER_RATIO = 0.14;
 /** The distance from the core to the corner of the three greatest heights. */
 const RADIUS = Math.hypot(HEIGHTS.L.extent, HEIGHTS.B.extent, HEIGHTS.D.extent);
 
@@ -92,6 +93,7 @@ export function createShapeGetter(geometry) {
   return ({ stickers }) => ({
     radius: RADIUS,
     stickerInset: TILE_INSET,
+    stickerCornerRatio: TILE_CORNER_RATIO,
     isMetallic: true,
     pieces: geometry.pieces.map(({ stickerIndices }, pieceIndex) =>
       blockGetters[pieceIndex](

@@ -25,10 +25,10 @@ export default function FaceDrawing({ size, layout, codes, palette, markedIndice
           fill={getPuzzleColors(isDark).body}
           stroke={colors.border}
         />
-        {layout.drawnStickers.map(({ index, polygon }) => (
+        {layout.drawnStickers.map(({ index, path }) => (
           <Path
             key={index}
-            d={createStickerPath(polygon)}
+            d={path}
             fill={getHex(index) ?? BLANK_STICKER_COLOR}
             stroke={markedIndices.includes(index) ? MARK_COLOR : 'none'}
             strokeWidth={2.5}

@@ -8,6 +8,7 @@ import PuzzleView from '../../../../rendering/PuzzleView';
 import { useViewController } from '../../../../rendering/viewController';
 import { useIsCompact } from '../useIsCompact';
 import { useLayoutSize } from '../useLayoutSize';
+import ShapePreviewButton from './ShapePreviewButton';
 
 /**
  * The whole net, where a tap selects a face, beside the 3D preview of that face. On a short
@@ -34,6 +35,13 @@ export default function NetOverview({
     viewController.showFace(faceCode);
   }, [viewController, faceCode]);
 
+  const viewProps = {
+    rotatable: true,
+    puzzle,
+    frameStore,
+    viewController,
+    accessibilityLabel: '3D preview of your entry',
+  };
   return (
     <Card style={[styles.card, isCompact ? styles.compactCard : styles.regularCard]}>
       <View testID="entry-net" style={styles.net} onLayout={handleNetLayout}>
@@ -48,23 +56,19 @@ export default function NetOverview({
           />
         )}
       </View>
-      <PuzzleView
-        rotatable
-        puzzle={puzzle}
-        frameStore={frameStore}
-        viewController={viewController}
-        accessibilityLabel="3D preview of your entry"
-        style={styles.preview}
-      />
-      {isCompact && (
-        <IconButton
-          plain
-          icon="chevron-up"
-          label="Hide overview"
-          color="mutedText"
-          onPress={onHide}
-        />
-      )}
+      <PuzzleView {...viewProps} style={styles.preview} />
+      <View style={!isCompact && styles.floatingButtons}>
+        {isCompact && (
+          <IconButton
+            plain
+            icon="chevron-up"
+            label="Hide overview"
+            color="mutedText"
+            onPress={onHide}
+          />
+        )}
+        {(puzzle.hasHeights || puzzle.hasTilts) && <ShapePreviewButton {...viewProps} />}
+      </View>
     </Card>
   );
 }
@@ -75,4 +79,5 @@ const styles = StyleSheet.create({
   compactCard: { height: 96, padding: 3 },
   net: { flex: 3 },
   preview: { flex: 2 },
+  floatingButtons: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,4 +1,8 @@
-import { containsPoint, measurePolygon } from '../../../../rendering/polygons';
+import {
+  containsPoint,
+  createFlatStickerPath,
+  measurePolygon,
+} from '../../../../rendering/polygons';
 import { listPaintableIndices } from './painting';
 
 // All in points. The neighbour marks lie outside the body, which is wider than the face.
@@ -85,7 +89,7 @@ function createNeighborMarks(geometry, face, outline, stickers) {
 
 /**
  * Positions `face` in a view of `size`, in points. Returns its `outline`, its `drawnStickers` as
- * `{ index, polygon }`, the touch areas of its paintable `stickers` as
+ * `{ index, path }`, the touch areas of its paintable `stickers` as
  * `{ index, polygon, center, inradius }` and its `neighborMarks` as `{ index, line }`.
  */
 export function createFaceLayout(geometry, face, size) {
@@ -93,7 +97,10 @@ export function createFaceLayout(geometry, face, size) {
   const outline = face.facePolygon.map(projectPoint);
   const drawnStickers = face.stickerIndices.map((index) => ({
     index,
-    polygon: geometry.stickers[index].facePolygon.map(projectPoint),
+    path: createFlatStickerPath(
+      geometry.stickers[index],
+      geometry.stickers[index].facePolygon.map(projectPoint),
+    ),
   }));
   const stickers = listPaintableIndices(geometry, face.stickerIndices).map((index) => {
     const sticker = geometry.stickers[index];

@@ -11,9 +11,9 @@ import { useIsCompact } from '../../useIsCompact';
 import GearPicture from './GearPicture';
 
 const OPTIONS = [
-  { tilt: -1, name: 'Left', description: 'turned anticlockwise' },
+  { tilt: -1, name: 'Tilted', description: 'turned anticlockwise' },
   { tilt: 0, name: 'Flat', description: 'flat' },
-  { tilt: 1, name: 'Right', description: 'turned clockwise' },
+  { tilt: 1, name: 'Tilted', description: 'turned clockwise' },
 ];
 
 /** The three tilts of one slice, as pictures of its sample gear in the entered colours. */
@@ -63,7 +63,7 @@ export default function TiltRow({ puzzle, state, sliceIndex, isMarked, onSelect 
               tilt={tilt}
               hexes={hexes}
               isEdgeUpright={isEdgeUpright}
-              size={isCompact ? 50 : 64}
+              size={isCompact ? 50 : 68}
             />
             {!isCompact && (
               <AppText variant="caption" color={isSelected ? 'primary' : 'mutedText'}>
