@@ -29,8 +29,8 @@ export default function HelpDialog({ onClose }) {
       }
     >
       <AppText color="mutedText">
-        Show us your cube as it is now. The solution starts from the stage you have reached, and
-        uses only the moves from the lessons.
+        Scan or enter your cube as it is now. The solution starts from the stage you have reached,
+        and uses only the moves from the lessons.
       </AppText>
     </Dialog>
   );

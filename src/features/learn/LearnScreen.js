@@ -73,5 +73,5 @@ export default function LearnScreen({ navigation }) {
 const styles = StyleSheet.create({
   helpCard: { paddingVertical: 6 },
   links: { flexDirection: 'row', gap: SPACING.smallGap },
-  link: { flex: 1, alignItems: 'center', gap: 4, paddingHorizontal: 2, paddingVertical: 12 },
+  link: { flex: 1, alignItems: 'center', gap: 4, paddingHorizontal: 8, paddingVertical: 12 },
 });

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { renderApp } from '../../../__tests__/support/renderApp';
+import { getDefaultColorIds } from '../../../puzzles/palette';
+
+function renderLesson(lessonId, documents) {
+  return renderApp({ route: 'Lesson', params: { lessonId }, documents });
+}
+
+async function pressButton(label) {
+  await act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+function createColorSettings(colorIds) {
+  return { settings: { faceColours: { cube: { ...getDefaultColorIds('cube'), ...colorIds } } } };
+}
+
+it('goes forward and back through the steps', async () => {
+  await renderLesson('cross');
+
+  await pressButton('Next step');
+  expect(screen.getByText('How to hold it')).toBeOnTheScreen();
+
+  await pressButton('Previous step');
+  expect(screen.getByText('The goal')).toBeOnTheScreen();
+});
+
+it('plays a move when it is tapped', async () => {
+  await renderLesson('notation');
+
+  await pressButton('Step 3: L');
+
+  await waitFor(() => expect(screen.getByLabelText("Step 4: L'")).toBeSelected(), {
+    timeout: 5000,
+  });
+});
+
+it('stores "Mark done"', async () => {
+  const { storage } = await renderLesson('cross');
+
+  await pressButton('Mark done');
+
+  await waitFor(() => expect(readStoredData(storage, 'lessons').cross.done).toBe(true));
+});
+
+it('undoes "Mark done"', async () => {
+  const lessons = { cross: { lessonId: 'cross', done: true } };
+  const { storage } = await renderLesson('cross', { lessons });
+
+  await pressButton('Mark not done');
+
+  await waitFor(() => expect(readStoredData(storage, 'lessons').cross.done).toBe(false));
+});
+
+it('names the color that is opposite white in the user’s scheme', async () => {
+  await renderLesson('top-cross', createColorSettings({ D: 'blue', B: 'yellow' }));
+
+  expect(screen.getByText('The blue cross')).toBeOnTheScreen();
+});
+
+it('builds the cross on white when white is not the top color of the scheme', async () => {
+  await renderLesson('cross', createColorSettings({ U: 'green', F: 'white' }));
+
+  expect(screen.getByText('The white cross')).toBeOnTheScreen();
+});

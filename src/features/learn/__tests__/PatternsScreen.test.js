@@ -1,0 +1,16 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../__tests__/support/renderApp';
+
+it('lists 15 patterns with their move counts', async () => {
+  await renderApp({ route: 'Patterns' });
+
+  expect(screen.getAllByLabelText(/, \d+ moves$/)).toHaveLength(15);
+});
+
+it('opens a pattern in the player at its first move', async () => {
+  await renderApp({ route: 'Patterns' });
+
+  await act(async () => fireEvent.press(screen.getByLabelText('Checkerboard, 6 moves')));
+
+  expect(screen.getByLabelText('Step 1: U2')).toBeSelected();
+});
