@@ -24,7 +24,11 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
     () => moves.map((move, index) => puzzle.describeMove(move, { state: states[index], palette })),
     [puzzle, moves, states, palette],
   );
-  const layout = computeInstructionLayout({ moves, sentences, windowWidth, fontScale });
+  const labels = useMemo(
+    () => stages.map((stage) => formatStageLabel(stage, palette)),
+    [stages, palette],
+  );
+  const layout = computeInstructionLayout({ moves, sentences, labels, windowWidth, fontScale });
   const cardStyle = [styles.card, { minHeight: layout.minHeight }];
 
   if (moveIndex === moves.length) {
@@ -50,7 +54,6 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
   }
 
   const move = moves[moveIndex];
-  const stage = stages[findStageIndex(stages, moveIndex)];
   const fontSize = getNotationFontSize(move, layout.tileWidth);
   return (
     <Card style={cardStyle}>
@@ -67,8 +70,8 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
         </AppText>
       </View>
       <View aria-live={isPlaying ? 'off' : 'polite'} style={styles.texts}>
-        <AppText variant="label" numberOfLines={1}>
-          {stage ? formatStageLabel(stage, palette) : 'Next move'}
+        <AppText variant="label" style={layout.hasLongLabels && styles.longLabel}>
+          {labels[findStageIndex(stages, moveIndex)] ?? 'Next move'}
         </AppText>
         <AppText variant={layout.textVariant}>{sentences[moveIndex]}</AppText>
       </View>
@@ -85,4 +88,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.token,
   },
   texts: { flex: 1 },
+  longLabel: { textTransform: 'none', letterSpacing: 0 },
 });
