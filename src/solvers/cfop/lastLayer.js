@@ -8,7 +8,7 @@ import {
   TOP_TURNS,
 } from '../../puzzles/lastLayerCases';
 import { memoize } from '../../puzzles/memoize';
-import { findRotationToBottom, getFaceColor } from './orientation';
+import { findRotationToBottom, getFaceColor } from '../cube/cubeOrientation';
 
 function applyMoves(state, moves) {
   return getPuzzle('333').applyMoves(state, moves);

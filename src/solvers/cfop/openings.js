@@ -1,10 +1,10 @@
 /** The first step of a solve: which colour goes on the bottom, and its cross or x-cross. */
 import { getPuzzle } from '../../puzzles/catalog';
+import { getFaceColor, ROTATIONS_TO_BOTTOM } from '../cube/cubeOrientation';
 import { createCubeFromStickers } from '../cube/cubeStickers';
 import { applyMoveIndices, CROSS_HALVES, readCoordinate, SLOT_PIECES } from './coordinates';
 import { getCrossDistance, listCrossSolutions } from './crossSearch';
 import { addPair, createCandidate } from './f2lSearch';
-import { getFaceColor, ROTATIONS_TO_BOTTOM } from './orientation';
 import { getTriggerDistance } from './triggers';
 
 /** Returns `{ rotation, state, colorCode, halves, pairs }` for each face turned to the bottom. */

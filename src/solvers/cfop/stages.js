@@ -1,10 +1,10 @@
 import { getPuzzle } from '../../puzzles/catalog';
 import { joinColors } from '../../puzzles/text';
+import { getFaceColor } from '../cube/cubeOrientation';
 import { createRange } from '../search/coordinates';
 import { CORNER_NAMES, CORNER_STICKERS, EDGE_NAMES, EDGE_STICKERS } from '../cube/cubeLayout';
 import { CROSS_HALVES, getMoveNames, SLOT_PIECES } from './coordinates';
 import { listCandidateMoves } from './f2lSearch';
-import { getFaceColor } from './orientation';
 
 function listPieceStickers(pieceNames) {
   return pieceNames.flatMap(

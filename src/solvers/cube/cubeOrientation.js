@@ -1,4 +1,4 @@
-import { CENTER_STICKERS, FACE_CODES } from '../cube/cubeLayout';
+import { CENTER_STICKERS, FACE_CODES } from './cubeLayout';
 
 /** The rotation that brings each face to the bottom, in order of preference. */
 export const ROTATIONS_TO_BOTTOM = { D: [], U: ['z2'], R: ['z'], L: ["z'"], F: ["x'"], B: ['x'] };
