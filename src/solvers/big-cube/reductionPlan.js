@@ -15,11 +15,6 @@ const BEAM_OPTIONS_BY_SIZE = {
   7: { width: 1400, pathLimit: 100 },
 };
 
-const CENTERS_TEXT = { name: 'Centres', detail: 'Sort the centre colours onto opposite sides' };
-const EDGES_TEXT = { name: 'Edges', detail: 'Pair the edges and finish the centres' };
-const INNER_EDGES_TEXT = { name: 'Inner edges', detail: 'Pair the inner pieces of each edge' };
-const OUTER_EDGES_TEXT = { name: 'Outer edges', detail: 'Finish the edges and the centres' };
-
 function planCenterRound(size, round) {
   const outerRingStage = planRingStage(round, size, 1);
   if (size === 6) return [planPairStage(round), outerRingStage];
@@ -40,9 +35,9 @@ function planEdgePass(size, layer) {
 }
 
 /**
- * Returns how a cube of `size` is reduced to a 3x3: `{ size, beamOptions, sections, stages }`.
- * A section is what the player shows as one stage, `{ name, detail }`. A stage is one beam search,
- * `{ sectionIndex, tableSets, createStage() }`.
+ * Returns how a cube of `size` is reduced to a 3x3: `{ size, beamOptions, sectionNames, stages }`.
+ * A stage is one beam search, `{ sectionIndex, tableSets, createStage() }`. A section is the stages
+ * that the player shows as one.
  */
 export function createReductionPlan(size) {
   const centerStages = [
@@ -52,16 +47,16 @@ export function createReductionPlan(size) {
   ];
   const edgeSections =
     size <= 5
-      ? [{ text: EDGES_TEXT, stages: planEdgePass(size, 1) }]
+      ? [{ name: 'Pair edges', stages: planEdgePass(size, 1) }]
       : [
-          { text: INNER_EDGES_TEXT, stages: planEdgePass(size, 2) },
-          { text: OUTER_EDGES_TEXT, stages: planEdgePass(size, 1) },
+          { name: 'Pair inner edges', stages: planEdgePass(size, 2) },
+          { name: 'Pair outer edges', stages: planEdgePass(size, 1) },
         ];
-  const sections = [{ text: CENTERS_TEXT, stages: centerStages }, ...edgeSections];
+  const sections = [{ name: 'Sort centres', stages: centerStages }, ...edgeSections];
   return {
     size,
     beamOptions: BEAM_OPTIONS_BY_SIZE[size],
-    sections: sections.map(({ text }) => text),
+    sectionNames: sections.map(({ name }) => name),
     stages: sections.flatMap(({ stages }, sectionIndex) =>
       stages.map((stage) => ({ ...stage, sectionIndex })),
     ),

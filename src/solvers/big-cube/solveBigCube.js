@@ -12,10 +12,11 @@ import { finishCube } from './finishCube';
 import { reduceCube } from './reduceCube';
 import { getCubePuzzle } from './slots';
 
-const FINISH_SECTION = { name: 'As a 3×3', detail: 'Finish with outer layers only' };
+const FINISH_SECTION_NAME = 'Solve as a 3×3';
 
-// Shares of the progress: of the whole job if tables are missing, and of the searches.
-const TABLES_SHARE = 0.75;
+/** For progress, building a table set counts as this many beam searches. */
+const TABLE_SET_WEIGHT = 3;
+/** The share of the searches' progress that comes before the 3x3 search. */
 const REDUCTION_SHARE = 0.9;
 
 export function listTableSets({ stages }) {
@@ -25,20 +26,19 @@ export function listTableSets({ stages }) {
 /** Builds any missing tables, and returns the job for the work that remains. */
 function loadTables(plan, job) {
   const missingSets = listTableSets(plan).filter((tableSet) => !hasTables(tableSet));
-  if (missingSets.length === 0) return job;
-  const share = TABLES_SHARE / missingSets.length;
+  const share = TABLE_SET_WEIGHT / (TABLE_SET_WEIGHT * missingSets.length + plan.stages.length);
   missingSets.forEach((tableSet, index) => {
     getTables(tableSet, job.createSubjob(index * share, (index + 1) * share));
   });
-  return job.createSubjob(TABLES_SHARE, 1);
+  return job.createSubjob(missingSets.length * share, 1);
 }
 
 /** Returns the moves of the whole solution, on the faces of the user's cube. */
-function joinMoves({ sections }, candidate, finishNames) {
+function joinMoves({ sectionNames }, candidate, finishNames) {
   const faceMoves = listBlockMoves([ALL_AXES]);
   const finishMoves = finishNames.map((finishName) => ({
     ...faceMoves.find(({ name }) => name === finishName),
-    sectionIndex: sections.length,
+    sectionIndex: sectionNames.length,
   }));
   return mergeMoves([...candidate.moves, ...finishMoves]).map((move) => ({
     ...move,
@@ -46,12 +46,12 @@ function joinMoves({ sections }, candidate, finishNames) {
   }));
 }
 
-function listPlayerStages({ sections }, moves) {
+function listPlayerStages({ sectionNames }, moves) {
   const countMovesBefore = (index) => moves.filter((move) => move.sectionIndex < index).length;
-  return [...sections, FINISH_SECTION].map((section, index) => {
+  return [...sectionNames, FINISH_SECTION_NAME].map((name, index) => {
     const start = countMovesBefore(index);
     const end = countMovesBefore(index + 1);
-    return { ...section, start, end, skipped: start === end };
+    return { name, start, end, skipped: start === end };
   });
 }
 

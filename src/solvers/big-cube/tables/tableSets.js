@@ -14,6 +14,7 @@ export function defineTableSet({ id, version, createBuilders }) {
     builders.forEach(([name, buildTable], index) => {
       const subjob = job.createSubjob(index / builders.length, (index + 1) / builders.length);
       tables[name] = buildTable(subjob, tables);
+      subjob.reportProgress(1);
     });
     return Object.fromEntries(Object.entries(tables).flatMap(flattenTable));
   }
