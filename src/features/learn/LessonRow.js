@@ -38,6 +38,6 @@ export default function LessonRow({ lesson, lessonNumber, isDone, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap, paddingVertical: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap, paddingVertical: 4 },
   texts: { flex: 1 },
 });

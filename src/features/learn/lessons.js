@@ -10,6 +10,7 @@ import {
   getStickerIndices,
   MIDDLE_EDGES,
   readPiece,
+  TOP_CORNERS,
   TOP_EDGES,
 } from '../../solvers/beginner/slots';
 
@@ -20,6 +21,7 @@ const SLOT_GROUPS = {
   bottomCorners: BOTTOM_CORNERS,
   middleEdges: MIDDLE_EDGES,
   topEdges: TOP_EDGES,
+  topCorners: TOP_CORNERS,
 };
 
 const VIEW_ANGLES = {
