@@ -42,17 +42,16 @@ export function createSearchModel(puzzle, options = {}) {
 }
 
 /**
- * Returns `{ puzzleId, tableSet, getModel, findMoves, solveState }` for one of
+ * Returns `{ puzzleId, tableSet, findMoves, solveState }` for one of
  * searchDefinitions.js. `findMoves` takes a piece state and `solveState` a legal sticker state.
  * `createModel(puzzle)` runs on first use.
  */
 export function createPuzzleSearch({ puzzleId, ...definition }, createModel = createSearchModel) {
-  const getModel = memoize(() => createModel(getPuzzle(puzzleId)));
   const { tableSet, findMoves } = createCoordinateSearch({
     ...definition,
     id: `small-${puzzleId}`,
     version: TABLE_VERSION,
-    getModel,
+    getModel: memoize(() => createModel(getPuzzle(puzzleId))),
   });
 
   // The move groups leave some piece in its position, so only one solved state fits the stickers.
@@ -62,5 +61,5 @@ export function createPuzzleSearch({ puzzleId, ...definition }, createModel = cr
     return findMoves(readPieceState(puzzle, state.stickers, solvedStickers), job);
   }
 
-  return { puzzleId, tableSet, getModel, findMoves, solveState };
+  return { puzzleId, tableSet, findMoves, solveState };
 }

@@ -29,6 +29,7 @@ function createSolver({ puzzleId, tableSet, solveState }, stageName) {
   };
 }
 
+/** `scrambleLength` makes the mean distance from solved close to that of a random state. */
 function createRandomMoveSolver(search, scrambleLength) {
   return {
     ...createSolver(search, 'Whole puzzle'),
@@ -44,7 +45,9 @@ export const cube222Solver = {
 };
 
 const pyraminxSolver = {
-  ...createSolver(pyraminxSearch),
+  puzzleId: pyraminxSearch.puzzleId,
+  method: 'generic',
+  tableSets: [pyraminxSearch.tableSet],
   solve: ({ state }, job) =>
     joinStages({ Tips: findTipMoves(state), Layers: pyraminxSearch.solveState(state, job) }),
   scrambleTableSets: [],
@@ -57,6 +60,6 @@ export const solvers = [
   createRandomMoveSolver(createPuzzleSearch(SKEWB_SEARCH), 25),
   createRandomMoveSolver(createPuzzleSearch(SKEWB_DIAMOND_SEARCH), 20),
   createRandomMoveSolver(createPuzzleSearch(IVY_SEARCH), 15),
-  createRandomMoveSolver(createPuzzleSearch(TOWER_SEARCH), 25),
+  createRandomMoveSolver(createPuzzleSearch(TOWER_SEARCH), 50),
   createRandomMoveSolver(dinoSearch, 25),
 ];

@@ -3,6 +3,7 @@ import {
   createCornerNotation,
   createDiamondNotation,
   createPyraminxNotation,
+  createSkewbNotation,
 } from '../../notation/axisNotation';
 import { createCubeNotation } from '../../notation/cubeNotation';
 import { createMinxNotation } from '../../notation/minxNotation';
@@ -16,7 +17,7 @@ const NOTATIONS = {
   666: createCubeNotation,
   777: createCubeNotation,
   pyraminx: createPyraminxNotation,
-  skewb: createCornerNotation,
+  skewb: createSkewbNotation,
   'skewb-diamond': createDiamondNotation,
   dino: createCornerNotation,
   ivy: createCornerNotation,
