@@ -70,6 +70,18 @@ test('picker icons', async ({ page, captureScreen }) => {
   await captureScreen('clock-sq1-icons');
 });
 
+for (const puzzleId of Object.keys(SCRAMBLES)) {
+  test(`${puzzleId} timer`, async ({ page, captureScreen }) => {
+    await openApp(page, { documents: { timer: { puzzleId } } });
+    await openTile(page, 'Timer');
+    await page
+      .getByTestId(/-diagram$/)
+      .first()
+      .waitFor();
+    await captureScreen(`${puzzleId}-timer`);
+  });
+}
+
 for (const [puzzleId, stageName, moveName] of [
   ['clock', 'Back', 'flip'],
   ['sq1', 'Pieces', 'pieces'],

@@ -81,7 +81,9 @@ export default function PuzzleView({
           <>
             <View style={styles.layer}>
               <Svg width={size} height={size}>
-                <PuzzleBackdrop size={size} groundY={groundY * size} isDark={isDark} />
+                {(isDark || !puzzle.hidesShadow) && (
+                  <PuzzleBackdrop size={size} groundY={groundY * size} isDark={isDark} />
+                )}
               </Svg>
             </View>
             <View style={styles.layer}>

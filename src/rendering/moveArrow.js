@@ -40,7 +40,8 @@ const HEAD_SPACING = 2.7;
  * Returns a function from a direction to the arc's distance from the centre of `ring`. That is a
  * smooth minimum over the side planes, so the arc lies on the stickers and rounds the corners.
  */
-function createArcDistanceGetter(ring, { axis, sidePlanes }, minDistance) {
+function createArcDistanceGetter(ring, { axis, sidePlanes, arrowOffset }, minDistance) {
+  if (arrowOffset) return () => getLength(arrowOffset);
   const sides = sidePlanes.map(({ normal, maxOffset }) => ({
     normal,
     clearance: maxOffset - getDotProduct(normal, ring.center),
@@ -66,11 +67,11 @@ function createArcDistanceGetter(ring, { axis, sidePlanes }, minDistance) {
  * faces the viewer. Points are in a view of side 1.
  */
 export function getArrowArcs(layers, { radius, orientation }) {
-  const { axis, angle, rings } = layers;
+  const { axis, angle, rings, arrowOffset } = layers;
   const { projectPoint } = createProjection({ width: 1, height: 1, radius, orientation });
   const toViewer = applyRotation(invertRotation(orientation), [0, UPWARD_BIAS, 1]);
   const front = normalizeVector(
-    subtractVectors(toViewer, scaleVector(axis, getDotProduct(toViewer, axis))),
+    arrowOffset ?? subtractVectors(toViewer, scaleVector(axis, getDotProduct(toViewer, axis))),
   );
   const forward = scaleVector(getCrossProduct(axis, front), Math.sign(angle));
   const sweep = Math.min(MAX_SWEEP, Math.max(MIN_SWEEP, Math.abs(angle) * SWEEP_TO_ANGLE_RATIO));

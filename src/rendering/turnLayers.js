@@ -70,12 +70,14 @@ function measureSectionRadius(sides, height, center) {
 /**
  * Describes a move as a unit `axis`, an `angle`, and one ring `{ center, radius }` around each
  * turning layer, or three spread across the layers if there are more. `spacing` is the distance
- * between rings; `sidePlanes` are the planes of the layers' outer sides.
+ * between rings; `sidePlanes` are the planes of the layers' outer sides. A motion's optional
+ * `arrowOffset` is the vector from its axis to the middle of its arrow.
  */
 export function measureTurnLayers(shape, motions) {
   const { axis: rotationAxis, angle, origin } = getMainRotation(motions);
   const axis = normalizeVector(rotationAxis);
-  const pieces = motions[0].pieceIndices.map((index) => shape.pieces[index]);
+  const { pieceIndices, arrowOffset } = motions[0];
+  const pieces = pieceIndices.map((index) => shape.pieces[index]);
   const sideStickers = getSideStickers(pieces, axis);
   // A flat piece, such as a clock's hand, has no side stickers.
   const polygons =
@@ -98,5 +100,5 @@ export function measureTurnLayers(shape, motions) {
     const center = addVectors(axisBase, scaleVector(axis, height));
     return { center, radius: measureSectionRadius(sides, height, center) };
   });
-  return { axis, angle, rings, spacing, sidePlanes: getStickerPlanes(sideStickers) };
+  return { axis, angle, rings, spacing, arrowOffset, sidePlanes: getStickerPlanes(sideStickers) };
 }

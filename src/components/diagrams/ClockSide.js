@@ -1,4 +1,4 @@
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { CORNERS, listSideIndices } from '../../puzzles/clock/dials';
 import {
   CASE_RADIUS,
@@ -11,12 +11,12 @@ import {
   DIAL_RADIUS,
   getDialCenter,
   getPinCenter,
-  HOUR_ANGLE,
   PIN_RADIUS,
   PLATE_RADIUS,
 } from '../../puzzles/clock/layout';
 import { createPolygonPath } from '../../rendering/polygons';
-import { FONTS, LIGHT_COLORS, PUZZLE_BODY_COLOR } from '../../theme/tokens';
+import { LIGHT_COLORS, PUZZLE_BODY_COLOR } from '../../theme/tokens';
+import CenteredText from './CenteredText';
 
 const CIRCLE_VERTEX_COUNT = 48;
 const BLANK_DIAL_COLOR = '#b9bec8';
@@ -26,19 +26,12 @@ const MARK_COLOR = '#ff5a5a';
 const RING_RADIUS = DIAL_RADIUS + 0.025;
 const RING_WIDTH = 0.07;
 const NUMBER_SIZE = 0.17;
-const NUMBER_DISTANCE = 0.225;
+const HUB_RADIUS = 0.15;
 
 /** Returns the distance between two dials, and the mapping to points, for a square of `size`. */
 export function getSideLayout(size) {
   const scale = size / (2 * CASE_RADIUS);
   return { scale, toView: ([x, y]) => [size / 2 + x * scale, size / 2 - y * scale] };
-}
-
-/** A number sits opposite the tip of the hand, and a question mark in the middle of a blank dial. */
-function getNumberPoint({ center: [x, y], hour }) {
-  const distance = hour === null ? 0 : NUMBER_DISTANCE;
-  const angle = hour * HOUR_ANGLE;
-  return [x - distance * Math.sin(angle), y - distance * Math.cos(angle) - 0.36 * NUMBER_SIZE];
 }
 
 /** One side of a Clock, head-on. `selectedIndex` and `markedIndices` are indices of `dials`. */
@@ -98,23 +91,17 @@ export default function ClockSide({
         d={toPath(enteredDials.map(({ center, hour }) => createHandOutline(center, hour)))}
         fill={CLOCK_COLORS.hand}
       />
+      {showNumbers && <Path d={toCirclesPath(enteredDials, HUB_RADIUS)} fill={CLOCK_COLORS.hand} />}
       {showNumbers &&
-        sideDials.map((dial) => {
-          const [x, y] = toView(getNumberPoint(dial));
-          return (
-            <Text
-              key={dial.index}
-              x={x}
-              y={y}
-              textAnchor="middle"
-              fontFamily={FONTS.bold}
-              fontSize={NUMBER_SIZE * scale}
-              fill={LIGHT_COLORS.text}
-            >
-              {String(dial.hour ?? '?')}
-            </Text>
-          );
-        })}
+        sideDials.map(({ index, center, hour }) => (
+          <CenteredText
+            key={index}
+            center={toView(center)}
+            text={String(hour ?? '?')}
+            fontSize={NUMBER_SIZE * scale}
+            color={hour === null ? CLOCK_COLORS.hand : CLOCK_COLORS.dial}
+          />
+        ))}
     </Svg>
   );
 }

@@ -1,4 +1,4 @@
-import { Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import {
   createPolygonPath,
   createStickerPath,
@@ -7,11 +7,12 @@ import {
 } from '../../rendering/polygons';
 import { getGlyphColor } from '../../rendering/stickerColors';
 import { useAppStore } from '../../store/useAppStore';
-import { FONTS, PUZZLE_BODY_COLOR } from '../../theme/tokens';
+import { PUZZLE_BODY_COLOR } from '../../theme/tokens';
+import CenteredText from './CenteredText';
 
 // Parts of `scale`.
 const STICKER_INSET = 0.022;
-const LETTER_SIZE = 0.2;
+const LETTER_SIZE = 0.16;
 const MIN_LETTER_POINTS = 7;
 
 /** The SVG elements of piece `drawings` (see squareOneLayout.js). `scale` is half a cube's side. */
@@ -19,8 +20,8 @@ export default function SquareOnePieces({ drawings, palette, scale }) {
   const showLetters = useAppStore((store) => store.settings.showLetters);
   const stickers = drawings.flatMap((drawing) => drawing.stickers);
   const inset = STICKER_INSET * scale;
-  const fontSize = LETTER_SIZE * scale;
-  const letteredStickers = showLetters && fontSize >= MIN_LETTER_POINTS ? stickers : [];
+  const fontSize = Math.max(MIN_LETTER_POINTS, LETTER_SIZE * scale);
+  const letteredStickers = showLetters ? stickers : [];
   const stickerPaths = mergePathsByFill(
     stickers,
     ({ code }) => palette[code].hex,
@@ -39,22 +40,15 @@ export default function SquareOnePieces({ drawings, palette, scale }) {
       {stickerPaths.map(({ d, fill }) => (
         <Path key={fill} d={d} fill={fill} />
       ))}
-      {letteredStickers.map(({ code, polygon }, index) => {
-        const [x, y] = measurePolygon(polygon).center;
-        return (
-          <Text
-            key={index}
-            x={x}
-            y={y + 0.36 * fontSize}
-            textAnchor="middle"
-            fontFamily={FONTS.bold}
-            fontSize={fontSize}
-            fill={getGlyphColor(palette[code].hex)}
-          >
-            {palette[code].letter}
-          </Text>
-        );
-      })}
+      {letteredStickers.map(({ code, polygon }, index) => (
+        <CenteredText
+          key={index}
+          center={measurePolygon(polygon).center}
+          text={palette[code].letter}
+          fontSize={fontSize}
+          color={getGlyphColor(palette[code].hex)}
+        />
+      ))}
     </>
   );
 }

@@ -25,6 +25,8 @@ export function createClock(definition) {
     ...definition,
     ...createShapeMethods(),
     defaultView: { yaw: 0, pitch: 0.2 },
+    // The shape is two clocks at different heights, which share no ground.
+    hidesShadow: true,
     createSolvedState: () => createState(0),
     createEntryState: () => createState(null),
     isSolved: ({ dials }) => dials.every((hour) => hour === 0),
@@ -37,6 +39,6 @@ export function createClock(definition) {
     suggestFix: () => null,
     describeMove,
     notationGuide: NOTATION_GUIDE,
-    describeHold: () => '12 o’clock on top, the large clock facing you. The small one is its back',
+    describeHold: () => '12 o’clock on top. Blue is the side facing you, and grey is the back',
   };
 }

@@ -11,7 +11,7 @@ export const PIN_RADIUS = 0.18;
 
 /** `plates` are for the side that faces the user and for the other side. */
 export const CLOCK_COLORS = {
-  plates: ['#1f6fe0', '#3d4a66'],
+  plates: ['#1f6fe0', '#596173'],
   dial: '#fafafa',
   hand: '#1b1b1d',
   noonMark: '#e0262c',
@@ -25,7 +25,7 @@ const WHEEL_TOOTH_COUNT = 24;
 
 // These point to 12 o'clock from the center of a dial.
 const HAND_OUTLINE = [
-  [0, 0.34],
+  [0, 0.38],
   [-0.085, 0],
   [0, -0.11],
   [0.085, 0],

@@ -1,14 +1,15 @@
+import { scaleVector } from '../geometry/vector';
 import { createParts } from './createParts';
 import { CORNERS, DIAL_COUNT, flipDials, getDialSteps, mirrorPins, SIDE_DIAL_COUNT } from './dials';
-import { CLOCK_COLORS, HOUR_ANGLE } from './layout';
+import { CLOCK_COLORS, getDialCenter, HOUR_ANGLE } from './layout';
 import { FLIP_MOVE, getWheelCorner, parseTurn } from './notation';
 
 // The shape is two copies of the clock: a large one as the user holds it, and a small flipped one
 // that shows the other side. They lie on the diagonal of the square view and reach into its corners.
 const VIEW_RADIUS = 2.95;
 const COPIES = [
-  { center: [-0.9, 0.85], scale: 1, plateColor: CLOCK_COLORS.plates[0] },
-  { center: [1.78, -1.75], scale: 0.6, plateColor: CLOCK_COLORS.plates[1] },
+  { center: [-0.9, 0.8], scale: 1, plateColor: CLOCK_COLORS.plates[0] },
+  { center: [1.82, -1.88], scale: 0.58, plateColor: CLOCK_COLORS.plates[1] },
 ];
 
 // The pieces of one copy are its wheels, its case, its hands and its pins, in that order.
@@ -17,6 +18,8 @@ const FIRST_HAND_INDEX = CASE_INDEX + 1;
 const FIRST_PIN_INDEX = FIRST_HAND_INDEX + DIAL_COUNT;
 const COPY_PIECE_COUNT = FIRST_PIN_INDEX + 2 * CORNERS.length;
 const ALL_PINS = 0b1111;
+// The arrow lies just outside the wheel. A part of the wheel's distance from the center.
+const ARROW_OFFSET_RATIO = 0.76;
 
 function listIndices(start, count) {
   return Array.from({ length: count }, (_, offset) => start + offset);
@@ -102,9 +105,11 @@ export function createShapeMethods() {
     const turn = parseTurn(move);
     const steps = getDialSteps(turn);
     const largeMotions = listDialMotions(largeParts, steps, 0);
-    const isWheel = ({ dialIndex }) => dialIndex === getWheelCorner(turn.pins).dialIndex;
+    const wheelDialIndex = getWheelCorner(turn.pins).dialIndex;
+    const isWheel = ({ dialIndex }) => dialIndex === wheelDialIndex;
+    const arrowOffset = scaleVector([...getDialCenter(wheelDialIndex), 0], ARROW_OFFSET_RATIO);
     return [
-      ...largeMotions.filter(isWheel),
+      ...largeMotions.filter(isWheel).map((motion) => ({ ...motion, arrowOffset })),
       ...largeMotions.filter((motion) => !isWheel(motion)),
       ...listDialMotions(smallParts, flipDials(steps), COPY_PIECE_COUNT),
     ];

@@ -14,7 +14,7 @@ import { CUT_ANGLE, getMiddleOutlines, getPieceOutline, SLOT_ANGLE } from './out
 
 /** A sticker's index selects its color here, because the stickers travel with their pieces. */
 export const STICKER_CODES = ['U', 'D', 'F', 'B', 'R', 'L'];
-export const DEFAULT_VIEW = { yaw: -Math.PI / 6, pitch: (25 * Math.PI) / 180 };
+export const DEFAULT_VIEW = { yaw: -Math.PI / 6, pitch: Math.PI / 6 };
 
 const MIDDLE_HALF_HEIGHT = 0.26;
 const STICKER_INSET = 0.032;

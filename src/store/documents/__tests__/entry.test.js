@@ -22,3 +22,14 @@ it.each([
 it('discards a lastPuzzleId that is not in the catalog', () => {
   expect(entryDocument.parse({ lastPuzzleId: '999' }, jest.fn()).lastPuzzleId).toBeNull();
 });
+
+it.each([
+  ['too few dials', { state: { puzzleId: 'clock', dials: [0, 0] } }],
+  ['no sq1Order', { state: { puzzleId: 'sq1' } }],
+  ['an unknown Square-1 piece', { state: { puzzleId: 'sq1', sq1Order: 'XY' } }],
+  ['a fourth Square-1 step', { state: { puzzleId: 'sq1', sq1Order: '' }, faceIndex: 3 }],
+])('discards a Clock or Square-1 draft with %s', (_, draft) => {
+  const data = { drafts: { [draft.state.puzzleId]: draft } };
+
+  expect(entryDocument.parse(data, jest.fn()).drafts).toEqual({});
+});

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import ClockSide from '../../../../components/diagrams/ClockSide';
-import AppText from '../../../../components/AppText';
 import { useHaptics } from '../../../../components/useHaptics';
 import { listSideIndices, setDial } from '../../../../puzzles/clock/dials';
 import { SPACING } from '../../../../theme/tokens';
@@ -24,7 +24,7 @@ const SIDES = [
   {
     name: 'Back',
     hold: 'Flip it like a page, 12 o’clock still on top',
-    hint: 'The corner dials mirror the front ones, so setting one sets both.',
+    hint: 'The corner dials mirror the front ones, so setting one also sets its partner.',
   },
 ];
 

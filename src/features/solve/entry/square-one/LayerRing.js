@@ -1,25 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+import CenteredText from '../../../../components/diagrams/CenteredText';
 import SquareOneLayer, { LAYER_RADIUS } from '../../../../components/diagrams/SquareOneLayer';
 import { createLayerLayout } from '../../../../components/diagrams/squareOneLayout';
 import { formatColorText } from '../../../../puzzles/palette';
 import { listPlacements } from '../../../../puzzles/square-one/layers';
 import { getPieceName } from '../../../../puzzles/square-one/validateOrder';
 import { containsPoint, createStickerPath, measurePolygon } from '../../../../rendering/polygons';
-import { FONTS, TEXT_STYLES } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import ScreenReaderTarget from '../ScreenReaderTarget';
 
-const { fontSize: LABEL_SIZE } = TEXT_STYLES.label;
-// The label sits in a corner of the view, which no piece reaches.
-const LABEL_BASELINE_MARGIN = 2;
+const NEXT_SLOT_INSET = 2;
+const PLUS_DISTANCE = 0.74;
 
 /** The enlarged layer, with its next free slot highlighted. A tap on a piece removes it. */
 export default function LayerRing({ slots, layerName, palette, size, markedIndices, onRemove }) {
   const { colors } = useTheme();
   const layout = createLayerLayout(layerName, size, LAYER_RADIUS);
   const nextSlot = slots.indexOf(null);
-  const isTop = layerName === 'top';
   const pieces = listPlacements(slots).map((placement) => ({
     ...placement,
     outline: layout.drawPiece(placement).outline,
@@ -45,17 +43,21 @@ export default function LayerRing({ slots, layerName, palette, size, markedIndic
         markedIndices={markedIndices}
       >
         {nextSlot !== -1 && (
-          <Path d={createStickerPath(layout.getSlotOutline(nextSlot), 2)} fill={colors.primary} />
+          <>
+            <Path
+              d={createStickerPath(layout.getSlotOutline(nextSlot), NEXT_SLOT_INSET)}
+              fill={colors.primaryContainer}
+              stroke={colors.primary}
+              strokeWidth={2}
+            />
+            <CenteredText
+              center={layout.getPoint(nextSlot + 0.5, PLUS_DISTANCE)}
+              text="+"
+              fontSize={layout.scale / 4}
+              color={colors.primary}
+            />
+          </>
         )}
-        <Text
-          x={0}
-          y={isTop ? size - LABEL_BASELINE_MARGIN : LABEL_SIZE}
-          fontFamily={FONTS.bold}
-          fontSize={LABEL_SIZE}
-          fill={colors.mutedText}
-        >
-          {isTop ? 'FRONT ↓' : 'FRONT ↑'}
-        </Text>
       </SquareOneLayer>
       {pieces.map(({ piece, slot, outline }) => (
         <ScreenReaderTarget

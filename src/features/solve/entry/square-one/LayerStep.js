@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import AppText from '../../../../components/AppText';
 import Notice from '../../../../components/Notice';
 import { useHaptics } from '../../../../components/useHaptics';
 import { parseOrder } from '../../../../puzzles/square-one/layers';
@@ -9,7 +10,7 @@ import { addPiece, findFreeSlots, removePiece, updateLayer } from './editLayer';
 import LayerRing from './LayerRing';
 import PieceTray from './PieceTray';
 
-const HINT = 'Go clockwise from the cut, picking each piece below. Tap one to take it out.';
+const HINT = 'Pick the piece that is at the +, going clockwise. Tap a placed piece to take it out.';
 
 function describeOverflow(slots, layerName) {
   return slots.includes(null)
@@ -37,6 +38,12 @@ export default function LayerStep({ puzzle, state, step, markedIndices, notice, 
     else setRefusedState(state);
   }
 
+  const frontLabel = (
+    <AppText variant="label" align="center">
+      Front
+    </AppText>
+  );
+
   return (
     <>
       {refusedState === state ? (
@@ -49,6 +56,7 @@ export default function LayerStep({ puzzle, state, step, markedIndices, notice, 
         notice
       )}
       <StepGuide hold={hold} hint={HINT} />
+      {layerName === 'bottom' && frontLabel}
       <SquareArea
         renderContent={(size) => (
           <LayerRing
@@ -61,6 +69,7 @@ export default function LayerStep({ puzzle, state, step, markedIndices, notice, 
           />
         )}
       />
+      {layerName === 'top' && frontLabel}
       <PieceTray
         usedPieces={[...layers.top, ...layers.bottom]}
         position={{ layerName, slot: Math.max(0, slots.indexOf(null)) }}

@@ -52,6 +52,6 @@ export default function MiddleStep({ puzzle, state, markedIndices, notice, onEdi
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.smallGap },
+  content: { gap: SPACING.gap },
   options: { flexDirection: 'row', gap: SPACING.smallGap },
 });
