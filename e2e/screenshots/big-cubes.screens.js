@@ -7,8 +7,10 @@ import { readMoves, waitForPlayer } from '../support/player';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const VIEW_ANIMATION_MS = 800;
-const SLOW_SETTINGS = { playbackSpeed: 0.25 };
-const HALF_TURN_MS = 700;
+const SLOW_SETTINGS = { moveSeconds: 2 };
+const MID_TURN_MS = 700;
+/** `pauseAt` needs a time that has not passed when it runs. */
+const CLOCK_MARGIN_MS = 10000;
 
 for (const puzzleId of ['444', '555', '666', '777']) {
   const state = createScrambledState(getPuzzle(puzzleId), 1);
@@ -21,6 +23,7 @@ for (const puzzleId of ['444', '555', '666', '777']) {
   });
 
   test(`${puzzleId} player`, async ({ page, captureScreen }) => {
+    await page.clock.install();
     await openDraft(page, { state }, SLOW_SETTINGS);
     await tapButton(page, 'Solve');
     await waitForPlayer(page);
@@ -34,8 +37,9 @@ for (const puzzleId of ['444', '555', '666', '777']) {
     await page.waitForTimeout(VIEW_ANIMATION_MS);
     await captureScreen(`big-cubes-${puzzleId}-player`);
 
-    await tapButton(page, 'Next move');
-    await page.waitForTimeout(HALF_TURN_MS);
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_MARGIN_MS);
+    await tapButton(page, 'Play');
+    await page.clock.runFor(MID_TURN_MS);
     await captureScreen(`big-cubes-${puzzleId}-turning`);
   });
 }
