@@ -15,7 +15,7 @@ const FACE_VIEW = { yaw: -24 * DEGREE, pitch: 20 * DEGREE };
 // A layer whose face points further away than this cosine shows only as a thin strip.
 const MIN_LAYER_COSINE = -0.55;
 // A face that points towards the viewer by this cosine is wide enough to read its stickers.
-const MIN_FACE_COSINE = 0.45;
+const MIN_FACE_COSINE = 0.6;
 // A ring this close to the centre, in shape radii, belongs to a slice or to the whole puzzle.
 const MIN_LAYER_OFFSET = 0.05;
 const REVEAL_ANGLES = [10, 20, 30, 40, 50, 60].map((degrees) => degrees * DEGREE);

@@ -82,6 +82,24 @@ describe('Megaminx edges', () => {
   });
 });
 
+describe('describeHold of a Kilominx entry', () => {
+  const emptyState = kilominx.createEntryState();
+
+  it('lets the user choose the first face', () => {
+    expect(kilominx.describeHold(emptyState, palette, 'F')).toMatch(/^Pick any face/);
+  });
+
+  it.each([
+    ['R', 'Flat edge up, sides matching the colour strips'],
+    ['DR', 'Point up, sides matching the colour strips'],
+  ])('refers to the colors entered next to %s', (faceCode, expectedSentence) => {
+    const [frontIndex] = kilominx.geometry.facesByCode.F.stickerIndices;
+    const state = setStickers(emptyState, { [frontIndex]: 'U' });
+
+    expect(kilominx.describeHold(state, palette, faceCode)).toBe(expectedSentence);
+  });
+});
+
 describe('describeMove', () => {
   it('names a Megaminx face by the center that is there in the state', () => {
     const { centerStickerIndex } = megaminx.geometry.facesByCode.DBR;

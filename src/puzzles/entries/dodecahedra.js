@@ -1,6 +1,7 @@
 import KILOMINX from '../../data/puzzles/kilominx.json';
 import MEGAMINX from '../../data/puzzles/megaminx.json';
 import { createPuzzle } from '../createPuzzle';
+import { EPSILON } from '../geometry/vector';
 import { createMinxNotation, getTurningFace } from '../notation/minxNotation';
 import { checkCornerTwist, checkEdgeFlip, createParityInvariant } from '../validation/invariants';
 
@@ -13,19 +14,34 @@ function createDodecahedron(definition, invariants) {
   return { ...puzzle, getTurningFace: (move) => getTurningFace(puzzle.geometry, move) };
 }
 
+function createMegaminx(definition) {
+  const invariants = [checkCornerTwist, checkEdgeFlip, checkCornerParity, checkEdgeParity];
+  return createDodecahedron(definition, invariants);
+}
+
+/** Returns true if the entry is incomplete and has a sticker on a face next to `face`. */
+function isNextToEnteredFace({ facesByCode }, { stickers }, face) {
+  const neighborIndices = face.neighborCodes.flatMap((code) => facesByCode[code].stickerIndices);
+  return stickers.includes(null) && neighborIndices.some((index) => stickers[index] !== null);
+}
+
+function createKilominx(definition) {
+  const puzzle = createDodecahedron(definition, [checkCornerTwist, checkCornerParity]);
+
+  /** Without centers, the colors already entered around a face identify it best. */
+  function describeHold(state, palette, faceCode) {
+    const face = puzzle.geometry.facesByCode[faceCode];
+    if (!face || !isNextToEnteredFace(puzzle.geometry, state, face)) {
+      return puzzle.describeHold(state, palette, faceCode);
+    }
+    const hasPointUp = face.facePolygon.some(([x, y]) => Math.abs(x) < EPSILON && y < 0);
+    return `${hasPointUp ? 'Point' : 'Flat edge'} up, sides matching the colour strips`;
+  }
+
+  return { ...puzzle, describeHold };
+}
+
 export const DODECAHEDRON_ENTRIES = [
-  {
-    definition: MEGAMINX,
-    create: (definition) =>
-      createDodecahedron(definition, [
-        checkCornerTwist,
-        checkEdgeFlip,
-        checkCornerParity,
-        checkEdgeParity,
-      ]),
-  },
-  {
-    definition: KILOMINX,
-    create: (definition) => createDodecahedron(definition, [checkCornerTwist, checkCornerParity]),
-  },
+  { definition: MEGAMINX, create: createMegaminx },
+  { definition: KILOMINX, create: createKilominx },
 ];
