@@ -81,7 +81,7 @@ export default function PuzzleView({
           <>
             <View style={styles.layer}>
               <Svg width={size} height={size}>
-                {(isDark || !puzzle.hidesShadow) && (
+                {!puzzle.hidesBackdrop && (
                   <PuzzleBackdrop size={size} groundY={groundY * size} isDark={isDark} />
                 )}
               </Svg>

@@ -1,6 +1,7 @@
 import {
   addVectors,
   getDotProduct,
+  getLength,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -92,11 +93,12 @@ export function measureTurnLayers(shape, motions) {
   const layerCount = Math.max(1, Math.ceil(depth / layerDepth - LAYER_COUNT_TOLERANCE));
   const ringCount = Math.min(layerCount, MAX_RING_COUNT);
   const margin = depth / layerCount / 2;
-  const spacing = ringCount === 1 ? depth : (depth - 2 * margin) / (ringCount - 1);
+  const ringSpacing = ringCount === 1 ? depth : (depth - 2 * margin) / (ringCount - 1);
+  const spacing = arrowOffset ? getLength(arrowOffset) : ringSpacing;
 
   const axisBase = subtractVectors(origin, scaleVector(axis, getDotProduct(origin, axis)));
   const rings = Array.from({ length: ringCount }, (_, index) => {
-    const height = minHeight + margin + index * spacing;
+    const height = minHeight + margin + index * ringSpacing;
     const center = addVectors(axisBase, scaleVector(axis, height));
     return { center, radius: measureSectionRadius(sides, height, center) };
   });

@@ -11,11 +11,12 @@ import {
   DIAL_RADIUS,
   getDialCenter,
   getPinCenter,
+  HAND_HUB_RADIUS,
   PIN_RADIUS,
   PLATE_RADIUS,
 } from '../../puzzles/clock/layout';
 import { createPolygonPath } from '../../rendering/polygons';
-import { LIGHT_COLORS, PUZZLE_BODY_COLOR } from '../../theme/tokens';
+import { LIGHT_COLORS } from '../../theme/tokens';
 import CenteredText from './CenteredText';
 
 const CIRCLE_VERTEX_COUNT = 48;
@@ -26,7 +27,6 @@ const MARK_COLOR = '#ff5a5a';
 const RING_RADIUS = DIAL_RADIUS + 0.025;
 const RING_WIDTH = 0.07;
 const NUMBER_SIZE = 0.17;
-const HUB_RADIUS = 0.15;
 
 /** Returns the distance between two dials, and the mapping to points, for a square of `size`. */
 export function getSideLayout(size) {
@@ -63,7 +63,7 @@ export default function ClockSide({
   return (
     <Svg width={size} height={size}>
       <Path d={toPath(CORNERS.map(createWheelOutline))} fill={CLOCK_COLORS.metal} />
-      <Circle cx={size / 2} cy={size / 2} r={CASE_RADIUS * scale} fill={PUZZLE_BODY_COLOR} />
+      <Circle cx={size / 2} cy={size / 2} r={CASE_RADIUS * scale} fill={CLOCK_COLORS.rim} />
       <Circle
         cx={size / 2}
         cy={size / 2}
@@ -91,7 +91,9 @@ export default function ClockSide({
         d={toPath(enteredDials.map(({ center, hour }) => createHandOutline(center, hour)))}
         fill={CLOCK_COLORS.hand}
       />
-      {showNumbers && <Path d={toCirclesPath(enteredDials, HUB_RADIUS)} fill={CLOCK_COLORS.hand} />}
+      {showNumbers && (
+        <Path d={toCirclesPath(enteredDials, HAND_HUB_RADIUS)} fill={CLOCK_COLORS.hand} />
+      )}
       {showNumbers &&
         sideDials.map(({ index, center, hour }) => (
           <CenteredText

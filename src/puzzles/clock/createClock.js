@@ -25,8 +25,8 @@ export function createClock(definition) {
     ...definition,
     ...createShapeMethods(),
     defaultView: { yaw: 0, pitch: 0.2 },
-    // The shape is two clocks at different heights, which share no ground.
-    hidesShadow: true,
+    // The shape is two clocks at different heights, which share no shadow or glow.
+    hidesBackdrop: true,
     createSolvedState: () => createState(0),
     createEntryState: () => createState(null),
     isSolved: ({ dials }) => dials.every((hour) => hour === 0),

@@ -20,7 +20,7 @@ const HUB_RADIUS = 0.76;
 const VERTEX_COUNTS = { case: 48, dial: 24, hub: 16, pin: 16 };
 
 // Distances from the plane between the two sides.
-const HEIGHTS = { wheel: 0.1, plate: 0.26, dial: 0.275, mark: 0.3, hand: 0.32 };
+const HEIGHTS = { wheel: 0.1, rim: 0.245, plate: 0.26, dial: 0.275, mark: 0.3, hand: 0.32 };
 
 const PIN_STYLES = {
   raised: { height: 0.56, color: CLOCK_COLORS.active },
@@ -56,6 +56,7 @@ export function createParts({ center: [centerX, centerY], scale, plateColor }) {
   }
 
   function createSideStickers(sideIndex) {
+    const rim = createCircle([0, 0], CASE_RADIUS, VERTEX_COUNTS.case);
     const plate = createCircle([0, 0], PLATE_RADIUS, VERTEX_COUNTS.case);
     const dialStickers = listSideIndices(sideIndex)
       .map(getDialCenter)
@@ -67,7 +68,11 @@ export function createParts({ center: [centerX, centerY], scale, plateColor }) {
           createSticker(noonMark, sideIndex, HEIGHTS.mark, CLOCK_COLORS.noonMark),
         ];
       });
-    return [createSticker(plate, sideIndex, HEIGHTS.plate, plateColor), ...dialStickers];
+    return [
+      createSticker(rim, sideIndex, HEIGHTS.rim, CLOCK_COLORS.rim),
+      createSticker(plate, sideIndex, HEIGHTS.plate, plateColor),
+      ...dialStickers,
+    ];
   }
 
   function createTicks(sideIndex) {
@@ -79,7 +84,7 @@ export function createParts({ center: [centerX, centerY], scale, plateColor }) {
   return {
     createCase() {
       const outline = createCircle([0, 0], CASE_RADIUS, VERTEX_COUNTS.case);
-      const cylinder = createCylinder(outline, 0, HEIGHTS.plate, 2 * HEIGHTS.plate);
+      const cylinder = createCylinder(outline, 0, HEIGHTS.rim, 2 * HEIGHTS.rim);
       return {
         bodyPolygons: [...cylinder, ...SIDE_INDICES.flatMap(createTicks)],
         stickers: SIDE_INDICES.flatMap(createSideStickers),

@@ -8,10 +8,13 @@ export const CASE_RADIUS = 2;
 export const PLATE_RADIUS = 1.93;
 export const DIAL_RADIUS = 0.44;
 export const PIN_RADIUS = 0.18;
+/** In the editor, the middle of a hand shows its hour, and a tap there only selects the dial. */
+export const HAND_HUB_RADIUS = 0.15;
 
 /** `plates` are for the side that faces the user and for the other side. */
 export const CLOCK_COLORS = {
   plates: ['#1f6fe0', '#596173'],
+  rim: '#343945',
   dial: '#fafafa',
   hand: '#1b1b1d',
   noonMark: '#e0262c',

@@ -1,10 +1,9 @@
 import { HOUR_COUNT, listSideIndices } from '../../../../puzzles/clock/dials';
-import { getDialCenter, HOUR_ANGLE } from '../../../../puzzles/clock/layout';
+import { getDialCenter, HAND_HUB_RADIUS, HOUR_ANGLE } from '../../../../puzzles/clock/layout';
 import { getResidue } from '../../../../puzzles/modular';
 
 // In units of the distance between two dials.
 const TOUCH_RADIUS = 0.6;
-const HUB_RADIUS = 0.14;
 
 function getOffset({ scale, toView }, dialIndex, [x, y]) {
   const [centerX, centerY] = toView(getDialCenter(dialIndex));
@@ -28,7 +27,7 @@ export function createDialTracker() {
   function moveTouch(layout, point) {
     if (!touch) return null;
     const [x, y] = getOffset(layout, touch.dialIndex, point);
-    if (Math.hypot(x, y) > HUB_RADIUS) {
+    if (Math.hypot(x, y) > HAND_HUB_RADIUS) {
       touch = { ...touch, hour: getResidue(Math.round(Math.atan2(x, y) / HOUR_ANGLE), HOUR_COUNT) };
     }
     return touch;

@@ -7,7 +7,7 @@ import { useTheme } from '../../../../theme/useTheme';
 import { useIsCompact } from '../useIsCompact';
 import { updateLayer } from './editLayer';
 
-const PICTURE_SIZES = { regular: 140, compact: 84 };
+const PICTURE_SIZES = { regular: 140, compact: 108 };
 const TEXTS = {
   square: { name: 'Square', description: 'Each side is one colour' },
   flipped: { name: 'Not square', description: 'Two colours at the front' },
