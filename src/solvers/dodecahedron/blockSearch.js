@@ -1,6 +1,6 @@
 import { searchBeam } from '../search/beamSearch';
 import { hashIntegers } from '../search/hashIntegers';
-import { extendCandidate, removeDuplicateCandidates, rotateCandidate } from './candidates';
+import { extendCandidate, removeDuplicateCandidates, rotateCandidates } from './candidates';
 import { readCoordinate } from './coordinates';
 
 /** Returns `step` as a stage of search/beamSearch.js. A state holds one value per coordinate. */
@@ -50,13 +50,10 @@ function createBeamStage({ id, subgroup: { moves }, coordinates, pairs }, tables
 
 /**
  * Returns the shortest continuations of `candidates` that solve the block of `step` under any of
- * `rotations`, in order of length. `beamOptions` are those of `searchBeam`.
+ * its rotations, in order of length. `beamOptions` are those of `searchBeam`.
  */
-export function searchBlock({ step, rotations, tables, beamOptions }, candidates, job) {
-  const roots = candidates.flatMap((candidate) => {
-    job.checkCancelled();
-    return rotations.map((rotation) => rotateCandidate(candidate, rotation));
-  });
+export function searchBlock({ step, tables, beamOptions }, candidates, job) {
+  const roots = rotateCandidates(candidates, step.rotations, job);
   const paths = searchBeam(createBeamStage(step, tables), roots, beamOptions, job);
   return removeDuplicateCandidates(
     paths.map(({ candidate, moveIndices }) => {

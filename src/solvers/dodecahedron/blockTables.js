@@ -1,4 +1,5 @@
 import { buildPruningTable } from '../search/pruningTable';
+import { listBlockRotations } from './candidates';
 import {
   buildCoordinateMoveTable,
   createFlipCoordinate,
@@ -33,7 +34,9 @@ export function createBlockStep(puzzleId, faceCodes, nextFaceCodes) {
       entryCount += coordinates[first].size * secondSize;
     }
   });
-  return { id: `block${faceCodes.length}`, subgroup, nextSubgroup, coordinates, pairs, entryCount };
+  const id = `block${faceCodes.length}`;
+  const rotations = listBlockRotations(puzzleId, subgroup, nextSubgroup);
+  return { id, subgroup, nextSubgroup, rotations, coordinates, pairs, entryCount };
 }
 
 /**

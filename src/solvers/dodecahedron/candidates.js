@@ -33,12 +33,16 @@ export function listStartCandidates(state) {
   return goalLocations.map((item) => ({ moves: [], locations: item, heldCodes, blockEnds: [] }));
 }
 
+/** Returns the rotations that exchange the faces of `subgroup` among themselves, the identity first. */
+export function listSubgroupRotations(puzzleId, { faceCodes }) {
+  return getRotations(puzzleId).filter(({ sourceCodes }) =>
+    faceCodes.every((code) => faceCodes.includes(sourceCodes[code])),
+  );
+}
+
 /** Returns one rotation for each block of the step's shape that the remaining faces could solve. */
 export function listBlockRotations(puzzleId, subgroup, nextSubgroup) {
-  const rotations = getRotations(puzzleId).filter(({ sourceCodes }) =>
-    subgroup.faceCodes.every((code) => subgroup.faceCodes.includes(sourceCodes[code])),
-  );
-  return listFirstOfEachKey(rotations, ({ sourceCodes }) =>
+  return listFirstOfEachKey(listSubgroupRotations(puzzleId, subgroup), ({ sourceCodes }) =>
     nextSubgroup.faceCodes
       .map((code) => sourceCodes[code])
       .sort()
@@ -46,13 +50,21 @@ export function listBlockRotations(puzzleId, subgroup, nextSubgroup) {
   );
 }
 
-export function rotateCandidate(candidate, { sources, targets, sourceCodes }) {
+function rotateCandidate(candidate, { sources, targets, sourceCodes }) {
   const { locations } = candidate;
   const heldCodes = {};
   for (const code of Object.keys(sourceCodes)) {
     heldCodes[code] = candidate.heldCodes[sourceCodes[code]];
   }
   return { ...candidate, heldCodes, locations: sources.map((home) => targets[locations[home]]) };
+}
+
+/** Returns each of `candidates` under each of `rotations`, still in order of length. */
+export function rotateCandidates(candidates, rotations, job) {
+  return candidates.flatMap((candidate) => {
+    job.checkCancelled();
+    return rotations.map((rotation) => rotateCandidate(candidate, rotation));
+  });
 }
 
 /** Returns `candidate` after `subgroupMoves`, which leave only `remainingCodes` to be turned. */

@@ -1,6 +1,6 @@
-import { extendCandidate } from './candidates';
+import { extendCandidate, rotateCandidates } from './candidates';
 import { readCoordinate } from './coordinates';
-import { NO_TURN } from './finishTables';
+import { getExcludedTurn } from './finishTables';
 import { MOVES_PER_TURN } from './model';
 
 const EXPANSIONS_PER_POLL = 2048;
@@ -21,10 +21,12 @@ function isSolvedAfter({ pieces }, locations, moves) {
 
 /**
  * Returns `findMoves({ locations, values }, length)`, which returns exactly `length` moves that solve
- * the state, or null. It tries every sequence until `radius` moves remain, and from there only those
+ * the state and fit `getExcludedTurn`, or null.
+ * It tries every sequence until `radius` moves remain, and from there only those
  * inside the perimeter (see finishTables.js).
  */
-function createDepthSearch({ subgroup, coordinateGroups, radius }, tables, poll) {
+function createDepthSearch(step, tables, poll) {
+  const { subgroup, coordinateGroups, radius } = step;
   const getGroupTables = (name) => coordinateGroups.map((_, i) => tables[`finish:${name}${i}`]);
   const [firstMoves, secondMoves, thirdMoves] = getGroupTables('moves');
   const [firstKeys, secondKeys, thirdKeys] = getGroupTables('keys');
@@ -77,7 +79,7 @@ function createDepthSearch({ subgroup, coordinateGroups, radius }, tables, poll)
   return function findMoves({ locations, values }, length) {
     startLocations = locations;
     reversedPath = new Array(length).fill(0);
-    return searchNode(...values, length, NO_TURN) ? listPathMoves() : null;
+    return searchNode(...values, length, getExcludedTurn(step, length)) ? listPathMoves() : null;
   };
 }
 
@@ -92,13 +94,14 @@ export function searchFinish({ step, tables }, candidates, job) {
     expansionCount += EXPANSIONS_PER_POLL;
     job.reportProgress(expansionCount / (expansionCount + step.typicalExpansionCount));
   });
-  const states = candidates.map(({ locations }) => ({
+  const roots = rotateCandidates(candidates, step.rotations, job);
+  const states = roots.map(({ locations }) => ({
     locations,
     values: step.coordinateGroups.map((coordinates) => readGroupValue(coordinates, locations)),
   }));
 
   for (let totalLength = candidates[0].moves.length; ; totalLength++) {
-    for (const [index, candidate] of candidates.entries()) {
+    for (const [index, candidate] of roots.entries()) {
       if (candidate.moves.length > totalLength) break;
       const moves = findMoves(states[index], totalLength - candidate.moves.length);
       if (moves !== null) return extendCandidate(candidate, moves, []);

@@ -1,4 +1,5 @@
 import { createRandom, getRandomIndex } from '../../puzzles/random';
+import { listSubgroupRotations } from './candidates';
 import { buildCoordinateMoveTable, combineMoveTables, createPieceCoordinate } from './coordinates';
 import { createSubgroup, MOVES_PER_TURN } from './model';
 
@@ -10,11 +11,12 @@ import { createSubgroup, MOVES_PER_TURN } from './model';
  * positions. That makes the perimeter one move deeper for the same size and build time.
  *
  *   bit = firstKeys[first * turnCount + turn] ^ secondKeys[...] ^ thirdKeys[...] ^ length
+ *
+ * Two faces alternate, and a rotation exchanges them. Their perimeter is halved by holding only the
+ * sequences that end on the first face, and the search tries each state under both rotations.
  */
 
-/** The `previousTurn` at the start of a sequence. */
-export const NO_TURN = -1;
-
+const NO_TURN = -1;
 const KEY_SEED = 1;
 const NO_KEY = -1;
 const PERIMETER_START_FRACTION = 0.1;
@@ -30,7 +32,20 @@ export function createFinishStep(puzzleId, { faceCodes, pieceIndexGroups, ...sea
   const coordinateGroups = pieceIndexGroups.map((pieceIndices) =>
     pieceIndices.map((index) => createPieceCoordinate(subgroup, subgroup.pieces[index])),
   );
-  return { subgroup, coordinateGroups, ...searchOptions };
+  const isAlternating = faceCodes.length === 2;
+  const rotations = listSubgroupRotations(puzzleId, subgroup);
+  return {
+    subgroup,
+    coordinateGroups,
+    isAlternating,
+    rotations: isAlternating ? rotations : rotations.slice(0, 1),
+    ...searchOptions,
+  };
+}
+
+/** Returns the turn that a sequence of `length` moves in the perimeter cannot start with, if any. */
+export function getExcludedTurn({ isAlternating }, length) {
+  return isAlternating ? length % 2 : NO_TURN;
 }
 
 /** Returns a random key for each value and turn, which the moves of that turn do not change. */
@@ -50,15 +65,17 @@ function buildKeys({ subgroup: { turns }, bitCount }, moveTable, random) {
 }
 
 /** Returns the perimeter of every `length` up to `radius`, by a depth-first search from solved. */
-function buildPerimeter({ subgroup: { turns }, radius, bitCount }, moveTables, keyTables, job) {
+function buildPerimeter(step, moveTables, keyTables, job) {
+  const { subgroup, radius, bitCount, isAlternating } = step;
   const [firstMoves, secondMoves, thirdMoves] = moveTables;
   const [firstKeys, secondKeys, thirdKeys] = keyTables;
-  const turnCount = turns.length;
+  const turnCount = subgroup.turns.length;
   const powerCount = MOVES_PER_TURN;
   const bitmap = new Uint8Array(bitCount / 8);
   const pollLength = radius - POLL_HEIGHT;
   const branchCount = (turnCount - 1) * powerCount;
-  const expectedPollCount = turnCount * powerCount * branchCount ** (pollLength - 2);
+  const lastMoveCount = (isAlternating ? 1 : turnCount) * powerCount;
+  const expectedPollCount = lastMoveCount * branchCount ** (pollLength - 2);
   let pollCount = 0;
 
   function markTurns(first, second, third, length, previousTurn) {
@@ -86,7 +103,7 @@ function buildPerimeter({ subgroup: { turns }, radius, bitCount }, moveTables, k
     }
   }
 
-  markTurns(0, 0, 0, 1, NO_TURN);
+  markTurns(0, 0, 0, 1, getExcludedTurn(step, 1));
   return bitmap;
 }
 

@@ -48,7 +48,7 @@ export const MEGAMINX_PLAN = {
     bitCount: 2 ** 27,
     typicalExpansionCount: 2e5,
   },
-  finishShare: 0.5,
+  finishShare: 0.4,
   scrambleLineCount: 7,
   stages: [
     { name: 'First face', remainingFaceCount: 6 },
