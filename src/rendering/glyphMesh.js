@@ -1,6 +1,6 @@
 import { BufferAttribute, InstancedBufferAttribute, InstancedBufferGeometry } from 'three';
 import { getMarkStrokes, getTextStrokes, GLYPH_STROKE_WIDTH } from './glyphs';
-import { createShaderMesh, packColor, replaceGeometry } from './meshes';
+import { createShaderMesh, packColor, replaceGeometry, writeAttribute } from './meshes';
 import { applyRotation, invertRotation } from './quaternions';
 import { GLYPH_VERTEX_SHADER } from './shaders';
 import { getGlyphColor } from './stickerColors';
@@ -20,6 +20,23 @@ function createGlyphVertices(letters) {
     appendGlyph(getTextStrokes(text), FIRST_LETTER_GLYPH_ID + index),
   );
   return new Float32Array(vertices);
+}
+
+function createEmptyGeometry(glyphVertices, stickerCount) {
+  const createFloatAttribute = (size) =>
+    new InstancedBufferAttribute(new Float32Array(size * stickerCount), size);
+  const geometry = new InstancedBufferGeometry()
+    .setAttribute('position', new BufferAttribute(glyphVertices, 3))
+    .setAttribute('stickerDisc', createFloatAttribute(4))
+    .setAttribute('stickerNormal', createFloatAttribute(3))
+    .setAttribute('groupIndex', createFloatAttribute(1))
+    .setAttribute('glyphIds', createFloatAttribute(2))
+    .setAttribute(
+      'glyphColor',
+      new InstancedBufferAttribute(new Uint8Array(4 * stickerCount), 4, true),
+    );
+  geometry.instanceCount = stickerCount;
+  return geometry;
 }
 
 function findLargestComponent(vector, excludedIndex) {
@@ -55,23 +72,19 @@ export function createGlyphMesh(sharedUniforms, { palette, showLetters }) {
     mesh,
 
     setMeshData(nextMeshData) {
+      const { stickers } = nextMeshData;
+      if (stickers.length !== meshData?.stickers.length) {
+        replaceGeometry(mesh, createEmptyGeometry(glyphVertices, stickers.length));
+      }
       meshData = nextMeshData;
-      const { stickers } = meshData;
-      const count = stickers.length;
-      const discs = stickers.flatMap(({ center, inradius }) => [...center, inradius]);
-      const normals = stickers.flatMap(({ sticker }) => sticker.normal);
-      const geometry = new InstancedBufferGeometry()
-        .setAttribute('position', new BufferAttribute(glyphVertices, 3))
-        .setAttribute('stickerDisc', new InstancedBufferAttribute(new Float32Array(discs), 4))
-        .setAttribute('stickerNormal', new InstancedBufferAttribute(new Float32Array(normals), 3))
-        .setAttribute('groupIndex', new InstancedBufferAttribute(new Float32Array(count), 1))
-        .setAttribute('glyphIds', new InstancedBufferAttribute(new Float32Array(2 * count), 2))
-        .setAttribute(
-          'glyphColor',
-          new InstancedBufferAttribute(new Uint8Array(4 * count), 4, true),
-        );
-      geometry.instanceCount = count;
-      replaceGeometry(mesh, geometry);
+      const discs = [];
+      const normals = [];
+      for (const { sticker, center, inradius } of stickers) {
+        discs.push(center[0], center[1], center[2], inradius);
+        normals.push(sticker.normal[0], sticker.normal[1], sticker.normal[2]);
+      }
+      writeAttribute(mesh.geometry.attributes.stickerDisc, discs);
+      writeAttribute(mesh.geometry.attributes.stickerNormal, normals);
     },
 
     setGlyphs({ codes, stickerHexes, markedIndices }) {

@@ -17,6 +17,11 @@ export function replaceGeometry(mesh, geometry) {
   mesh.geometry = geometry;
 }
 
+export function writeAttribute(attribute, values) {
+  attribute.set(values);
+  attribute.needsUpdate = true;
+}
+
 /** Returns the opaque RGBA bytes of `#rrggbb` as one 32-bit integer. */
 export function packColor(hex) {
   packedColorsByHex[hex] ??= new Uint32Array(Uint8Array.of(...parseHex(hex), 255).buffer)[0];

@@ -74,7 +74,7 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
     glyphs.setGlyphs({ codes, stickerHexes, markedIndices });
   });
 
-  // A new shape has new attributes, so it needs its groups even if the motions are the same.
+  // A new shape has new vertex ranges, so it needs its groups even if the motions are the same.
   const updateGroups = memoizeLastCall((shape, motions) => {
     body.setMotions(motions);
     glyphs.setMotions(motions);

@@ -51,5 +51,5 @@ export function describeMove(move) {
   const count = Math.abs(turnCount);
   const turns = `${COUNT_WORDS[count - 1]} half ${count === 1 ? 'turn' : 'turns'}`;
   const direction = directions[turnCount > 0 ? 0 : 1];
-  return `Hold the ${stillLayer} still. Give the ${layer} layer ${turns} ${direction}`;
+  return `Hold the ${stillLayer} layer still. Give the ${layer} layer ${turns} ${direction}`;
 }

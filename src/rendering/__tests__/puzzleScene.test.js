@@ -115,6 +115,19 @@ it('repeats a move on a puzzle that has a shape per state', () => {
   expect(scene.readCenter(CORNER_INDEX)).toEqual(matchVector(getModelCenter(destination)));
 });
 
+it('keeps its buffers for a new shape of the same size', () => {
+  const puzzle = getPuzzle('mirror-333');
+  const scene = createTestScene({ puzzle });
+  scene.update();
+  const { geometry } = scene.bodyMesh;
+  const state = puzzle.applyMoves(solvedState, ['R']);
+
+  scene.update({ state });
+
+  expect(scene.bodyMesh.geometry).toBe(geometry);
+  expect(geometry.attributes.position.array).toEqual(getMeshData(puzzle.getShape(state)).positions);
+});
+
 it('uploads no attribute within a turn', () => {
   const scene = createTestScene({ showLetters: true });
   const getVersions = () =>

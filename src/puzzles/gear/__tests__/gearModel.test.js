@@ -45,7 +45,7 @@ describe('moves', () => {
 
   it('explain a repeated turn as that many half turns', () => {
     expect(gear.describeMove("R3'")).toBe(
-      'Hold the left still. Give the right layer three half turns downwards',
+      'Hold the left layer still. Give the right layer three half turns downwards',
     );
   });
 

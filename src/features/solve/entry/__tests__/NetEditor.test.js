@@ -1,0 +1,45 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../../__tests__/support/renderApp';
+import { createManualSolver } from '../../../../__tests__/support/testSolver';
+
+async function renderInput(puzzleId) {
+  await renderApp({
+    route: 'Input',
+    params: { puzzleId },
+    services: { solver: createManualSolver() },
+  });
+  fireEvent(screen.getByTestId('face-editor'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 300 } },
+  });
+}
+
+function pressControl(name) {
+  return act(async () => fireEvent.press(screen.getByLabelText(name)));
+}
+
+it('lets a screen reader give a Mirror tile its height', async () => {
+  await renderInput('mirror-333');
+  await pressControl('height 6, 0 of 9');
+
+  await act(async () => fireEvent(screen.getByLabelText('Tile 1 of 9, blank'), 'accessibilityTap'));
+
+  expect(screen.getByLabelText('Tile 1 of 9, height 6')).toBeOnTheScreen();
+});
+
+it('counts a filled Gear face as nine stickers', async () => {
+  await renderInput('gear');
+  await pressControl('green, 1 of 9');
+
+  await pressControl('Fill face with green');
+
+  expect(screen.getByLabelText('green, 9 of 9')).toBeOnTheScreen();
+});
+
+it('chooses a tilt on the step after the last Gear face', async () => {
+  await renderInput('gear');
+  await pressControl('Previous face');
+
+  await pressControl('Top front gear, turned clockwise');
+
+  expect(screen.getByLabelText('Top front gear, turned clockwise')).toBeChecked();
+});
