@@ -80,6 +80,7 @@ export default function TimerScreen({ navigation, route }) {
   function selectPuzzle(puzzleId) {
     selectTimerPuzzle(puzzleId);
     navigation.setParams({ puzzleId });
+    dismissUndo();
     closeDialog();
   }
 
@@ -110,7 +111,7 @@ export default function TimerScreen({ navigation, route }) {
   return (
     <>
       <HoldSurface timer={timer}>
-        <Screen header={header} footer={footer}>
+        <Screen header={header} footer={footer} contentStyle={!isCompact && styles.regularContent}>
           <View style={styles.area} onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}>
             <ScrambleText
               scramble={scramble}
@@ -174,6 +175,7 @@ export default function TimerScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  regularContent: { paddingTop: SPACING.gap },
   area: { flex: 1 },
   result: { flex: 1, justifyContent: 'center' },
   regularResult: { gap: SPACING.smallGap },
