@@ -19,12 +19,13 @@ export function getAverageName(size) {
  * The window stays sorted, so each step only moves the values between the old and the new result.
  */
 export function computeRollingAverages(results, size) {
-  const averages = new Float64Array(Math.max(0, results.length - size + 1));
+  const averages = [];
   const trimCount = getTrimCount(size);
   const countedSize = size - 2 * trimCount;
-  const lastIndex = size - 1;
+  const dnf = DNF;
   const dnfMs = FINITE_DNF_MS;
-  const sorted = new Float64Array(size);
+  // The window is at 1 to `size`, between two sentinels. Hermes indexes a plain array fastest.
+  const sorted = [-Infinity, ...Array(size).fill(0), Infinity];
   let sum = 0;
 
   for (let index = 0; index < results.length; index++) {
@@ -34,24 +35,23 @@ export function computeRollingAverages(results, size) {
     const removed = oldResult < dnfMs ? oldResult : dnfMs;
     sum += added - removed;
 
-    let position = 0;
-    for (let end = lastIndex; position < end;) {
+    let position = 1;
+    for (let end = size; position < end;) {
       const middle = (position + end) >> 1;
       if (sorted[middle] < removed) position = middle + 1;
       else end = middle;
     }
-    // A read outside `sorted` is undefined, which ends either loop.
     let neighbor;
     while ((neighbor = sorted[position + 1]) < added) sorted[position++] = neighbor;
     while ((neighbor = sorted[position - 1]) > added) sorted[position--] = neighbor;
     sorted[position] = added;
 
-    if (index < lastIndex) continue;
+    if (index < size - 1) continue;
     let countedSum = sum;
     for (let offset = 0; offset < trimCount; offset++) {
-      countedSum -= sorted[offset] + sorted[lastIndex - offset];
+      countedSum -= sorted[1 + offset] + sorted[size - offset];
     }
-    averages[index - lastIndex] = countedSum < dnfMs ? countedSum / countedSize : DNF;
+    averages[index - size + 1] = countedSum < dnfMs ? countedSum / countedSize : dnf;
   }
   return averages;
 }

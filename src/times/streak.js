@@ -2,15 +2,16 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { countEntriesBefore } from './dateOrder';
 
-/** Returns `[start, end)`: the indices of the date-ordered `times` on the local day of `date`. */
-export function getDayRange(times, date) {
-  return [date, addDays(date, 1)].map((day) =>
-    countEntriesBefore(times, startOfDay(day).toISOString()),
-  );
+function findDayStart(times, date) {
+  return countEntriesBefore(times, startOfDay(date).toISOString());
 }
 
-function hasTimerSolve(times, date) {
-  const [start, end] = getDayRange(times, date);
+/** Returns `[start, end)`: the indices of the date-ordered `times` on the local day of `date`. */
+export function getDayRange(times, date) {
+  return [findDayStart(times, date), findDayStart(times, addDays(date, 1))];
+}
+
+function hasTimerSolve(times, start, end) {
   for (let index = start; index < end; index++) {
     if (times[index].source === 'timer') return true;
   }
@@ -19,8 +20,12 @@ function hasTimerSolve(times, date) {
 
 /** Counts the consecutive local days with a timer solve that end `today` or the day before. */
 export function computeStreak(times, today) {
-  const lastDay = hasTimerSolve(times, today) ? today : addDays(today, -1);
+  let end = findDayStart(times, addDays(today, 1));
   let dayCount = 0;
-  while (hasTimerSolve(times, addDays(lastDay, -dayCount))) dayCount++;
-  return dayCount;
+  for (let age = 0; ; age++) {
+    const start = findDayStart(times, addDays(today, -age));
+    if (hasTimerSolve(times, start, end)) dayCount++;
+    else if (age > 0) return dayCount;
+    end = start;
+  }
 }

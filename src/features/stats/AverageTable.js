@@ -11,11 +11,11 @@ import { AVERAGE_SIZES } from '../../times/statistics';
 export const AVERAGE_KINDS = { current: 'Current', best: 'Best' };
 
 /** The current and best average of each size. `onOpenAverage` receives `{ size, kind }`. */
-export default function AverageTable({ averages, onOpenAverage }) {
+export default function AverageTable({ statistics, onOpenAverage }) {
   const { colors } = useTheme();
 
   function renderCell(size, kind) {
-    const average = averages[size][kind];
+    const average = statistics.getAverages(size)[kind];
     const text = formatTime(average?.ms ?? null);
     return (
       <Touchable

@@ -17,13 +17,13 @@ function chooseAverageSize(solveCount) {
   return solveCount < 500 ? 12 : 100;
 }
 
-export default function ChartCard({ statistics: { results, averages } }) {
+export default function ChartCard({ statistics: { results, getAverages } }) {
   const { colors } = useTheme();
   const [showsAll, setShowsAll] = useState(false);
   const solveCount = showsAll ? results.length : Math.min(results.length, RECENT_COUNT);
   const startIndex = results.length - solveCount;
   const averageSize = chooseAverageSize(solveCount);
-  const { rolling } = averages[averageSize];
+  const { rolling } = getAverages(averageSize);
   const title = `${showsAll ? 'All' : 'Last'} ${formatCount(solveCount, 'solve')}`;
   const legend = [
     { label: 'single', opacity: rolling.length > 0 ? SINGLES_OPACITY : 1 },

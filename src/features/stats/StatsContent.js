@@ -38,7 +38,7 @@ export default function StatsContent({ solves, races, streak, today, onDelete, o
   const bestSolve = solves[statistics.bestIndex];
   const isOpenEntry = ({ id }) => id === openEntryId;
   const openEntry = openEntryId && (races.find(isOpenEntry) ?? solves.findLast(isOpenEntry));
-  const average = openAverage && statistics.averages[openAverage.size][openAverage.kind];
+  const average = openAverage && statistics.getAverages(openAverage.size)[openAverage.kind];
   const showEntry = ({ id }) => setOpenEntryId(id);
 
   function closeDialogs() {
@@ -74,7 +74,7 @@ export default function StatsContent({ solves, races, streak, today, onDelete, o
       )}
       {tab.value === 'analysis' && (
         <>
-          <AverageTable averages={statistics.averages} onOpenAverage={setOpenAverage} />
+          <AverageTable statistics={statistics} onOpenAverage={setOpenAverage} />
           <Distribution results={statistics.results} />
           <PracticeCalendar solves={solves} today={today} />
         </>

@@ -46,7 +46,7 @@ it.each(AVERAGE_SIZES)('matches sorting each window of %i results', (size) => {
     return counted.reduce((sum, ms) => sum + ms) / counted.length;
   });
 
-  expect([...computeRollingAverages(results, size)]).toEqual(expectedAverages);
+  expect(computeRollingAverages(results, size)).toEqual(expectedAverages);
 });
 
 it('excludes DNFs from the mean', () => {
@@ -54,8 +54,8 @@ it('excludes DNFs from the mean', () => {
 });
 
 it('locates the best and the current average', () => {
-  const { averages } = computeStatistics(createEntries([20, 10, 11, 12, 30]));
+  const averages = computeStatistics(createEntries([20, 10, 11, 12, 30])).getAverages(3);
 
-  expect(averages[3].best).toEqual({ ms: 11000, startIndex: 1 });
-  expect(averages[3].current).toEqual({ ms: 17670, startIndex: 2 });
+  expect(averages.best).toEqual({ ms: 11000, startIndex: 1 });
+  expect(averages.current).toEqual({ ms: 17670, startIndex: 2 });
 });

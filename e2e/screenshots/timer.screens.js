@@ -1,0 +1,66 @@
+import { listPuzzles } from '../../src/puzzles/catalog';
+import { openApp, openTile, tapButton } from '../support/app';
+import { expect, test } from '../support/fixtures';
+import { createTouchInput, enterTime, getDigits, getScramble, openTimer } from '../support/timer';
+import { controlWorker } from '../support/worker';
+
+test('timer', async ({ page, captureScreen }) => {
+  await openTimer(page, { url: '/?sample=times' });
+  await captureScreen('timer');
+  const touch = await createTouchInput(page);
+  await touch.holdUntilReady();
+  await captureScreen('timer-ready');
+  const startMs = Date.now();
+  await touch.release(startMs);
+  await expect(getDigits(page)).toHaveText(/^1\./);
+  await captureScreen('timer-running');
+  await touch.press(undefined, startMs + 9085);
+  await touch.release();
+  await captureScreen('timer-best');
+  await tapButton(page, '+2');
+  await tapButton(page, 'Delete solve');
+  await captureScreen('timer-deleted');
+  await tapButton(page, 'Undo');
+  await captureScreen('timer-penalty');
+  await enterTime(page, 'fast');
+  await captureScreen('timer-entry-error');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^3×3/);
+  await expect(page.getByRole('dialog').locator('svg')).toHaveCount(listPuzzles().length);
+  await captureScreen('timer-puzzles');
+  await page.getByRole('radio', { name: 'Session' }).tap();
+  await captureScreen('timer-sessions');
+});
+
+test('inspection', async ({ page, captureScreen }) => {
+  await openTimer(page, { documents: { settings: { useInspection: true } } });
+  const touch = await createTouchInput(page);
+  await touch.press();
+  await touch.release();
+  await expect(page.getByText('8 seconds')).toBeVisible();
+  await captureScreen('timer-inspection');
+});
+
+for (const { id } of listPuzzles().filter((puzzle) => ['777', 'megaminx'].includes(puzzle.id))) {
+  test(`scramble of ${id}`, async ({ page, captureScreen }) => {
+    await openTimer(page, { documents: { timer: { puzzleId: id } } });
+    await enterTime(page, '3:12.48');
+    await expect(getScramble(page)).toBeVisible();
+    await captureScreen(`timer-${id}`);
+    await tapButton(page, 'Enlarge the scramble');
+    await captureScreen(`timer-${id}-scramble`);
+  });
+}
+
+for (const [mode, text] of [
+  ['stalled', 'Making a scramble…'],
+  ['failing', 'A scramble could not be made.'],
+]) {
+  test(`${mode} scrambler`, async ({ page, captureScreen }) => {
+    await controlWorker(page, mode);
+    await openApp(page);
+    await openTile(page, 'Timer');
+    await expect(page.getByText(text)).toBeVisible({ timeout: 60000 });
+    await captureScreen(`timer-${mode}`);
+  });
+}
