@@ -1,1 +1,3 @@
-export const scanFeature = { screens: {} };
+import ScanScreen from './ScanScreen';
+
+export const scanFeature = { screens: { Scan: { component: ScanScreen } } };

@@ -1,0 +1,52 @@
+import { getBrightness, getColorPoint, getDistance, getMedian, getSum } from './colorSpace';
+import { CENTER_CELL, QUARTER_TURN_COUNTS, rotateCells } from './faceGrid';
+
+const MIN_PEAK_BRIGHTNESS = 60;
+const MIN_SEAM_COUNT = 8;
+const MAX_RELATIVE_DEVIATION = 0.16;
+const MAX_HIGHLIGHT_RATIO = 0.3;
+const CLIPPED_LEVEL = 243;
+const OVEREXPOSED_WHITE_COUNT = 3;
+const OVEREXPOSED_CELL_COUNT = 8;
+const MAX_DUPLICATE_MEAN_DISTANCE = 0.11;
+const MAX_DUPLICATE_CENTER_DISTANCE = 0.2;
+
+function isDark({ cells }) {
+  return cells.every(({ rgb }) => getBrightness(rgb) < MIN_PEAK_BRIGHTNESS);
+}
+
+function hasGlare({ cells }) {
+  const countCells = (isMatch) => cells.filter(({ rgb }) => isMatch(rgb)).length;
+  const isOverexposed =
+    countCells((rgb) => Math.min(...rgb) >= CLIPPED_LEVEL) >= OVEREXPOSED_WHITE_COUNT &&
+    countCells((rgb) => getBrightness(rgb) >= CLIPPED_LEVEL) >= OVEREXPOSED_CELL_COUNT;
+  return isOverexposed || cells.some(({ highlightRatio }) => highlightRatio > MAX_HIGHLIGHT_RATIO);
+}
+
+/** A cube shows nine flat colors with seams between them. */
+function lacksCube({ cells, seamCount }) {
+  const deviation = getMedian(cells.map(({ relativeDeviation }) => relativeDeviation));
+  return seamCount < MIN_SEAM_COUNT || deviation > MAX_RELATIVE_DEVIATION;
+}
+
+/** Returns 'dark', 'noCube', 'glare' or null for a result of `samplePhoto`. */
+export function findPhotoProblem(photo) {
+  if (isDark(photo)) return 'dark';
+  if (lacksCube(photo)) return 'noCube';
+  return hasGlare(photo) ? 'glare' : null;
+}
+
+/** Returns true if two lists of nine samples show the same face in any rotation. */
+export function isSameFace(samples, otherSamples) {
+  const otherPoints = otherSamples.map(getColorPoint);
+  const points = samples.map(getColorPoint);
+  return QUARTER_TURN_COUNTS.some((turnCount) => {
+    const distances = rotateCells(points, turnCount).map((point, cell) =>
+      getDistance(point, otherPoints[cell]),
+    );
+    return (
+      distances[CENTER_CELL] < MAX_DUPLICATE_CENTER_DISTANCE &&
+      getSum(distances) / distances.length < MAX_DUPLICATE_MEAN_DISTANCE
+    );
+  });
+}

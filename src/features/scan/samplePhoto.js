@@ -1,0 +1,107 @@
+import { getBrightness, getMedian, getMedianColor } from './colorSpace';
+import { CELL_INDICES, CENTER_CELL, GRID_SIZE } from './faceGrid';
+
+// Radii are distances from the middle of a cell, as a ratio of its side.
+const CELL_REGION = { minRadius: 0, maxRadius: 0.28 };
+/** A center is sampled in a ring around its logo. */
+const CENTER_REGION = { minRadius: 0.28, maxRadius: 0.42 };
+const OFFSET_STEP = 0.06;
+const OFFSET_STEP_COUNT = 7;
+/** A pixel below this ratio of its region's median brightness is a gap or printing. */
+const GAP_BRIGHTNESS_RATIO = 0.7;
+const HIGHLIGHT_MIN_CHANNEL = 225;
+const MIN_STICKER_PIXEL_RATIO = 0.25;
+const HIGHLIGHT_MIN_CONTRAST = 70;
+const SEAM_BRIGHTNESS_RATIO = 0.8;
+const SEAM_CONTRAST_RATIO = 0.3;
+const SEAM_STEP_COUNT = 24;
+
+/** `x` and `y` are in cells from the top left of the grid. */
+function readPixel({ width, height, data }, x, y) {
+  const column = Math.floor((x * width) / GRID_SIZE);
+  const row = Math.floor((y * height) / GRID_SIZE);
+  const offset = 4 * (row * width + column);
+  return [data[offset], data[offset + 1], data[offset + 2]];
+}
+
+function getCellMiddle(cell) {
+  return [(cell % GRID_SIZE) + 0.5, Math.floor(cell / GRID_SIZE) + 0.5];
+}
+
+function readRegion(image, cell, { minRadius, maxRadius }) {
+  const [x, y] = getCellMiddle(cell);
+  const pixels = [];
+  for (let row = -OFFSET_STEP_COUNT; row <= OFFSET_STEP_COUNT; row++) {
+    for (let column = -OFFSET_STEP_COUNT; column <= OFFSET_STEP_COUNT; column++) {
+      const radius = Math.hypot(row, column) * OFFSET_STEP;
+      if (radius < minRadius || radius > maxRadius) continue;
+      pixels.push(readPixel(image, x + column * OFFSET_STEP, y + row * OFFSET_STEP));
+    }
+  }
+  return pixels;
+}
+
+function getMinChannel(rgb) {
+  return Math.min(rgb[0], rgb[1], rgb[2]);
+}
+
+function getChannelDifference(a, b) {
+  return Math.max(Math.abs(a[0] - b[0]), Math.abs(a[1] - b[1]), Math.abs(a[2] - b[2]));
+}
+
+/** Returns `pixels` without the white ones, if the rest show a sticker of another color. */
+function removeHighlights(pixels) {
+  const otherPixels = pixels.filter((rgb) => getMinChannel(rgb) < HIGHLIGHT_MIN_CHANNEL);
+  const colorPixels = otherPixels.filter(
+    (rgb) => getBrightness(rgb) - getMinChannel(rgb) > HIGHLIGHT_MIN_CONTRAST,
+  );
+  return colorPixels.length < MIN_STICKER_PIXEL_RATIO * pixels.length ? pixels : otherPixels;
+}
+
+function sampleCell(image, cell) {
+  const isCenter = cell === CENTER_CELL;
+  const pixels = readRegion(image, cell, isCenter ? CENTER_REGION : CELL_REGION);
+  const minBrightness = GAP_BRIGHTNESS_RATIO * getMedian(pixels.map(getBrightness));
+  const litPixels = pixels.filter((rgb) => getBrightness(rgb) >= minBrightness);
+  // On a center, white beside a color is a white sticker with a logo rather than a highlight.
+  const stickerPixels = isCenter ? litPixels : removeHighlights(litPixels);
+  const rgb = getMedianColor(stickerPixels);
+  const deviation = getMedian(pixels.map((pixel) => getChannelDifference(pixel, rgb)));
+  return {
+    rgb,
+    highlightRatio: 1 - stickerPixels.length / litPixels.length,
+    relativeDeviation: deviation / Math.max(getBrightness(rgb), 1),
+  };
+}
+
+/** Returns true if the line between two cells crosses a dark gap or a sharp change of color. */
+function hasSeam(image, cells, [fromCell, toCell]) {
+  const [fromX, fromY] = getCellMiddle(fromCell);
+  const [toX, toY] = getCellMiddle(toCell);
+  const [fromRgb, toRgb] = [cells[fromCell].rgb, cells[toCell].rgb];
+  const brightness = Math.min(getBrightness(fromRgb), getBrightness(toRgb));
+  if (getChannelDifference(fromRgb, toRgb) > SEAM_CONTRAST_RATIO * brightness) return true;
+  for (let step = SEAM_STEP_COUNT / 4; step <= (3 * SEAM_STEP_COUNT) / 4; step++) {
+    const fraction = step / SEAM_STEP_COUNT;
+    const rgb = readPixel(image, fromX + (toX - fromX) * fraction, fromY + (toY - fromY) * fraction);
+    if (getBrightness(rgb) < SEAM_BRIGHTNESS_RATIO * brightness) return true;
+  }
+  return false;
+}
+
+function listAdjacentCells() {
+  return CELL_INDICES.flatMap((cell) => [
+    ...(cell % GRID_SIZE > 0 ? [[cell - 1, cell]] : []),
+    ...(cell >= GRID_SIZE ? [[cell - GRID_SIZE, cell]] : []),
+  ]);
+}
+
+/**
+ * Samples an RGBA `image` of the grid. Returns the nine `cells` by rows, each
+ * `{ rgb, highlightRatio, relativeDeviation }`, and the `seamCount` out of 12 between them.
+ */
+export function samplePhoto(image) {
+  const cells = CELL_INDICES.map((cell) => sampleCell(image, cell));
+  const seamCount = listAdjacentCells().filter((pair) => hasSeam(image, cells, pair)).length;
+  return { cells, seamCount };
+}
