@@ -33,7 +33,9 @@ export default function CameraStage({ viewProps, isStarting, isTorchOn, children
           />
         )}
         {isStarting ? (
-          <View style={[StyleSheet.absoluteFill, styles.status, { backgroundColor: colors.surface }]}>
+          <View
+            style={[StyleSheet.absoluteFill, styles.status, { backgroundColor: colors.surface }]}
+          >
             <ActivityIndicator color={colors.mutedText} />
             <AppText variant="secondary">Starting the camera…</AppText>
           </View>

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
-import { useIsCompact } from '../../components/useIsCompact';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { describeStep } from './describeStep';
@@ -10,9 +9,8 @@ import { getScanSteps } from './scanSteps';
 import TurnPicture from './TurnPicture';
 
 /** Says how to hold the cube, what to check, or why the face should be retaken. */
-export default function FaceGuide({ session, palette }) {
+export default function FaceGuide({ session, palette, isCompact }) {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
   const { title, hint, isProblem, turnDirection } = describeStep(session, palette);
   const pictureSize = isCompact ? 60 : 84;
   const problemStyle = { backgroundColor: colors.warningContainer, borderColor: colors.warning };

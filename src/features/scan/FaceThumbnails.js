@@ -29,7 +29,10 @@ export default function FaceThumbnails({ session, palette, disabled, onSelect })
         return (
           <Touchable
             key={face.faceId}
-            aria-label={formatColorText(`{${face.faceId}} face, ${describeProgress(face)}`, palette)}
+            aria-label={formatColorText(
+              `{${face.faceId}} face, ${describeProgress(face)}`,
+              palette,
+            )}
             aria-selected={isSelected}
             disabled={disabled}
             style={[styles.thumbnail, { borderColor: isSelected ? colors.primary : 'transparent' }]}

@@ -1,7 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Touchable from '../../components/Touchable';
-import { useIsCompact } from '../../components/useIsCompact';
 import { RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
@@ -9,6 +8,7 @@ import { useTheme } from '../../theme/useTheme';
 export default function ScanActions({
   session,
   cameraStatus,
+  isCompact,
   onCapture,
   onRetake,
   onContinue,
@@ -17,7 +17,6 @@ export default function ScanActions({
   onType,
 }) {
   const { colors } = useTheme();
-  const isCompact = useIsCompact();
   const areaStyle = [styles.area, { minHeight: isCompact ? 110 : 160 }];
 
   if (!session.isReviewing) {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
@@ -30,10 +31,14 @@ import { useCameraCapture } from './useCameraCapture';
 import { useCameraPermission } from './useCameraPermission';
 import { useScanExit } from './useScanExit';
 
+/** Below this window height, smaller controls leave more room for the preview. */
+const MIN_REGULAR_HEIGHT = 780;
+
 /** Owns the scan session. It outlives a camera failure, so no scanned face is lost to one. */
 export default function ScanFlow({ method }) {
   const palette = usePalette(getPuzzle(SCAN_PUZZLE_ID));
   const playTick = useHaptics();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const [session, setSession] = useState(createSession);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { faces, step, isReviewing } = session;
@@ -80,8 +85,12 @@ export default function ScanFlow({ method }) {
         <CameraProblem cause={cameraProblem} onRetry={restartCamera} onType={exit.openInput} />
       ) : (
         <>
-          <FaceGuide session={session} palette={palette} />
-          <CameraStage viewProps={viewProps} isStarting={status === 'starting'} isTorchOn={isTorchOn}>
+          <FaceGuide session={session} palette={palette} isCompact={isCompact} />
+          <CameraStage
+            viewProps={viewProps}
+            isStarting={status === 'starting'}
+            isTorchOn={isTorchOn}
+          >
             {isReviewing && (
               <FaceReview
                 face={faces[step]}
@@ -99,6 +108,7 @@ export default function ScanFlow({ method }) {
           <ScanActions
             session={session}
             cameraStatus={status}
+            isCompact={isCompact}
             onCapture={() => capturePhoto(handlePhoto)}
             onRetake={() => setSession(startRetake)}
             onContinue={() => setSession(dismissProblem)}

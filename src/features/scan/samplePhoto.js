@@ -83,7 +83,11 @@ function hasSeam(image, cells, [fromCell, toCell]) {
   if (getChannelDifference(fromRgb, toRgb) > SEAM_CONTRAST_RATIO * brightness) return true;
   for (let step = SEAM_STEP_COUNT / 4; step <= (3 * SEAM_STEP_COUNT) / 4; step++) {
     const fraction = step / SEAM_STEP_COUNT;
-    const rgb = readPixel(image, fromX + (toX - fromX) * fraction, fromY + (toY - fromY) * fraction);
+    const rgb = readPixel(
+      image,
+      fromX + (toX - fromX) * fraction,
+      fromY + (toY - fromY) * fraction,
+    );
     if (getBrightness(rgb) < SEAM_BRIGHTNESS_RATIO * brightness) return true;
   }
   return false;
