@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './src/App';
+import { createDeviceCamera } from './src/services/deviceCamera';
 import { deviceHaptics } from './src/services/deviceHaptics';
 import { createId, createSeed } from './src/services/deviceRandom';
 import { createDeviceSolver } from './src/services/deviceSolver';
@@ -12,6 +13,7 @@ const services = {
   storage: AsyncStorage,
   solver: createDeviceSolver({ createSeed }),
   haptics: deviceHaptics,
+  camera: createDeviceCamera(),
   createId,
   createSeed,
 };

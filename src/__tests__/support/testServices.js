@@ -1,4 +1,5 @@
 import { createMemoryStorage } from './memoryStorage';
+import { createTestCamera } from './testCamera';
 import { createTestSolver } from './testSolver';
 
 let idCount = 0;
@@ -9,6 +10,7 @@ export function createTestServices(overrides = {}) {
     storage: createMemoryStorage(),
     solver: createTestSolver(),
     haptics: { playTick: jest.fn() },
+    camera: createTestCamera(),
     createId: () => `id-${++idCount}`,
     createSeed: () => [++seedCount],
     ...overrides,
