@@ -16,6 +16,7 @@ import { usePalette } from '../theme/usePalette';
 import { useTheme } from '../theme/useTheme';
 
 const OUTLINE_WIDTH = 2;
+const MIN_GLYPH_STROKE_WIDTH = 0.9;
 const SELECTION_CORNER_RATIO = 0.26;
 const LINE_ATTRIBUTES = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 const EMPTY_COLORS = { light: '#d5d9e0', dark: '#43464f' };
@@ -95,7 +96,10 @@ export default function PuzzleNet({
             d={d}
             {...LINE_ATTRIBUTES}
             stroke={fill}
-            strokeWidth={Math.max(1.2, GLYPH_STROKE_WIDTH * stickers[0].inradius)}
+            strokeWidth={Math.max(
+              MIN_GLYPH_STROKE_WIDTH,
+              GLYPH_STROKE_WIDTH * stickers[0].inradius,
+            )}
           />
         ))}
         {selectedFace && (

@@ -6,9 +6,8 @@ import { useIsCompact } from '../useIsCompact';
 import { describeTurn } from './describeTurn';
 
 function getPaintingHint({ hasHeights, hasTilts }) {
-  if (hasHeights) return 'Pick a height, then tap each tile that has it';
-  if (hasTilts) return 'Give each gear the colour of its middle tooth';
-  return 'Pick a colour, then tap or drag';
+  if (hasTilts) return 'Colour gears by their middle tooth';
+  return `Pick a ${hasHeights ? 'height' : 'colour'}, then tap or drag`;
 }
 
 /** Says how to hold the puzzle for `faceCode`, and how to get there from the face shown before. */
