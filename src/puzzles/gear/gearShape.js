@@ -5,6 +5,7 @@ import { readEntry } from './gearEntry';
 import { TOOTH_ANGLE } from './outlines';
 
 const STICKER_INSET = 0.022;
+const STICKER_CORNER_RATIO = 0.12;
 const CORE_RADIUS = 0.92;
 const CORE_BAND_COUNT = 6;
 const CORE_SECTOR_COUNT = 10;
@@ -66,6 +67,7 @@ export function createShapeGetter(geometry) {
     return {
       radius,
       stickerInset: STICKER_INSET,
+      stickerCornerRatio: STICKER_CORNER_RATIO,
       hasMeshingPieces: true,
       pieces: [...pieces.map((piece, index) => pieceGetters[index](getTilt(piece))), getCore()],
     };
