@@ -77,3 +77,12 @@ test('gear tilts', async ({ page, captureScreen }) => {
   await tapButton(page, 'Check my entry');
   await captureScreen('gear-error');
 });
+
+for (const puzzleId of Object.keys(SCRAMBLES)) {
+  test(`${puzzleId} timer`, async ({ page, captureScreen }) => {
+    await openApp(page, { documents: { timer: { puzzleId } } });
+    await openTile(page, 'Timer');
+    await page.getByTestId('puzzle-net').waitFor();
+    await captureScreen(`${puzzleId}-timer`);
+  });
+}
