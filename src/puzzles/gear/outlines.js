@@ -19,7 +19,12 @@ const TOOTH_PROFILE = [
 
 /** The side of the top right corner that meshes with the top gear, from the edge inwards. */
 const CORNER_FLANK = [
-[0.35, 1],[0.35, 0.95],[0.51, 0.8],[0.46, 0.6],[0.33, 0.5],[0.33, 0.33],
+  [0.35, 1],
+  [0.35, 0.95],
+  [0.51, 0.8],
+  [0.46, 0.6],
+  [0.33, 0.5],
+  [0.33, 0.33],
 ];
 
 /**
