@@ -67,7 +67,7 @@ export function invertMove(move) {
 
 /** Returns the corner whose wheel the player shows. Any wheel beside a raised pin would do. */
 export function getWheelCorner(pins) {
-  const wheelPin = [UR, UL, DR, DL].find((pin) => pins & pin);
+  const wheelPin = [UR, UL, DL, DR].find((pin) => pins & pin);
   return CORNERS.find(({ pin }) => pin === wheelPin);
 }
 
