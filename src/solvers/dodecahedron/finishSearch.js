@@ -21,9 +21,8 @@ function isSolvedAfter({ pieces }, locations, moves) {
 
 /**
  * Returns `findMoves({ locations, values }, length)`, which returns exactly `length` moves that solve
- * the state and fit `getExcludedTurn`, or null.
- * It tries every sequence until `radius` moves remain, and from there only those
- * inside the perimeter (see finishTables.js).
+ * the state and fit `getExcludedTurn`, or null. It tries every sequence until `radius` moves remain,
+ * and from there only those inside the perimeter (see finishTables.js).
  */
 function createDepthSearch(step, tables, poll) {
   const { subgroup, coordinateGroups, radius } = step;
