@@ -1,0 +1,104 @@
+import { mergeByDate, sortByDate } from '../../../times/dateOrder';
+import { MAX_SOLVE_MS } from '../../../times/results';
+import { MAX_TEXT_LENGTH } from '../../../times/timeEntry';
+import { RowError } from '../importErrors';
+import { forEachBatch, scaleProgress } from '../steps';
+
+/** The date of a solve that has none, and follows no dated solve in its session. */
+export const UNKNOWN_DATE = '1970-01-01T00:00:00.000Z';
+/** The share of the progress that reading the rows takes; sorting takes the rest. */
+export const READING_PROGRESS = 0.9;
+
+const MAX_DATE_MS = Date.UTC(9999, 0);
+const MAX_NAME_LENGTH = 200;
+const UNDATED_WARNING =
+  'Some solves have no date. They take the date of the solve before them, or 1 January 1970.';
+
+function checkSolve({ ms, dateMs, scramble, note }) {
+  if (ms < 0) throw new RowError('The time is below zero once its +2 is taken off.');
+  if (ms > MAX_SOLVE_MS) throw new RowError('The time is over 24 hours.');
+  if (dateMs < 0 || dateMs > MAX_DATE_MS) throw new RowError('The date is out of range.');
+  if (scramble.length > MAX_TEXT_LENGTH) throw new RowError('The scramble is too long.');
+  if (note.length > MAX_TEXT_LENGTH) throw new RowError('The note is too long.');
+}
+
+/** A stable merge sort, in steps. */
+function* sortEntries(entries) {
+  let runs = [];
+  yield* forEachBatch(entries, (batch) => runs.push(sortByDate(batch)));
+  while (runs.length > 1) {
+    const mergedRuns = [];
+    for (let index = 0; index < runs.length; index += 2) {
+      mergedRuns.push(mergeByDate(runs[index], runs[index + 1] ?? []));
+      yield 1;
+    }
+    runs = mergedRuns;
+  }
+  return runs[0] ?? [];
+}
+
+/** Builds the result of `parseTimerExport` from the rows of a file. */
+export function createSolveCollector() {
+  const groupsByKey = new Map();
+  const entries = [];
+  const skippedRows = [];
+  let hasUndatedSolves = false;
+
+  function getGroup(key, describeSession) {
+    if (!groupsByKey.has(key)) {
+      const { puzzleId, name } = describeSession();
+      const id = `session-${groupsByKey.size + 1}`;
+      const session = { id, puzzleId, name: name.slice(0, MAX_NAME_LENGTH), createdAt: null };
+      groupsByKey.set(key, { session, lastDate: UNKNOWN_DATE });
+    }
+    return groupsByKey.get(key);
+  }
+
+  return {
+    /**
+     * `solve` is `{ sessionKey, ms, penalty, scramble, note, dateMs, race? }`, where `ms` excludes
+     * the penalty, `dateMs` may be null, and `race` holds the fields of a free-play result.
+     * `describeSession` returns `{ puzzleId, name }` for a new `sessionKey`. Throws a RowError.
+     */
+    addSolve(solve, describeSession) {
+      checkSolve(solve);
+      const { sessionKey, ms, penalty, scramble, note, dateMs, race } = solve;
+      const group = race ? null : getGroup(sessionKey, describeSession);
+      const createdAt =
+        dateMs === null ? (group?.lastDate ?? UNKNOWN_DATE) : new Date(dateMs).toISOString();
+      hasUndatedSolves ||= dateMs === null;
+      const entry = {
+        id: `time-${entries.length + 1}`,
+        sessionId: group?.session.id ?? null,
+        puzzleId: group?.session.puzzleId ?? null,
+        ms,
+        penalty,
+        scramble: scramble.trim(),
+        source: 'timer',
+        createdAt,
+      };
+      if (note !== '') entry.note = note;
+      entries.push(race ? { ...entry, ...race, source: 'freeplay' } : entry);
+      if (!group) return;
+      group.lastDate = createdAt;
+      const { session } = group;
+      if (session.createdAt === null || createdAt < session.createdAt) session.createdAt = createdAt;
+    },
+
+    /** Records a RowError, and rethrows any other `error`. */
+    skipRow(location, error) {
+      if (!(error instanceof RowError)) throw error;
+      skippedRows.push({ location, reason: error.message });
+    },
+
+    *createResult({ formatName, warnings }) {
+      return {
+        formatName,
+        sessions: [...groupsByKey.values()].map(({ session }) => session),
+        times: yield* scaleProgress(sortEntries(entries), READING_PROGRESS, 1),
+        skippedRows,
+        warnings: hasUndatedSolves ? [...warnings, UNDATED_WARNING] : warnings,
+      };
+    },
+  };
+}
