@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './src/App';
 import { createDeviceCamera } from './src/services/deviceCamera';
+import { deviceFiles } from './src/services/deviceFiles';
 import { deviceHaptics } from './src/services/deviceHaptics';
 import { createId, createSeed } from './src/services/deviceRandom';
 import { createDeviceSolver } from './src/services/deviceSolver';
@@ -14,6 +15,7 @@ const services = {
   solver: createDeviceSolver({ createSeed }),
   haptics: deviceHaptics,
   camera: createDeviceCamera(),
+  files: deviceFiles,
   createId,
   createSeed,
 };

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import App from '../src/App';
 import { createId, createSeed } from '../src/services/deviceRandom';
 import { createPreviewCamera } from './previewCamera';
+import { previewFiles } from './previewFiles';
 import { createPreviewSolver } from './previewSolver';
 import { previewStorage } from './previewStorage';
 import { addSampleTimes } from './sampleTimes';
@@ -16,6 +17,7 @@ const services = {
   camera: createPreviewCamera({
     isSimulationRequested: searchParams.get('camera') === 'simulated',
   }),
+  files: previewFiles,
   createId,
   createSeed,
 };

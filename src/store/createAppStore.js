@@ -16,10 +16,8 @@ export function createAppStore(services) {
     const persistence = createPersistence({ ...services, onStatusChange: set });
     const context = { set, get, persistence, services };
     const timesSlice = createTimesSlice(context);
-    const slices = [
-      ...DOCUMENTS.map((definition) => createDocumentSlice(definition, context)),
-      timesSlice,
-    ];
+    const documentSlices = DOCUMENTS.map((definition) => createDocumentSlice(definition, context));
+    const slices = [...documentSlices, timesSlice];
 
     function createDefaults() {
       return Object.assign(
@@ -41,6 +39,16 @@ export function createAppStore(services) {
         const historyLoad = timesSlice.loadHistory();
         set({ isLoaded: true });
         await historyLoad;
+      },
+
+      /** Like `importTimes`, and merges a backup's `documents` once the times have committed. */
+      importData({ documents = {}, ...records }, options) {
+        const { result, cancel } = get().importTimes(records, options);
+        function importDocuments(counts) {
+          documentSlices.forEach((slice) => slice.importDocument(documents));
+          return counts;
+        }
+        return { result: result.then(importDocuments), cancel };
       },
 
       async deleteAllData() {

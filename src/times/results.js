@@ -6,8 +6,8 @@
 export const DNF = Infinity;
 export const PENALTIES = ['none', 'plus2', 'dnf'];
 export const MAX_SOLVE_MS = 24 * 60 * 60 * 1000;
+export const PLUS_TWO_MS = 2000;
 
-const PLUS_TWO_MS = 2000;
 const WHOLE_SECONDS_FROM_MS = 10 * 60 * 1000;
 const TIME_TEXT_PATTERN = /^(?:(?:(\d+):)?(\d+):)?(\d*)(?:[.,](\d{1,3}))?$/;
 

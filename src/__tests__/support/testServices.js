@@ -1,5 +1,6 @@
 import { createMemoryStorage } from './memoryStorage';
 import { createTestCamera } from './testCamera';
+import { createTestFiles } from './testFiles';
 import { createTestSolver } from './testSolver';
 
 let idCount = 0;
@@ -11,6 +12,7 @@ export function createTestServices(overrides = {}) {
     solver: createTestSolver(),
     haptics: { playTick: jest.fn() },
     camera: createTestCamera(),
+    files: createTestFiles(),
     createId: () => `id-${++idCount}`,
     createSeed: () => [++seedCount],
     ...overrides,

@@ -50,7 +50,12 @@ export function* createPreview(file, times) {
     0.5,
     1,
   );
-  return { ...file, sessions, times: newTimes, duplicateCount: file.times.length - newTimes.length };
+  return {
+    ...file,
+    sessions,
+    times: newTimes,
+    duplicateCount: file.times.length - newTimes.length,
+  };
 }
 
 /** Returns the preview's sessions with `choices`, `{ [sessionId]: { puzzleId, isExcluded } }`. */

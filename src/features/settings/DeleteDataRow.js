@@ -2,9 +2,11 @@ import { useState } from 'react';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/useAppStore';
 
 export default function DeleteDataRow() {
+  const { files } = useServices();
   const deleteAllData = useAppStore((store) => store.deleteAllData);
   const [status, setStatus] = useState('idle');
 
@@ -12,6 +14,7 @@ export default function DeleteDataRow() {
     setStatus('idle');
     try {
       await deleteAllData();
+      files.deleteExports();
       setStatus('deleted');
     } catch {
       setStatus('failed');

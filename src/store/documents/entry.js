@@ -52,6 +52,11 @@ export const entryDocument = {
     drafts: parseDrafts(data?.drafts, reportInvalid),
   }),
 
+  merge: (current, imported) => ({
+    lastPuzzleId: current.lastPuzzleId ?? imported.lastPuzzleId,
+    drafts: { ...imported.drafts, ...current.drafts },
+  }),
+
   createActions: (updateValue) => ({
     setLastPuzzleId: (lastPuzzleId) => updateValue((entry) => ({ ...entry, lastPuzzleId })),
 

@@ -11,6 +11,12 @@ export const lessonsDocument = {
 
   parse: (data, reportInvalid) => parseMap(data, isValidProgress, reportInvalid),
 
+  /** A lesson is done if it is done on either side. */
+  merge(current, imported) {
+    const doneEntries = Object.entries(current).filter(([, progress]) => progress.done);
+    return { ...current, ...imported, ...Object.fromEntries(doneEntries) };
+  },
+
   createActions: (updateValue) => ({
     setLessonDone: (lessonId, done) =>
       updateValue((lessons) => ({

@@ -29,6 +29,8 @@ export const playbackDocument = {
     return null;
   },
 
+  merge: (current, imported) => current ?? imported,
+
   createActions: (updateValue) => ({
     savePlayback: (solution, moveIndex) => updateValue(() => ({ solution, moveIndex })),
     clearPlayback: () => updateValue(() => null),

@@ -60,6 +60,18 @@ export const settingsDocument = {
     ...parseMap(data, (value, name) => FIELDS[name]?.isValid?.(value), reportInvalid),
   }),
 
+  /** A setting that the user has changed stays; one at its default takes the imported value. */
+  merge(current, imported) {
+    const changedEntries = Object.entries(current).filter(
+      ([name, value]) => value !== DEFAULT_SETTINGS[name],
+    );
+    return {
+      ...imported,
+      ...Object.fromEntries(changedEntries),
+      faceColours: { ...imported.faceColours, ...current.faceColours },
+    };
+  },
+
   createActions: (updateValue) => ({
     updateSettings: (changes) => updateValue((settings) => ({ ...settings, ...changes })),
 

@@ -13,6 +13,11 @@ export const timerDocument = {
     sessionIds: parseMap(data?.sessionIds, (id) => typeof id === 'string', reportInvalid),
   }),
 
+  merge: (current, imported) => ({
+    puzzleId: current.puzzleId,
+    sessionIds: { ...imported.sessionIds, ...current.sessionIds },
+  }),
+
   createActions: (updateValue) => ({
     selectTimerPuzzle: (puzzleId) =>
       updateValue((timer) => (timer.puzzleId === puzzleId ? timer : { ...timer, puzzleId })),

@@ -84,5 +84,12 @@ export function* readBackup(json) {
   if (sessions.some(({ puzzleId }) => findPuzzleId(puzzleId) !== puzzleId)) {
     throw new ImportError('newerVersion');
   }
-  return { formatName: 'Quarterturn backup', sessions, times, documents, skippedRows, warnings: [] };
+  return {
+    formatName: 'Quarterturn backup',
+    sessions,
+    times,
+    documents,
+    skippedRows,
+    warnings: [],
+  };
 }

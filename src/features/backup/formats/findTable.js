@@ -71,7 +71,11 @@ export function findTable(fileText) {
     const externalMatch = /\d/.test(line) && EXTERNAL_ROW_PATTERN.exec(searchedText.slice(start));
     if (externalMatch && !missingHeading) {
       const delimiter = externalMatch[1];
-      return createExternalTable({ text: text.slice(start), delimiter, firstRowNumber: lineIndex + 1 });
+      return createExternalTable({
+        text: text.slice(start),
+        delimiter,
+        firstRowNumber: lineIndex + 1,
+      });
     }
     start += line.length + 1;
     const headings = splitHeader(line);

@@ -82,7 +82,8 @@ export function createSolveCollector() {
       if (!group) return;
       group.lastDate = createdAt;
       const { session } = group;
-      if (session.createdAt === null || createdAt < session.createdAt) session.createdAt = createdAt;
+      if (session.createdAt === null || createdAt < session.createdAt)
+        session.createdAt = createdAt;
     },
 
     /** Records a RowError, and rethrows any other `error`. */

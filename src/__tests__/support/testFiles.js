@@ -1,0 +1,21 @@
+/** Returns a result of `pickFile`. */
+export function createPickedFile(name, text) {
+  return { name, size: Buffer.byteLength(text), readText: async () => text, release: jest.fn() };
+}
+
+/** An in-memory `files` service. Its picker is cancelled, and `sharedFiles` lists what was shared. */
+export function createTestFiles() {
+  const sharedFiles = [];
+  return {
+    sharedFiles,
+    pickFile: jest.fn(async () => null),
+    createExport({ name, mimeType }) {
+      const parts = [];
+      return {
+        append: (text) => parts.push(text),
+        share: async () => void sharedFiles.push({ name, mimeType, text: parts.join('') }),
+      };
+    },
+    deleteExports: jest.fn(),
+  };
+}
