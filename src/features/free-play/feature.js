@@ -1,1 +1,7 @@
-export const freePlayFeature = { screens: {} };
+import FreePlayScreen from './FreePlayScreen';
+import FreePlayTile from './FreePlayTile';
+
+export const freePlayFeature = {
+  Tile: FreePlayTile,
+  screens: { FreePlay: { component: FreePlayScreen, options: { gestureEnabled: false } } },
+};

@@ -1,0 +1,38 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import PuzzleView from '../../rendering/PuzzleView';
+import { SPACING } from '../../theme/tokens';
+import { useCubeGesture } from './useCubeGesture';
+
+/** The 3D cube and the area that takes its touches. */
+function CubeArea({ game, viewController }) {
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const gesture = useCubeGesture({ game, viewController, width, height });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="cube-area"
+        collapsable={false}
+        style={styles.area}
+        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      >
+        <PuzzleView
+          puzzle={game.puzzle}
+          frameStore={game.frameStore}
+          viewController={viewController}
+          accessibilityLabel={`${game.puzzle.name} cube. Swipe a row or column to turn it.`}
+          style={styles.cube}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+export default memo(CubeArea);
+
+const styles = StyleSheet.create({
+  // The margin keeps the area away from the screen's edges, where Android's back gesture starts.
+  area: { flex: 1, marginHorizontal: SPACING.smallGap },
+  cube: { flex: 1 },
+});
