@@ -45,7 +45,7 @@ test('a race finished by touch is listed in Stats', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: '2×2 solved' })).toBeVisible();
   const timeText = await page.getByRole('timer').textContent();
-  await tapButton(page, 'See results');
+  await tapButton(page, 'Open Stats');
   await expect(page.getByText('Free-play races do not count')).toBeVisible();
   await expect(page.getByText(timeText).first()).toBeVisible();
 });

@@ -32,7 +32,7 @@ function CubeArea({ game, viewController }) {
 export default memo(CubeArea);
 
 const styles = StyleSheet.create({
-  // The margin keeps the area away from the screen's edges, where Android's back gesture starts.
-  area: { flex: 1, marginHorizontal: SPACING.smallGap },
+  // Any wider and the cube's corners would reach well into Android's back gesture zone.
+  area: { flex: 1, marginHorizontal: -SPACING.smallGap },
   cube: { flex: 1 },
 });

@@ -27,7 +27,9 @@ const END_RACE_WARNING = { title: 'End this race?', message: 'Its time will not 
 const LOST_TURNS_WARNING = { title: 'Start over?', message: 'Your turns so far will be lost.' };
 
 export default function FreePlayScreen({ navigation }) {
-  const puzzle = getPuzzle(useAppStore((store) => store.freePlay.lastPuzzleId) ?? DEFAULT_PUZZLE_ID);
+  const puzzle = getPuzzle(
+    useAppStore((store) => store.freePlay.lastPuzzleId) ?? DEFAULT_PUZZLE_ID,
+  );
   const cube = useAppStore((store) => selectCube(store, puzzle.id));
   const hasSeenHint = useAppStore((store) => store.freePlay.hasSeenHint);
   const selectPuzzle = useAppStore((store) => store.selectFreePlayPuzzle);

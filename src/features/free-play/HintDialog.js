@@ -19,7 +19,7 @@ const HINTS = [
   {
     title: 'Look around',
     text: 'Drag with two fingers, or with one finger on the background.',
-    icon: 'gesture-two-double-tap',
+    icon: 'gesture-two-tap',
     move: "y'",
   },
 ];

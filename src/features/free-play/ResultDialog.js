@@ -18,9 +18,11 @@ function formatTurnRate({ turnCount, ms }) {
 }
 
 function describeRecord(entry, previousBestMs) {
-  if (previousBestMs === null) return { tone: 'success', icon: 'trophy', label: 'First race, new best' };
+  if (previousBestMs === null)
+    return { tone: 'success', icon: 'trophy', label: 'First race, new best' };
   const marginMs = previousBestMs - getResultMs(entry);
-  if (marginMs <= 0) return { tone: 'neutral', label: `Your best is ${formatTime(previousBestMs)}` };
+  if (marginMs <= 0)
+    return { tone: 'neutral', label: `Your best is ${formatTime(previousBestMs)}` };
   return { tone: 'success', icon: 'trophy', label: `New best by ${formatTime(marginMs)}` };
 }
 
@@ -37,7 +39,7 @@ export default function ResultDialog({ puzzle, entry, onRaceAgain, onOpenStats, 
       actions={
         <>
           <Button label="Race again" onPress={onRaceAgain} />
-          <Button variant="text" label="See results" onPress={onOpenStats} />
+          <Button variant="text" label="Open Stats" onPress={onOpenStats} />
         </>
       }
     >
