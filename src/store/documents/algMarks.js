@@ -9,6 +9,8 @@ export const algMarksDocument = {
 
   parse: (data, reportInvalid) => parseMap(data, (mark) => MARKS.includes(mark), reportInvalid),
 
+  merge: (current, imported) => ({ ...imported, ...current }),
+
   createActions: (updateValue) => ({
     setCaseMark: (caseId, mark) =>
       updateValue(({ [caseId]: previousMark, ...algMarks }) =>

@@ -8,6 +8,8 @@ export const algPrefsDocument = {
   parse: (data, reportInvalid) =>
     parseMap(data, (index) => Number.isInteger(index) && index >= 0, reportInvalid),
 
+  merge: (current, imported) => ({ ...imported, ...current }),
+
   createActions: (updateValue) => ({
     setPreferredVariant: (caseId, variantIndex) =>
       updateValue((algPrefs) => ({ ...algPrefs, [caseId]: variantIndex })),

@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import CenteredText from '../../components/diagrams/CenteredText';
+import { getPuzzle } from '../../puzzles/catalog';
+import { formatCaseTitle } from '../../puzzles/lastLayerCases';
+import {
+  createLinePath,
+  createPolygonPath,
+  createStickerPath,
+  mergePathsByFill,
+} from '../../rendering/polygons';
+import { getGlyphColor, getPuzzleColors } from '../../rendering/stickerColors';
+import { useAppStore } from '../../store/useAppStore';
+import { usePalette } from '../../theme/usePalette';
+import { useTheme } from '../../theme/useTheme';
+import { getDiagramWidth, layOutArrow, layOutStickers, listPieceMoves } from './diagramLayout';
+
+// Lengths are in sticker widths.
+const SIDE_THICKNESS = 0.32;
+const LETTERED_SIDE_THICKNESS = 0.7;
+const LETTER_SIZE = 0.62;
+const ARROW_WIDTH = 0.1;
+const TOP_COLOR_CODE = 'D';
+
+/** The last layer from above, in the user's colours. A PLL case has arrows. */
+function CaseDiagram({ lastLayerCase, size }) {
+  const { colors, isDark } = useTheme();
+  const palette = usePalette(getPuzzle('333'));
+  const showLetters = useAppStore((store) => store.settings.showLetters);
+  const { set, diagram } = lastLayerCase;
+  const hasLetters = showLetters && set === 'PLL';
+  const sideThickness = hasLetters ? LETTERED_SIDE_THICKNESS : SIDE_THICKNESS;
+  const scale = size / getDiagramWidth(sideThickness);
+  const toView = (point) => point.map((coordinate) => size / 2 + coordinate * scale);
+
+  const stickers = layOutStickers(diagram, sideThickness);
+  const getFill = ({ code }) => palette[code]?.hex ?? getPuzzleColors(isDark).empty;
+  const stickerPaths = mergePathsByFill(stickers, getFill, ({ polygon }) =>
+    createStickerPath(polygon.map(toView), 0),
+  );
+  const letteredStickers = hasLetters ? stickers.filter(({ isSide }) => isSide) : [];
+  const arrows = set === 'PLL' ? listPieceMoves(diagram).map(layOutArrow) : [];
+  const arrowColor = getGlyphColor(palette[TOP_COLOR_CODE].hex);
+
+  return (
+    <View role="img" aria-label={`Diagram of ${formatCaseTitle(lastLayerCase)}`}>
+      <Svg width={size} height={size}>
+        {stickerPaths.map(({ d, fill }) => (
+          <Path key={fill} d={d} fill={fill} stroke={colors.text} strokeOpacity={0.16} />
+        ))}
+        {letteredStickers.map((sticker) => (
+          <CenteredText
+            key={String(sticker.center)}
+            center={toView(sticker.center)}
+            text={palette[sticker.code].letter}
+            fontSize={LETTER_SIZE * scale}
+            color={getGlyphColor(getFill(sticker))}
+          />
+        ))}
+        {arrows.length > 0 && (
+          <>
+            <Path
+              d={arrows.map(({ shaft }) => createLinePath(shaft.map(toView))).join('')}
+              stroke={arrowColor}
+              strokeWidth={ARROW_WIDTH * scale}
+              strokeLinecap="round"
+            />
+            <Path
+              d={arrows.map(({ head }) => createPolygonPath(head.map(toView))).join('')}
+              fill={arrowColor}
+            />
+          </>
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+export default memo(CaseDiagram);
