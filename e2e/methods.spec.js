@@ -1,5 +1,6 @@
 import { createVariantState, getCase, getVariantMoves } from '../src/puzzles/lastLayerCases';
-import { tapButton } from './support/app';
+import { expandCase, getVariant, openLibrary } from './support/algorithms';
+import { openApp, readStorage, tapButton } from './support/app';
 import { expect, test } from './support/fixtures';
 import { playToSolved, readMoves, waitForPlayer } from './support/player';
 import { getSolvedCard, openMethodChoice } from './support/solving';
@@ -47,11 +48,15 @@ OLL_21.variants.forEach((_, variantIndex) => {
   test(`acceptance 5: the OLL stage equals the preferred variant ${variantIndex + 1} of OLL 21`, async ({
     page,
   }) => {
-    await openMethodChoice(page, {
-      state: createVariantState(OLL_21, 0),
-      documents: { algPrefs: { OLL21: variantIndex } },
-    });
+    // Another variant is preferred at first, so that choosing the first one also changes something.
+    const otherIndex = (variantIndex + 1) % OLL_21.variants.length;
+    await openApp(page, { documents: { algPrefs: { OLL21: otherIndex } } });
+    await openLibrary(page);
+    await expandCase(page, 'OLL 21');
+    await getVariant(page, variantIndex).tap();
+    await readStorage(page);
 
+    await openMethodChoice(page, { state: createVariantState(OLL_21, 0) });
     await getSolvedCard(page, 'Full CFOP').tap();
 
     expect(await readStageMoves(page, 'OLL 21')).toEqual(getVariantMoves(OLL_21, variantIndex));

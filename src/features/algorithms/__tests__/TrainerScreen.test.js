@@ -1,0 +1,92 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { renderApp } from '../../../__tests__/support/renderApp';
+import { createManualSolver } from '../../../__tests__/support/testSolver';
+import { timeSolve } from '../../../components/timing/__tests__/support/touches';
+import { getCase } from '../../../puzzles/lastLayerCases';
+
+const SOLUTION = { moves: 'F2 D R2 B2 L2 D2 F2 L2 B2 R2 D'.split(' ') };
+const RECORD = { bestMs: 3000, attemptCount: 1, recentMs: [3000] };
+const PREFERRED_VARIANT = getCase('OLL21').variants[1];
+
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const finishJob = (solver) => act(async () => solver.jobs.at(-1).resolve(SOLUTION));
+
+function renderTrainer() {
+  return renderApp({
+    route: 'Trainer',
+    services: { solver: createManualSolver() },
+    documents: {
+      algPrefs: { OLL21: 1 },
+      trainer: { caseIds: ['OLL21'], records: { OLL21: RECORD } },
+    },
+  });
+}
+
+async function renderWithScramble() {
+  const services = await renderTrainer();
+  await finishJob(services.solver);
+  return services;
+}
+
+it('says how to hold the cube, and hides the case', async () => {
+  await renderWithScramble();
+
+  expect(screen.getByText(/Green centre facing you, yellow on top/)).toBeOnTheScreen();
+  expect(screen.queryByText(/OLL 21/)).toBeNull();
+});
+
+it('reveals the preferred variant on request', async () => {
+  await renderWithScramble();
+
+  pressButton('Show algorithm');
+
+  expect(screen.getByText(PREFERRED_VARIANT)).toBeOnTheScreen();
+});
+
+it('shows the updated times after an attempt', async () => {
+  await renderWithScramble();
+
+  timeSolve(2005);
+
+  expect(await screen.findByText('Best 2.00 · Mean 2.50')).toBeOnTheScreen();
+  expect(screen.getByText('New best')).toBeOnTheScreen();
+});
+
+it('restores the previous record when an attempt is deleted', async () => {
+  const { storage } = await renderWithScramble();
+  timeSolve(1005);
+
+  pressButton('Delete this time');
+
+  await act(async () => {});
+  expect(readStoredData(storage, 'trainer').records).toEqual({ OLL21: RECORD });
+});
+
+it('undoes a deletion', async () => {
+  await renderWithScramble();
+  timeSolve(1005);
+  pressButton('Delete this time');
+
+  pressButton('Undo');
+
+  expect(await screen.findByText('Best 1.00 · Mean 2.00')).toBeOnTheScreen();
+});
+
+it('retries a failed scramble', async () => {
+  const { solver } = await renderTrainer();
+  await act(async () => solver.jobs[0].reject(new Error('Worker failure')));
+
+  pressButton('Retry');
+  await finishJob(solver);
+
+  expect(screen.getByTestId('scramble')).toBeOnTheScreen();
+});
+
+it('cancels the job when the screen closes', async () => {
+  const { solver } = await renderTrainer();
+
+  pressButton('Back');
+
+  await waitFor(() => expect(solver.jobs[0].cancel).toHaveBeenCalled());
+});
