@@ -14,13 +14,20 @@ import { getGlyphColor, getPuzzleColors } from '../../rendering/stickerColors';
 import { useAppStore } from '../../store/useAppStore';
 import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
-import { getDiagramWidth, layOutArrow, layOutStickers, listPieceMoves } from './diagramLayout';
+import {
+  getDiagramWidth,
+  layOutArrow,
+  layOutStickers,
+  layOutTopFace,
+  listPieceMoves,
+} from './diagramLayout';
 
 // Lengths are in sticker widths.
 const SIDE_THICKNESS = 0.32;
 const LETTERED_SIDE_THICKNESS = 0.7;
 const LETTER_SIZE = 0.62;
 const ARROW_WIDTH = 0.1;
+const TOP_FACE_CORNER_RATIO = 0.1;
 const TOP_COLOR_CODE = 'D';
 
 /** The last layer from above, in the user's colours. A PLL case has arrows. */
@@ -41,11 +48,20 @@ function CaseDiagram({ lastLayerCase, size }) {
   );
   const letteredStickers = hasLetters ? stickers.filter(({ isSide }) => isSide) : [];
   const arrows = set === 'PLL' ? listPieceMoves(diagram).map(layOutArrow) : [];
-  const arrowColor = getGlyphColor(palette[TOP_COLOR_CODE].hex);
+  const topColor = palette[TOP_COLOR_CODE].hex;
+  const arrowColor = getGlyphColor(topColor);
 
   return (
     <View role="img" aria-label={`Diagram of ${formatCaseTitle(lastLayerCase)}`}>
       <Svg width={size} height={size}>
+        {/* Fills the gaps between the top stickers, which would otherwise look like arrows. */}
+        {isDark && arrows.length > 0 && (
+          <Path
+            d={createStickerPath(layOutTopFace().map(toView), 0, TOP_FACE_CORNER_RATIO)}
+            fill={topColor}
+            opacity={0.75}
+          />
+        )}
         {stickerPaths.map(({ d, fill }) => (
           <Path key={fill} d={d} fill={fill} stroke={colors.text} strokeOpacity={0.16} />
         ))}

@@ -12,6 +12,15 @@ const SIDE_DIRECTIONS = { B: [0, -1], L: [1, 0], F: [0, 1], R: [-1, 0] };
 
 const isSideCoordinate = (coordinate) => Math.abs(coordinate) > 1;
 
+function createRectangle([centerX, centerY], halfWidth, halfHeight) {
+  return [
+    [centerX - halfWidth, centerY - halfHeight],
+    [centerX + halfWidth, centerY - halfHeight],
+    [centerX + halfWidth, centerY + halfHeight],
+    [centerX - halfWidth, centerY + halfHeight],
+  ];
+}
+
 /** Returns `{ code, x, y }` per sticker. A side sticker has one coordinate of 2 or -2. */
 function parseDiagram(diagram) {
   return diagram.split(' ').flatMap((row, rowIndex) =>
@@ -28,6 +37,12 @@ export function getDiagramWidth(sideThickness) {
   return 2 * (FACE_RADIUS + sideThickness + STICKER_GAP);
 }
 
+/** Returns the corners of the square that the top stickers fill. */
+export function layOutTopFace() {
+  const radius = FACE_RADIUS - STICKER_GAP / 2;
+  return createRectangle([0, 0], radius, radius);
+}
+
 /** Returns `{ code, isSide, center, polygon }` per sticker, without the blank side stickers. */
 export function layOutStickers(diagram, sideThickness) {
   function measureSpan(coordinate) {
@@ -40,13 +55,9 @@ export function layOutStickers(diagram, sideThickness) {
     .map(({ code, x, y }) => {
       const [centerX, halfWidth] = measureSpan(x);
       const [centerY, halfHeight] = measureSpan(y);
-      const polygon = [
-        [centerX - halfWidth, centerY - halfHeight],
-        [centerX + halfWidth, centerY - halfHeight],
-        [centerX + halfWidth, centerY + halfHeight],
-        [centerX - halfWidth, centerY + halfHeight],
-      ];
-      return { code, isSide: [x, y].some(isSideCoordinate), center: [centerX, centerY], polygon };
+      const center = [centerX, centerY];
+      const polygon = createRectangle(center, halfWidth, halfHeight);
+      return { code, isSide: [x, y].some(isSideCoordinate), center, polygon };
     })
     .filter(({ code, isSide }) => !isSide || code !== '.');
 }

@@ -1,28 +1,28 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
 const TRAINER = { records: { OLL21: { bestMs: 1500, attemptCount: 2, recentMs: [1500, 2500] } } };
 
-const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+const pressControl = (label) => userEvent.press(screen.getByLabelText(label));
 
 async function searchLibrary(query, documents) {
   const services = await renderApp({ route: 'Algorithms', documents });
-  pressControl('button', 'Search');
-  fireEvent.changeText(screen.getByPlaceholderText(/^Number/), query);
+  await pressControl('Search');
+  await userEvent.paste(screen.getByPlaceholderText(/^Number/), query);
   return services;
 }
 
 async function expandOll21(documents) {
   const services = await searchLibrary('21', documents);
-  pressControl('button', /^OLL 21,/);
+  await pressControl(/^OLL 21,/);
   return services;
 }
 
 it('stores the preferred variant', async () => {
   const { storage } = await expandOll21();
 
-  pressControl('radio', /^Variant 3:/);
+  await pressControl(/^Variant 3:/);
 
   await waitFor(() => expect(readStoredData(storage, 'algPrefs')).toEqual({ OLL21: 2 }));
 });
@@ -30,7 +30,7 @@ it('stores the preferred variant', async () => {
 it('removes a mark', async () => {
   const { storage } = await expandOll21({ algMarks: { OLL21: 'learned' } });
 
-  pressControl('radio', 'Not started');
+  await pressControl('Not started');
 
   await waitFor(() => expect(readStoredData(storage, 'algMarks')).toEqual({}));
 });
@@ -44,7 +44,7 @@ it('names the turn before a variant that starts at another angle', async () => {
 it('lists only marked cases under a mark filter', async () => {
   await renderApp({ route: 'Algorithms', documents: { algMarks: { OLL40: 'learning' } } });
 
-  pressControl('button', /^Learning$/);
+  await pressControl('Learning');
 
   expect(screen.getAllByText(/^OLL \d+$/)).toEqual([screen.getByText('OLL 40')]);
 });
@@ -52,7 +52,7 @@ it('lists only marked cases under a mark filter', async () => {
 it('offers every case after a search without results', async () => {
   await searchLibrary('zzz');
 
-  pressControl('button', 'Show all cases');
+  await pressControl('Show all cases');
 
   expect(screen.getByText('OLL 1')).toBeOnTheScreen();
 });
@@ -66,8 +66,8 @@ it('shows the best time and recent mean from the trainer', async () => {
 it('resets the times of a case after confirmation', async () => {
   const { storage } = await expandOll21({ trainer: TRAINER });
 
-  pressControl('button', 'Reset trainer times');
-  pressControl('button', 'Reset times');
+  await pressControl('Reset trainer times');
+  await pressControl('Reset times');
 
   await waitFor(() => expect(readStoredData(storage, 'trainer').records).toEqual({}));
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
-async function renderSelection(caseIds) {
+function renderSelection(caseIds) {
   const documents = { trainer: { caseIds }, algMarks: { 'PLL-T': 'learning', OLL5: 'learning' } };
   return renderApp({ route: 'TrainerCases', documents });
 }
@@ -14,7 +14,7 @@ function waitForSelection(storage, expectedIds) {
 it('deselects a single case', async () => {
   const { storage } = await renderSelection(['PLL-Aa', 'PLL-E']);
 
-  fireEvent.press(screen.getByRole('checkbox', { name: /^PLL Aa,/ }));
+  await userEvent.press(screen.getByLabelText(/^PLL Aa,/));
 
   await waitForSelection(storage, ['PLL-E']);
 });
@@ -22,7 +22,7 @@ it('deselects a single case', async () => {
 it('completes a partly selected group', async () => {
   const { storage } = await renderSelection(['PLL-Ab']);
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Corners only' }));
+  await userEvent.press(screen.getByLabelText('Corners only'));
 
   await waitForSelection(storage, ['PLL-Aa', 'PLL-Ab', 'PLL-E']);
 });
@@ -30,7 +30,7 @@ it('completes a partly selected group', async () => {
 it('selects by mark within the visible set', async () => {
   const { storage } = await renderSelection(['OLL1', 'PLL-H']);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Learning' }));
+  await userEvent.press(screen.getByLabelText('Learning'));
 
   await waitForSelection(storage, ['PLL-H', 'OLL5']);
 });

@@ -40,11 +40,10 @@ export default function CaseCard({ lastLayerCase, isExpanded, onToggle, onResetT
     badge?.label,
     record && formatRecord(record),
   ];
-  const accessory = (
-    <>
-      {badge && <Badge {...badge} />}
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="mutedText" />
-    </>
+  const accessory = badge ? (
+    <Badge {...badge} />
+  ) : (
+    <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="mutedText" />
   );
 
   return (

@@ -6,7 +6,10 @@ import { createSolvedCaseState } from '../../../puzzles/lastLayerCases';
 import { usePalette } from '../../../theme/usePalette';
 import { useTheme } from '../../../theme/useTheme';
 
-const START_TEXT_BY_SET = { OLL: 'Top face and two layers solved', PLL: 'Start from solved' };
+const START_TEXT_BY_SET = {
+  OLL: 'Start with two layers and the top solved',
+  PLL: 'Start with a solved cube',
+};
 
 /** Shows a result of `useCaseScramble`, and how to hold the cube for it. */
 export default function ScramblePanel({ scramble, isCompact }) {

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { createRandom } from '../../../puzzles/random';
 import { useServices } from '../../../services/ServicesContext';
+import { createCaseScramble } from '../../../solvers/case-scramble/caseScramble';
 import { CancellationError } from '../../../solvers/search/job';
 import { useAppStoreApi } from '../../../store/useAppStore';
-import { createCaseScramble } from './caseScramble';
 import { chooseCase } from './chooseCase';
 
 const PENDING = { cases: null, lastLayerCase: null, moves: null, hasFailed: false };

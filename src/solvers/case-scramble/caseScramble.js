@@ -1,8 +1,8 @@
-import { getPuzzle } from '../../../puzzles/catalog';
-import { createVariantState, TOP_TURNS } from '../../../puzzles/lastLayerCases';
-import { getRandomIndex, getRandomItem, shuffleItems } from '../../../puzzles/random';
-import { isSolvableCube } from '../../../solvers/cube/cube';
-import { createCubeFromStickers, getCubeStickers } from '../../../solvers/cube/cubeStickers';
+import { getPuzzle } from '../../puzzles/catalog';
+import { createVariantState, TOP_TURNS } from '../../puzzles/lastLayerCases';
+import { getRandomIndex, getRandomItem, shuffleItems } from '../../puzzles/random';
+import { isSolvableCube } from '../cube/cube';
+import { createCubeFromStickers, getCubeStickers } from '../cube/cubeStickers';
 import { revealsAlgorithm } from './revealsAlgorithm';
 
 /** The top layer's pieces, in order around it, in both orbits of solvers/cube. */

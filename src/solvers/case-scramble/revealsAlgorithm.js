@@ -1,5 +1,5 @@
-import { getPuzzle } from '../../../puzzles/catalog';
-import { getVariantMoves } from '../../../puzzles/lastLayerCases';
+import { getPuzzle } from '../../puzzles/catalog';
+import { getVariantMoves } from '../../puzzles/lastLayerCases';
 
 /** A shorter scramble is a shortest solution, and so is likely to be a known algorithm. */
 const MIN_SCRAMBLE_LENGTH = 10;
