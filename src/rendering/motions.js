@@ -27,3 +27,8 @@ export function getMainRotation(motions) {
   const { rotations } = motions[0];
   return { origin: ORIGIN, ...rotations[rotations.length - 1] };
 }
+
+/** Returns the motions that the user makes: the first one, and any other with `hasArrow`. */
+export function listArrowMotions(motions) {
+  return motions.filter((motion, index) => index === 0 || motion.hasArrow);
+}

@@ -2,7 +2,7 @@ import { Scene } from 'three';
 import { createArrowMesh } from './arrowMesh';
 import { createGlyphMesh } from './glyphMesh';
 import { getMeshData } from './meshData';
-import { getMotionTransform, IDENTITY_TRANSFORM } from './motions';
+import { getMotionTransform, IDENTITY_TRANSFORM, listArrowMotions } from './motions';
 import { createPuzzleMesh } from './puzzleMesh';
 import { MAX_GROUP_COUNT } from './shaders';
 import { createStickerColorGetter, getPuzzleColors, parseHex } from './stickerColors';
@@ -21,11 +21,8 @@ function memoizeLastCall(compute) {
   };
 }
 
-/** The first motion has an arrow, and so has any other with `hasArrow`. */
 function measureArrowLayers(shape, motions) {
-  return motions
-    .filter((motion, index) => index === 0 || motion.hasArrow)
-    .map((motion) => measureTurnLayers(shape, [motion]));
+  return listArrowMotions(motions).map((motion) => measureTurnLayers(shape, [motion]));
 }
 
 /**

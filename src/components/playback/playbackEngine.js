@@ -1,9 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { createFrameStore } from '../../rendering/frameStore';
+import { getMainRotation, listArrowMotions } from '../../rendering/motions';
 import { easeTurn, getTurnDurationMs } from '../../rendering/turnTiming';
 
 // A half turn then still fits in one move's time. The remainder shows the next move's arrow.
 const QUARTER_TURN_SHARE = 0.6;
+// Separates a move of several half turns, which exceeds one move's time, from the next.
+const MIN_PAUSE_SHARE = 0.12;
 
 function clamp(value, min, max) {
   return Math.min(Math.max(value, min), max);
@@ -59,18 +62,18 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
 
   function getTurnMs(moveIndex) {
     if (isMotionReduced) return 0;
-    const [motion] = puzzle.getMotions(states[moveIndex], moves[moveIndex]);
-    const angle = motion?.rotations.at(-1).angle ?? 0;
-    const moveMs = getMoveMs();
-    return Math.min(getTurnDurationMs(angle, moveMs * QUARTER_TURN_SHARE), moveMs);
+    const motions = listArrowMotions(puzzle.getMotions(states[moveIndex], moves[moveIndex]));
+    const angles = motions.map((motion) => Math.abs(getMainRotation([motion]).angle));
+    return getTurnDurationMs(Math.max(0, ...angles), getMoveMs() * QUARTER_TURN_SHARE);
   }
 
   function finishTurn(turnMs) {
     setPosition(targetIndex);
     onTurnEnd();
     if (!statusStore.getState().isPlaying) return;
-    if (targetIndex === moves.length) pause();
-    else timeoutId = setTimeout(() => turnTo(targetIndex + 1), getMoveMs() - turnMs);
+    if (targetIndex === moves.length) return pause();
+    const pauseMs = Math.max(getMoveMs() - turnMs, getMoveMs() * MIN_PAUSE_SHARE);
+    timeoutId = setTimeout(() => turnTo(targetIndex + 1), pauseMs);
   }
 
   /** Animates the last move on the way to `index`; a turn still running before it is completed. */

@@ -149,3 +149,14 @@ it('steps without animation when motion is reduced', () => {
 
   expect(engine.frameStore.getState().state).toEqual(getStateAfter(1));
 });
+
+it('gives each half turn of a repeated move the time of a single one', () => {
+  const gear = getPuzzle('gear');
+  const timeline = createTimeline({ puzzle: gear, state: gear.createSolvedState(), moves: ['R5'] });
+  const engine = createEngine({ timeline });
+
+  engine.stepForward();
+  jest.advanceTimersByTime(4 * MOVE_MS);
+
+  expect(engine.statusStore.getState().isTurning).toBe(true);
+});
