@@ -16,6 +16,7 @@ export default function AppLogo({ size }) {
       move={LOGO.move}
       fraction={LOGO.fraction}
       shadow
+      decorative
     />
   );
 }

@@ -14,7 +14,7 @@ function PuzzleIcon({ puzzleId, size }) {
 
   return (
     <View style={{ width: size, height: size }}>
-      {puzzle && <PuzzlePicture puzzle={puzzle} state={state} size={size} />}
+      {puzzle && <PuzzlePicture decorative puzzle={puzzle} state={state} size={size} />}
     </View>
   );
 }

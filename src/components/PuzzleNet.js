@@ -1,11 +1,15 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { getMarkStrokes, getTextStrokes, GLYPH_STROKE_WIDTH } from '../rendering/glyphs';
+import {
+  createGlyphPath,
+  getGlyphAttributes,
+  getMarkStrokes,
+  getTextStrokes,
+} from '../rendering/glyphs';
 import { createNetLayout, findStickerIndex } from '../rendering/netLayout';
 import {
   createFlatStickerPath,
-  createLinePath,
   createStickerPath,
   measurePolygon,
   mergePathsByFill,
@@ -16,17 +20,10 @@ import { usePalette } from '../theme/usePalette';
 import { useTheme } from '../theme/useTheme';
 
 const OUTLINE_WIDTH = 2;
-const MIN_GLYPH_STROKE_WIDTH = 0.9;
 const SELECTION_CORNER_RATIO = 0.26;
-const LINE_ATTRIBUTES = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 const EMPTY_COLORS = { light: '#d5d9e0', dark: '#43464f' };
 // Keeps white and yellow stickers distinct from a light card.
 const STICKER_EDGE_COLOR = 'rgba(16, 20, 30, 0.22)';
-
-function createGlyphPath(strokes, { center: [centerX, centerY], inradius }) {
-  const toView = ([x, y]) => [centerX + x * inradius, centerY - y * inradius];
-  return strokes.map((stroke) => createLinePath(stroke.map(toView))).join('');
-}
 
 /** The unfolded puzzle. `onPressSticker` receives a sticker index. */
 export default function PuzzleNet({
@@ -91,21 +88,12 @@ export default function PuzzleNet({
           <Path key={fill} d={d} fill={fill} stroke={STICKER_EDGE_COLOR} strokeWidth={0.75} />
         ))}
         {glyphPaths.map(({ d, fill }, index) => (
-          <Path
-            key={index}
-            d={d}
-            {...LINE_ATTRIBUTES}
-            stroke={fill}
-            strokeWidth={Math.max(
-              MIN_GLYPH_STROKE_WIDTH,
-              GLYPH_STROKE_WIDTH * stickers[0].inradius,
-            )}
-          />
+          <Path key={index} d={d} {...getGlyphAttributes(fill, stickers[0].inradius)} />
         ))}
         {selectedFace && (
           <Path
             d={createStickerPath(selectedFace.polygon, 0, SELECTION_CORNER_RATIO)}
-            {...LINE_ATTRIBUTES}
+            fill="none"
             stroke={colors.primary}
             strokeWidth={OUTLINE_WIDTH}
           />

@@ -3,7 +3,7 @@ import { getMarkStrokes, getTextStrokes, GLYPH_STROKE_WIDTH } from './glyphs';
 import { createShaderMesh, packColor, replaceGeometry, writeAttribute } from './meshes';
 import { applyRotation, invertRotation } from './quaternions';
 import { GLYPH_VERTEX_SHADER } from './shaders';
-import { getGlyphColor } from './stickerColors';
+import { getGlyphColor, getLetteredColor } from './stickerColors';
 import { appendStroke } from './strokes';
 
 const NO_GLYPH_ID = 0;
@@ -95,8 +95,9 @@ export function createGlyphMesh(sharedUniforms, { palette, showLetters }) {
       const { glyphIds, glyphColor } = mesh.geometry.attributes;
       const packedColors = new Uint32Array(glyphColor.array.buffer);
       meshData.stickers.forEach(({ sticker }, index) => {
-        const letterIndex = sticker.color ? -1 : letteredCodes.indexOf(codes[sticker.index]);
+        const code = codes[sticker.index];
         const hex = stickerHexes[index];
+        const letterIndex = getLetteredColor(palette, code, hex) ? letteredCodes.indexOf(code) : -1;
         glyphColorsByHex[hex] ??= packColor(getGlyphColor(hex));
         packedColors[index] = glyphColorsByHex[hex];
         glyphIds.array[2 * index] =

@@ -1,6 +1,9 @@
+import { createLinePath } from './polygons';
+
 // Glyphs are polylines in units of a sticker's inradius, centred on the origin, with y up.
 
 export const GLYPH_STROKE_WIDTH = 0.15;
+const MIN_PATH_STROKE_WIDTH = 0.9;
 const MARK_RADIUS = 0.66;
 const MARK_SEGMENT_COUNT = 20;
 
@@ -68,4 +71,21 @@ export function getMarkStrokes() {
     return [MARK_RADIUS * Math.cos(angle), MARK_RADIUS * Math.sin(angle)];
   });
   return [ring];
+}
+
+/** Returns SVG path data for `strokes` on a sticker whose `center` and `inradius` are in points. */
+export function createGlyphPath(strokes, { center: [centerX, centerY], inradius }) {
+  const toView = ([x, y]) => [centerX + x * inradius, centerY - y * inradius];
+  return strokes.map((stroke) => createLinePath(stroke.map(toView))).join('');
+}
+
+/** Returns the SVG attributes that stroke a glyph in `color` on stickers of about `inradius`. */
+export function getGlyphAttributes(color, inradius) {
+  return {
+    fill: 'none',
+    stroke: color,
+    strokeWidth: Math.max(MIN_PATH_STROKE_WIDTH, GLYPH_STROKE_WIDTH * inradius),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
 }

@@ -1,13 +1,21 @@
+import { createGlyphPath, getGlyphAttributes, getTextStrokes } from './glyphs';
 import { getVisibleLayers } from './pictureLayers';
 import { createStickerOutline } from './planes';
-import { createCornersPath, createPolygonPath, mergePathsByFill } from './polygons';
+import { createCornersPath, createPolygonPath, measurePolygon, mergePathsByFill } from './polygons';
 import { createOrientation, createProjection } from './projection';
 import { applyRotation } from './quaternions';
-import { createStickerColorGetter, shadeMetal } from './stickerColors';
+import {
+  createStickerColorGetter,
+  getGlyphColor,
+  getLetteredColor,
+  shadeMetal,
+} from './stickerColors';
 
 // The body's rounded stroke, as a part of the picture's side.
 const BODY_STROKE_RATIO = 0.014;
 const SHADOW_MARGIN_RATIO = 0.06;
+// In points. The letter of a smaller sticker would be illegible.
+const MIN_LETTER_INRADIUS = 5;
 
 /** Returns the mapping that centres `points` in a square of side `size`, and their lowest y. */
 function fitPoints(points, size, margin) {
@@ -27,9 +35,11 @@ function fitPoints(points, size, margin) {
 /**
  * Returns a perspective drawing of a puzzle that fills a square of side `size`: `groundY`, and
  * `paths`, the attributes of SVG paths in painting order. Stickers of one colour share a path.
+ * `showLetters` adds the letters of the stickers that are large enough.
  */
 export function createPicture(puzzle, options) {
-  const { state, size, move, fraction, palette, puzzleColors, dimmedIndices, shadow } = options;
+  const { state, size, move, fraction, shadow } = options;
+  const { palette, puzzleColors, dimmedIndices, showLetters } = options;
   const shape = puzzle.getShape(state, move);
   const orientation = createOrientation(puzzle.defaultView);
   const { projectPoint, cameraPosition } = createProjection({
@@ -58,6 +68,19 @@ export function createPicture(puzzle, options) {
     return createCornersPath(corners.map((corner) => corner.map(toPicture)));
   }
 
+  function createLetterPaths(stickers) {
+    const letters = stickers.flatMap((sticker) => {
+      const color = getLetteredColor(palette, codes[sticker.index], getBaseColor(sticker));
+      const disc = measurePolygon(sticker.polygon.map((vertex) => fitPoint(projectPoint(vertex))));
+      return color && disc.inradius >= MIN_LETTER_INRADIUS ? { color, ...disc } : [];
+    });
+    return mergePathsByFill(
+      letters,
+      ({ color }) => getGlyphColor(color.hex),
+      (letter) => createGlyphPath(getTextStrokes(letter.color.letter), letter),
+    ).map(({ d, fill }) => ({ d, ...getGlyphAttributes(fill, letters[0].inradius) }));
+  }
+
   const paths = layers.flatMap(({ stickers }, layerIndex) => {
     const bodyPath = {
       d: bodyOutlines[layerIndex].map((points) => createPolygonPath(points.map(fitPoint))).join(''),
@@ -66,7 +89,11 @@ export function createPicture(puzzle, options) {
       strokeWidth,
       strokeLinejoin: 'round',
     };
-    return [bodyPath, ...mergePathsByFill(stickers, getColor, createProjectedStickerPath)];
+    return [
+      bodyPath,
+      ...mergePathsByFill(stickers, getColor, createProjectedStickerPath),
+      ...(showLetters ? createLetterPaths(stickers) : []),
+    ];
   });
   return { paths, groundY };
 }

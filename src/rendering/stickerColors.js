@@ -3,8 +3,7 @@ import { PUZZLE_BODY_COLOR } from '../theme/tokens';
 
 const LIGHT_PUZZLE_COLORS = { body: PUZZLE_BODY_COLOR, empty: '#b9bec8', dimmed: '#555962' };
 // A black body on a glow stays distinct from both the dark background and a dark card.
-const DARK_PUZZLE_COLORS = { body: '#000000', empty: '#5b606b', dimmed: '#3b3e45' };
-const DIMMING = 0.8;
+const DARK_PUZZLE_COLORS = { body: '#000000', empty: '#5b606b', dimmed: '#43464f' };
 const DARK_GLYPH_COLOR = '#101114';
 const LIGHT_GLYPH_COLOR = '#ffffff';
 const DARK_GLYPH_MIN_LUMA = 110;
@@ -13,7 +12,7 @@ const DARK_GLYPH_MIN_LUMA = 110;
 export const METAL_LIGHT = [-0.36, 0.8, 0.48];
 export const METAL_AMBIENT_SHADE = 0.72;
 
-/** Returns the colours of the body, an unentered sticker, and the tint of a dimmed sticker. */
+/** Returns the colours of the body, an unentered sticker and a dimmed sticker. */
 export function getPuzzleColors(isDark) {
   return isDark ? DARK_PUZZLE_COLORS : LIGHT_PUZZLE_COLORS;
 }
@@ -47,11 +46,14 @@ export function getGlyphColor(hex) {
 /** Returns a function from a sticker of a shape to its `#rrggbb` colour. */
 export function createStickerColorGetter({ codes, palette, puzzleColors, dimmedIndices }) {
   const dimmedSet = new Set(dimmedIndices);
-  const dimmedHexes = {};
-  return (sticker) => {
-    const hex = sticker.color ?? palette[codes[sticker.index]]?.hex ?? puzzleColors.empty;
-    if (!dimmedSet.has(sticker.index)) return hex;
-    dimmedHexes[hex] ??= mixHex(hex, puzzleColors.dimmed, DIMMING);
-    return dimmedHexes[hex];
-  };
+  return (sticker) =>
+    dimmedSet.has(sticker.index)
+      ? puzzleColors.dimmed
+      : (sticker.color ?? palette[codes[sticker.index]]?.hex ?? puzzleColors.empty);
+}
+
+/** Returns the palette entry whose letter a sticker of color `hex` shows, or undefined. */
+export function getLetteredColor(palette, code, hex) {
+  // A dimmed sticker, or one with a fixed color, does not show its code.
+  return palette[code]?.hex === hex ? palette[code] : undefined;
 }

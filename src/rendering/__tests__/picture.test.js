@@ -50,3 +50,29 @@ it('uses the fixed colour of a sticker that has one', () => {
 
   expect(paths.map(({ fill }) => fill)).toEqual([puzzleColors.body, '#c0c0c0']);
 });
+
+describe('letters', () => {
+  const countLetterPaths = (options) =>
+    createPaths(cube, { showLetters: true, ...options }).filter(({ fill }) => fill === 'none')
+      .length;
+
+  it('are drawn on a large picture', () => {
+    expect(countLetterPaths({ size: 180 })).toBeGreaterThan(0);
+  });
+
+  it('are omitted where they would be illegible', () => {
+    expect(countLetterPaths({ size: 44 })).toBe(0);
+  });
+
+  it('are omitted from dimmed stickers', () => {
+    const dimmedIndices = [...cube.geometry.stickers.keys()];
+
+    expect(countLetterPaths({ size: 180, dimmedIndices })).toBe(0);
+  });
+});
+
+it('draws every dimmed sticker in the same grey', () => {
+  const paths = createPaths(cube, { dimmedIndices: [...cube.geometry.stickers.keys()] });
+
+  expect(paths.map(({ fill }) => fill)).toEqual([puzzleColors.body, puzzleColors.dimmed]);
+});
