@@ -1,5 +1,5 @@
 import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
-import { tapButton } from '../support/app';
+import { openApp, openInput, tapButton } from '../support/app';
 import { openDraft } from '../support/entry';
 import { test } from '../support/fixtures';
 
@@ -20,7 +20,9 @@ async function showDraft(page, draft, settings) {
 }
 
 test('empty', async ({ page, captureScreen }) => {
-  await showDraft(page, { state: cube.createEntryState() });
+  await openApp(page);
+  await openInput(page, cube.name);
+  await page.waitForTimeout(VIEW_ANIMATION_MS);
   await captureScreen('entry-empty');
   await tapButton(page, 'Solve');
   await captureScreen('entry-incomplete');

@@ -1,3 +1,4 @@
+import { listPuzzles } from '../../src/puzzles/catalog';
 import { openApp, openTile, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
 
@@ -5,6 +6,10 @@ test('home and picker', async ({ page, captureScreen }) => {
   await openApp(page);
   await captureScreen('home-empty');
   await openTile(page, 'Solve');
+  for (const { name } of listPuzzles()) {
+    const card = page.getByRole('button', { name, exact: true });
+    await card.locator('svg').waitFor({ state: 'attached' });
+  }
   await captureScreen('picker');
 });
 

@@ -23,7 +23,7 @@ export async function openDraft(page, draft, settings = {}) {
   const entry = { lastPuzzleId: puzzleId, drafts: { [puzzleId]: draft } };
   await openApp(page, { documents: { entry, settings } });
   await tapButton(page, /^Continue/);
-  await page.getByTestId('entry-net').waitFor();
+  await page.getByRole('button', { name: 'Previous face' }).waitFor();
 }
 
 /** Sets one sticker of the enlarged face. */

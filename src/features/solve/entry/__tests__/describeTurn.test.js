@@ -1,4 +1,4 @@
-import { getPuzzle } from '../../../../puzzles/catalog';
+import { getPuzzle, listPuzzles } from '../../../../puzzles/catalog';
 import { describeTurn } from '../net/describeTurn';
 
 it.each([
@@ -11,3 +11,26 @@ it.each([
 ])('describes the turn of a cube from %s to %s', (fromCode, toCode, expectedSentence) => {
   expect(describeTurn(getPuzzle('333').geometry, fromCode, toCode)).toBe(expectedSentence);
 });
+
+it.each([
+  ['F', 'D', 'Bring the face beyond the bottom corner to the front'],
+  ['D', 'F', 'Hold it again as you did for the first face'],
+])('describes the jump of a Kilominx from %s to %s', (fromCode, toCode, expectedSentence) => {
+  expect(describeTurn(getPuzzle('kilominx').geometry, fromCode, toCode)).toBe(expectedSentence);
+});
+
+it.each(listPuzzles().filter(({ inputKind }) => inputKind === 'net'))(
+  'fixes the whole orientation at each guided step of $id',
+  ({ id }) => {
+    const { geometry } = getPuzzle(id);
+    const { entryOrder } = geometry;
+
+    const sentences = entryOrder.map((code, index) =>
+      describeTurn(geometry, entryOrder.at(index - 1), code),
+    );
+
+    for (const sentence of sentences) {
+      expect(sentence).toMatch(/to the (left|right)$|last face at|top to bottom|first face$/);
+    }
+  },
+);

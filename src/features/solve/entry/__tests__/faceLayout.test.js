@@ -3,6 +3,7 @@ import { containsPoint } from '../../../../rendering/polygons';
 import { createFaceLayout } from '../net/faceLayout';
 
 const SIZE = { width: 288, height: 190 };
+const TOLERANCE = 0.01;
 const VIEW_POLYGON = [
   [0, 0],
   [SIZE.width, 0],
@@ -23,6 +24,21 @@ describe.each(NET_PUZZLE_IDS)('%s', (puzzleId) => {
     const stickers = createLayouts(puzzleId).flatMap((layout) => layout.stickers);
 
     expect(stickers.filter(({ polygon, center }) => !containsPoint(polygon, center))).toEqual([]);
+  });
+
+  it('has screen reader targets that do not overlap', () => {
+    const isOverlapping = (first, second) =>
+      [0, 1].every(
+        (axis) =>
+          2 * Math.abs(first.center[axis] - second.center[axis]) <
+          first.squareSize + second.squareSize - TOLERANCE,
+      );
+
+    const overlappingStickers = createLayouts(puzzleId).flatMap(({ stickers }) =>
+      stickers.filter((a) => stickers.some((b) => a !== b && isOverlapping(a, b))),
+    );
+
+    expect(overlappingStickers).toEqual([]);
   });
 
   it('has its neighbour marks outside the face and inside the view', () => {

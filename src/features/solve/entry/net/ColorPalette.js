@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../../../components/Card';
 import { usePalette } from '../../../../theme/usePalette';
 import { useIsCompact } from '../useIsCompact';
 import ColorButton from './ColorButton';
-import { countColor } from './painting';
+import { countColor, getExpectedCount } from './painting';
 
 // Six touch targets of 44 points fit the narrowest phone.
 const MAX_COLUMN_COUNT = 6;
@@ -12,7 +11,6 @@ const MAX_COLUMN_COUNT = 6;
 export default function ColorPalette({ puzzle, state, selectedCode, onSelect }) {
   const palette = usePalette(puzzle);
   const isCompact = useIsCompact();
-  const solvedState = useMemo(() => puzzle.createSolvedState(), [puzzle]);
   const codes = Object.keys(palette);
   const rowCount = Math.ceil(codes.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(codes.length / rowCount);
@@ -29,7 +27,7 @@ export default function ColorPalette({ puzzle, state, selectedCode, onSelect }) 
           puzzle={puzzle}
           color={palette[code]}
           count={countColor(puzzle, state, code)}
-          expectedCount={countColor(puzzle, solvedState, code)}
+          expectedCount={getExpectedCount(puzzle, state, code)}
           isSelected={code === selectedCode}
           isCompact={isCompact}
           style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}

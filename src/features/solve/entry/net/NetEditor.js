@@ -5,6 +5,7 @@ import IconButton from '../../../../components/IconButton';
 import { useHaptics } from '../../../../components/useHaptics';
 import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
+import { useIsCompact } from '../useIsCompact';
 import ColorPalette from './ColorPalette';
 import FaceEditor from './FaceEditor';
 import { getFace, getStepCount, isTiltStep } from './faces';
@@ -13,6 +14,9 @@ import HoldGuide from './HoldGuide';
 import NetOverview from './NetOverview';
 import { getFillIndices, listPaintableIndices, paintEntry } from './painting';
 import TiltStep from './tilts/TiltStep';
+
+// On a short screen, a face with more stickers needs the overview's height to be tapped reliably.
+const MAX_COMPACT_STICKER_COUNT = 24;
 
 function getNextLabel(puzzle, faceIndex) {
   if (isTiltStep(puzzle, faceIndex)) return 'First face';
@@ -30,11 +34,14 @@ export default function NetEditor({
   onEdit,
   onSelectFace,
 }) {
-  const { entryOrder } = puzzle.geometry;
+  const { entryOrder, faces } = puzzle.geometry;
+  const isCompact = useIsCompact();
   const palette = usePalette(puzzle);
   const playTick = useHaptics();
   const [colorCode, setColorCode] = useState(Object.keys(palette)[0]);
-  const [isOverviewVisible, setIsOverviewVisible] = useState(true);
+  const [isOverviewVisible, setIsOverviewVisible] = useState(
+    !isCompact || faces[0].stickerIndices.length <= MAX_COMPACT_STICKER_COUNT,
+  );
   // The stickers under the current touch. They are drawn at once and stored when it ends.
   const [strokeIndices, setStrokeIndices] = useState([]);
   const visibleState = useMemo(

@@ -3,41 +3,33 @@ import Icon from '../../../../components/Icon';
 import { getGlyphColor } from '../../../../rendering/stickerColors';
 import { useAppStore } from '../../../../store/useAppStore';
 import { FONTS, LIGHT_COLORS } from '../../../../theme/tokens';
+import ScreenReaderTarget from '../ScreenReaderTarget';
 import HeightSymbol from './heights/HeightSymbol';
 
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 const MAX_SYMBOL_SIZE = 24;
 const MAX_HEIGHT_SYMBOL_SIZE = 72;
 
 /**
- * Lies over a sticker, with its letter or height and its warning mark. A screen reader calls `onActivate`;
- * touches belong to the editor's gesture. `color` is a palette entry, undefined while blank.
+ * Lies over a sticker, with its letter or height and its warning mark. A screen reader calls
+ * `onActivate`. `color` is a palette entry, undefined while blank.
  */
 export default function StickerLabel({ puzzle, sticker, name, color, isMarked, onActivate }) {
   const showLetters = useAppStore((store) => store.settings.showLetters);
-  const { index, center, inradius } = sticker;
+  const { index, center, inradius, squareSize } = sticker;
   const hasHeight = puzzle.hasHeights && color !== undefined;
   const hasLetter = showLetters && color !== undefined && !hasHeight;
   const symbolSize = Math.min(
     inradius * ((hasLetter || hasHeight) && isMarked ? 0.7 : 0.95),
     MAX_SYMBOL_SIZE,
   );
-  const bounds = {
-    left: center[0] - inradius,
-    top: center[1] - inradius,
-    width: 2 * inradius,
-    height: 2 * inradius,
-  };
   return (
-    <View
-      accessible
-      role="button"
+    <ScreenReaderTarget
       testID={`sticker-${index}`}
       aria-label={`${name}, ${color?.name ?? 'blank'}${isMarked ? ', needs checking' : ''}`}
-      accessibilityActions={ACTIVATE_ACTIONS}
-      onAccessibilityAction={onActivate}
-      onAccessibilityTap={onActivate}
-      style={[styles.label, bounds]}
+      center={center}
+      size={squareSize}
+      style={styles.label}
+      onActivate={onActivate}
     >
       {hasHeight && (
         <HeightSymbol
@@ -60,18 +52,12 @@ export default function StickerLabel({ puzzle, sticker, name, color, isMarked, o
           <Icon name="alert-circle" size={symbolSize} color={LIGHT_COLORS.text} />
         </View>
       )}
-    </View>
+    </ScreenReaderTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {
-    position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-  },
+  label: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
   letter: { fontFamily: FONTS.bold },
   mark: { borderRadius: MAX_SYMBOL_SIZE, backgroundColor: LIGHT_COLORS.surface },
   cornerMark: { position: 'absolute', top: '10%', right: '10%' },

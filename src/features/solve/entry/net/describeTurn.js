@@ -38,16 +38,23 @@ function describeTurnToNeighbor(fromFace, toFace) {
   return `Bring the ${direction} face to the front, with the last face at the ${lastFaceDirection}`;
 }
 
-/** Says how to turn the whole puzzle from the view of `fromCode` to the view of `toCode`. */
-export function describeTurn(geometry, fromCode, toCode) {
-  const fromFace = geometry.facesByCode[fromCode];
-  const toFace = geometry.facesByCode[toCode];
-  if (fromFace.neighborCodes.includes(toCode)) return describeTurnToNeighbor(fromFace, toFace);
+function describeTurnToOpposite(fromFace, toFace) {
+  const upAlignment = getDotProduct(fromFace.up, toFace.up);
+  if (isClose(upAlignment, -1)) return 'Flip it over, top to bottom, to see the opposite face';
+  return isClose(upAlignment, 1)
+    ? 'Turn it round to the back, keeping the same top'
+    : 'Turn it round to the opposite face';
+}
 
+/** Says how to turn the whole puzzle from the view of `fromCode` to the view of `toCode`. */
+export function describeTurn({ facesByCode, entryOrder }, fromCode, toCode) {
+  const fromFace = facesByCode[fromCode];
+  const toFace = facesByCode[toCode];
+  if (fromFace.neighborCodes.includes(toCode)) return describeTurnToNeighbor(fromFace, toFace);
   if (isClose(getDotProduct(fromFace.normal, toFace.normal), -1)) {
-    const upAlignment = getDotProduct(fromFace.up, toFace.up);
-    if (isClose(upAlignment, 1)) return 'Turn it round to the back, keeping the same top';
-    if (isClose(upAlignment, -1)) return 'Flip it over, top to bottom, to see the opposite face';
+    return describeTurnToOpposite(fromFace, toFace);
   }
-  return 'Turn the whole puzzle as the 3D picture shows';
+  if (toCode === entryOrder[0]) return 'Hold it again as you did for the first face';
+  // On an octahedron or a dodecahedron, every remaining face lies in line with one corner.
+  return `Bring the face beyond the ${getDirectionName(fromFace, toFace)} corner to the front`;
 }

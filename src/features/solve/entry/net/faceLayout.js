@@ -33,11 +33,33 @@ function createProjection(outline, size) {
   ];
 }
 
-/** Returns a point well inside `polygon`. The centroid of a concave one can lie outside it. */
-function findInteriorPoint(polygon) {
-  const { center } = measurePolygon(polygon);
-  const candidates = [center, ...polygon.map((vertex) => interpolatePoint(center, vertex, 0.5))];
-  return candidates.find((point) => containsPoint(polygon, point));
+/** Returns half the side of the largest upright square around `point` that no edge crosses. */
+function measureClearance(polygon, [x, y]) {
+  const distances = polygon.flatMap((vertex, index) => {
+    const nextVertex = polygon[(index + 1) % polygon.length];
+    const [startX, startY] = [vertex[0] - x, vertex[1] - y];
+    const [dx, dy] = [nextVertex[0] - vertex[0], nextVertex[1] - vertex[1]];
+    // A growing square first touches an edge at a vertex or on one of its own diagonals.
+    return [0, (startY - startX) / (dx - dy), -(startX + startY) / (dx + dy)]
+      .filter((fraction) => fraction >= 0 && fraction <= 1)
+      .map((fraction) =>
+        Math.max(Math.abs(startX + dx * fraction), Math.abs(startY + dy * fraction)),
+      );
+  });
+  return Math.min(...distances);
+}
+
+/** Returns a large upright square inside `polygon`, whose centroid lies outside it if concave. */
+function findInnerSquare(polygon) {
+  const centroid = measurePolygon(polygon).center;
+  const candidates = containsPoint(polygon, centroid)
+    ? [centroid]
+    : polygon
+        .map((vertex) => interpolatePoint(centroid, vertex, 0.5))
+        .filter((point) => containsPoint(polygon, point));
+  return candidates
+    .map((center) => ({ center, squareSize: 2 * measureClearance(polygon, center) }))
+    .sort((first, second) => second.squareSize - first.squareSize)[0];
 }
 
 /** Returns the part of the edge from `start` to `end` that `polygon` covers, or null. */
@@ -90,7 +112,8 @@ function createNeighborMarks(geometry, face, outline, stickers) {
 /**
  * Positions `face` in a view of `size`, in points. Returns its `outline`, its `drawnStickers` as
  * `{ index, path }`, the touch areas of its paintable `stickers` as
- * `{ index, polygon, center, inradius }` and its `neighborMarks` as `{ index, line }`.
+ * `{ index, polygon, inradius, center, squareSize }` and its `neighborMarks` as `{ index, line }`.
+ * The upright square of side `squareSize` around `center` overlaps no other sticker.
  */
 export function createFaceLayout(geometry, face, size) {
   const projectPoint = createProjection(face.facePolygon, size);
@@ -106,7 +129,7 @@ export function createFaceLayout(geometry, face, size) {
     const sticker = geometry.stickers[index];
     const polygon = (sticker.touchArea ?? sticker).facePolygon.map(projectPoint);
     const { inradius } = measurePolygon(polygon);
-    return { index, polygon, center: findInteriorPoint(polygon), inradius };
+    return { index, polygon, inradius, ...findInnerSquare(polygon) };
   });
   return {
     outline,

@@ -1,3 +1,5 @@
+import { groupItems } from '../../../../puzzles/groupItems';
+
 export function paintStickers(state, stickerIndices, colorCode) {
   const stickers = [...state.stickers];
   for (const index of stickerIndices) stickers[index] = colorCode;
@@ -26,4 +28,20 @@ export function countColor({ geometry }, state, colorCode) {
   return state.stickers.filter(
     (code, index) => code === colorCode && !geometry.stickers[index].isDerived,
   ).length;
+}
+
+/**
+ * Returns how many stickers have `colorCode` on a valid puzzle. Where faces differ in size, that is
+ * the size of the faces that hold most of its stickers, because makers arrange colors differently.
+ */
+export function getExpectedCount({ geometry }, state, colorCode) {
+  const getFaceSize = (face) => listPaintableIndices(geometry, face.stickerIndices).length;
+  const sizes = geometry.faces.flatMap((face) => {
+    const size = getFaceSize(face);
+    return face.stickerIndices.filter((i) => state.stickers[i] === colorCode).map(() => size);
+  });
+  const [largestGroup] = [...groupItems(sizes, (size) => size).values()].sort(
+    (first, second) => second.length - first.length,
+  );
+  return largestGroup?.[0] ?? getFaceSize(geometry.facesByCode[colorCode]);
 }
