@@ -1,14 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
+// Below this window width, only a short title fits beside two buttons at its full size.
+const NARROW_WINDOW_WIDTH = 360;
+const MAX_SHORT_TITLE_LENGTH = 11;
+// A text that still does not fit, as with a large system font, shrinks before it is truncated.
+const ONE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.75 };
+
 /** The compact header. `children` are its icon buttons; `onPressTitle` makes the title a menu. */
 export default function TopBar({ title, subtitle, onPressTitle, children }) {
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const isTight = width < NARROW_WINDOW_WIDTH && title.length > MAX_SHORT_TITLE_LENGTH;
   const TitleContainer = onPressTitle ? Touchable : View;
   return (
     <View style={styles.bar}>
@@ -18,13 +26,18 @@ export default function TopBar({ title, subtitle, onPressTitle, children }) {
         {...(onPressTitle && { onPress: onPressTitle })}
       >
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+          <AppText
+            role="heading"
+            variant={isTight ? 'strong' : 'title'}
+            {...ONE_LINE_PROPS}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {onPressTitle && <Icon name="chevron-down" size={20} color="mutedText" />}
         </View>
-        {subtitle && (
-          <AppText variant="secondary" numberOfLines={1}>
+        {Boolean(subtitle) && (
+          <AppText variant="secondary" {...ONE_LINE_PROPS}>
             {subtitle}
           </AppText>
         )}

@@ -107,6 +107,6 @@ export function createPuzzle(definition, { createNotation, invariants }) {
     getShape: () => getFixedShape(),
     getRotations: memoize(() => createRotations(geometry)),
     describeHold: (state, palette, faceCode) =>
-      describeHold(geometry, state, palette, faceCode, definition.entryHold),
+      describeHold(geometry, state, palette, faceCode, { entryHold: definition.entryHold }),
   };
 }

@@ -6,6 +6,14 @@ const FRONT_CODE = 'F';
 const TOP_CODE = 'U';
 const DEFAULT_ENTRY_HOLD = 'Pick a face as the front and hold it facing you';
 
+/** Each function returns a `formatColorText` template from sticker codes. */
+const COLOR_WORDING = {
+  describeCenters: (frontCode, upperCodes) =>
+    `{${frontCode}} centre facing you, ${joinColors(upperCodes)} on top`,
+  describePiece: ({ codes, kindName, position, frontCode }) =>
+    `${joinColors(codes)} ${kindName} at the ${position}, its {${frontCode}} side facing you`,
+};
+
 /** Returns the neighbor above `face`, or the two that meet there when a vertex is on top. */
 function getUpperNeighbors({ facesByCode }, { neighborCodes, up }) {
   const neighbors = neighborCodes.map((code) => facesByCode[code]);
@@ -13,15 +21,15 @@ function getUpperNeighbors({ facesByCode }, { neighborCodes, up }) {
   return neighbors.filter(({ normal }) => getDotProduct(normal, up) > maxHeight - EPSILON);
 }
 
-function describeByCenters(stickers, face, upperNeighbors) {
+function describeByCenters(stickers, face, upperNeighbors, wording) {
   const codes = [face, ...upperNeighbors].map((item) => stickers[item.centerStickerIndex]);
   if (codes.includes(null)) return null;
   const [frontCode, ...upperCodes] = codes;
-  return `{${frontCode}} centre facing you, ${joinColors(upperCodes)} on top`;
+  return wording.describeCenters(frontCode, upperCodes);
 }
 
 /** Names the highest piece of `face` that shows several colors, the leftmost of a tie. */
-function describeByPiece(geometry, stickers, face) {
+function describeByPiece(geometry, stickers, face, wording) {
   if (stickers.includes(null)) return null;
   const [{ index, piece, x }] = face.stickerIndices
     .map((stickerIndex) => {
@@ -31,10 +39,13 @@ function describeByPiece(geometry, stickers, face) {
     })
     .filter((candidate) => candidate.piece.kind !== 'center')
     .sort((a, b) => (Math.abs(a.height - b.height) > EPSILON ? b.height - a.height : a.x - b.x));
-  const colors = joinColors(piece.stickerIndices.map((stickerIndex) => stickers[stickerIndex]));
   const side = x < 0 ? 'top left' : 'top right';
-  const position = Math.abs(x) < EPSILON ? 'top' : side;
-  return `${colors} ${getKindName(piece.kind)} at the ${position}, its {${stickers[index]}} side facing you`;
+  return wording.describePiece({
+    codes: piece.stickerIndices.map((stickerIndex) => stickers[stickerIndex]),
+    kindName: getKindName(piece.kind),
+    position: Math.abs(x) < EPSILON ? 'top' : side,
+    frontCode: stickers[index],
+  });
 }
 
 function describeByPosition(face, upperNeighbors, entryHold) {
@@ -55,14 +66,14 @@ export function describeHold(
   { stickers },
   palette,
   faceCode = FRONT_CODE,
-  entryHold = DEFAULT_ENTRY_HOLD,
+  { entryHold = DEFAULT_ENTRY_HOLD, wording = COLOR_WORDING } = {},
 ) {
   const face = geometry.facesByCode[faceCode];
   const upperNeighbors = getUpperNeighbors(geometry, face);
   const colorTemplate =
     face.centerStickerIndex === null
-      ? describeByPiece(geometry, stickers, face)
-      : describeByCenters(stickers, face, upperNeighbors);
+      ? describeByPiece(geometry, stickers, face, wording)
+      : describeByCenters(stickers, face, upperNeighbors, wording);
   return formatColorText(
     colorTemplate ?? describeByPosition(face, upperNeighbors, entryHold),
     palette,

@@ -5,6 +5,7 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
+import { getMoveNumber } from './timeline';
 
 /** Reset, step back, play or pause, step forward, and the number of the current move. */
 export default function PlaybackControls({ playback }) {
@@ -13,7 +14,7 @@ export default function PlaybackControls({ playback }) {
   const isAtStart = moveIndex === 0 && !isTurning;
   const isAtEnd = moveIndex === timeline.moves.length;
   const moveCount = timeline.moveCounts.at(-1);
-  const moveNumber = Math.min(timeline.moveCounts[moveIndex] + 1, moveCount);
+  const moveNumber = getMoveNumber(timeline, moveIndex);
   const stepButtonStyle = [styles.stepButton, { backgroundColor: colors.surfaceVariant }];
 
   return (

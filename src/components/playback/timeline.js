@@ -3,6 +3,11 @@ export function findStageIndex(stages, moveIndex) {
   return stages.findIndex(({ start, end }) => start <= moveIndex && moveIndex < end);
 }
 
+/** Returns the 1-based number of the move at `moveIndex`. A rotation has that of the next turn. */
+export function getMoveNumber({ moveCounts }, moveIndex) {
+  return Math.min(moveCounts[moveIndex] + 1, moveCounts.at(-1));
+}
+
 function listStates(puzzle, startState, moves) {
   const states = [startState];
   for (const move of moves) states.push(puzzle.applyMoves(states.at(-1), [move]));

@@ -5,12 +5,11 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
-import { findStageIndex } from '../../components/playback/timeline';
 import { RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
 import { CARD_PADDING, computeInstructionLayout, getNotationFontSize } from './instructionLayout';
-import { describeEnd, formatStageLabel } from './playerText';
+import { describeEnd, listMoveLabels } from './playerText';
 
 /** The current move in notation and in words, or the result after the last move. */
 export default function InstructionCard({ playback, endLabel, isExample }) {
@@ -18,16 +17,13 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
   const { colors } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { timeline, moveIndex, isPlaying } = playback;
-  const { puzzle, moves, stages, states } = timeline;
+  const { puzzle, moves, states } = timeline;
   const palette = usePalette(puzzle);
   const sentences = useMemo(
     () => moves.map((move, index) => puzzle.describeMove(move, { state: states[index], palette })),
     [puzzle, moves, states, palette],
   );
-  const labels = useMemo(
-    () => stages.map((stage) => formatStageLabel(stage, palette)),
-    [stages, palette],
-  );
+  const labels = useMemo(() => listMoveLabels(timeline, palette), [timeline, palette]);
   const layout = computeInstructionLayout({ moves, sentences, labels, windowWidth, fontScale });
   const cardStyle = [styles.card, { minHeight: layout.minHeight }];
 
@@ -71,7 +67,7 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
       </View>
       <View aria-live={isPlaying ? 'off' : 'polite'} style={styles.texts}>
         <AppText variant="label" style={layout.hasLongLabels && styles.longLabel}>
-          {labels[findStageIndex(stages, moveIndex)] ?? 'Next move'}
+          {labels[moveIndex]}
         </AppText>
         <AppText variant={layout.textVariant}>{sentences[moveIndex]}</AppText>
       </View>

@@ -3,6 +3,7 @@ import IconButton from '../../components/IconButton';
 import TopBar from '../../components/TopBar';
 import { formatMoveCount } from '../../puzzles/text';
 import NotationDialog from './NotationDialog';
+import { formatSubtitle } from './playerText';
 
 function PlayerHeader({ title, timeline, viewController, onOpenHelp }) {
   const { puzzle, moveCounts } = timeline;
@@ -15,7 +16,10 @@ function PlayerHeader({ title, timeline, viewController, onOpenHelp }) {
 
   return (
     <>
-      <TopBar title={title} subtitle={`${puzzle.name} · ${formatMoveCount(moveCounts.at(-1))}`}>
+      <TopBar
+        title={title}
+        subtitle={formatSubtitle(puzzle, title, formatMoveCount(moveCounts.at(-1)))}
+      >
         <IconButton icon="help-circle-outline" label="How to read the moves" onPress={openHelp} />
         <IconButton icon="camera-flip-outline" label="Reset view" onPress={viewController.reset} />
       </TopBar>

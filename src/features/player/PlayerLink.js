@@ -4,13 +4,20 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
-/** A small text button. `narrow` wraps the label, to fit in a corner beside the puzzle. */
-export default function PlayerLink({ label, icon, align = 'left', narrow, onPress }) {
+/** A small text button. `narrow` shows `shortLabel` on two lines, to fit beside the puzzle. */
+export default function PlayerLink({
+  label,
+  shortLabel = label,
+  icon,
+  align = 'left',
+  narrow,
+  onPress,
+}) {
   return (
     <Touchable aria-label={label} style={[styles.link, narrow && styles.narrow]} onPress={onPress}>
       {!narrow && <Icon name={icon} size={18} color="primary" />}
       <AppText variant="caption" color="primary" align={align} style={styles.label}>
-        {label}
+        {narrow ? shortLabel : label}
       </AppText>
     </Touchable>
   );

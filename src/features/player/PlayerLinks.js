@@ -48,6 +48,7 @@ export default function PlayerLinks({ playback, solution, isExample, offersRever
       {!isExample && (
         <PlayerLink
           label={`My ${getPuzzleNoun(puzzle)} looks different`}
+          shortLabel="Looks different?"
           icon="pencil-outline"
           narrow={floating}
           onPress={openMismatch}

@@ -4,7 +4,7 @@ import SolveStatus from '../../components/solving/SolveStatus';
 import { useSolution } from '../../components/solving/useSolution';
 import TopBar from '../../components/TopBar';
 import { getPuzzle } from '../../puzzles/catalog';
-import { getMethodTitle } from './playerText';
+import { formatSubtitle, getPlayerTitle } from './playerText';
 import SolutionPlayer from './SolutionPlayer';
 
 /**
@@ -18,8 +18,9 @@ export default function PlayerScreen({ route }) {
   if (solution) return <SolutionPlayer key={solution.id} solution={solution} {...options} />;
 
   const puzzle = getPuzzle(state.puzzleId);
+  const title = getPlayerTitle(puzzle, method);
   return (
-    <Screen header={<TopBar title={getMethodTitle(method)} subtitle={puzzle.name} />}>
+    <Screen header={<TopBar title={title} subtitle={formatSubtitle(puzzle, title)} />}>
       <SolveStatus
         solving={solving}
         picture={<PuzzlePicture puzzle={puzzle} state={state} size={180} shadow />}

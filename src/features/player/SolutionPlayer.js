@@ -9,7 +9,7 @@ import { getPuzzle } from '../../puzzles/catalog';
 import InstructionCard from './InstructionCard';
 import PlayerHeader from './PlayerHeader';
 import PlayerLinks from './PlayerLinks';
-import { getMethodTitle } from './playerText';
+import { getPlayerTitle } from './playerText';
 import PuzzleArea from './PuzzleArea';
 import { useSavedPosition } from './useSavedPosition';
 
@@ -23,7 +23,7 @@ const MIN_FULL_LAYOUT_HEIGHT = 740;
 export default function SolutionPlayer({
   solution,
   startIndex = 0,
-  title = getMethodTitle(solution.method),
+  title,
   endLabel,
   offersReverse = false,
   isExample = false,
@@ -38,7 +38,7 @@ export default function SolutionPlayer({
 
   const header = (
     <PlayerHeader
-      title={title}
+      title={title ?? getPlayerTitle(puzzle, solution.method)}
       timeline={timeline}
       viewController={playback.viewController}
       onOpenHelp={playback.pause}

@@ -18,7 +18,7 @@ function getMaxLength(texts) {
 
 /**
  * Returns `{ tileWidth, textVariant, hasLongLabels, minHeight }` for the instruction card. They fit
- * the longest of `moves`, `sentences` and stage `labels`, so the 3D view above the card keeps its
+ * the longest of `moves`, `sentences` and `labels`, so the 3D view above the card keeps its
  * size from move to move. `hasLongLabels` means that a label does not fit one line in uppercase.
  */
 export function computeInstructionLayout({ moves, sentences, labels, windowWidth, fontScale }) {

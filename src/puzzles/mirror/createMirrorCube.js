@@ -1,5 +1,8 @@
+import HEIGHTS from '../../data/heights.json';
 import { createPuzzle } from '../createPuzzle';
+import { describeHold } from '../describeHold';
 import { createCubeNotation } from '../notation/cubeNotation';
+import { joinWords } from '../text';
 import { createShapeGetter, getCutOffset } from './mirrorShape';
 
 /** The shared validation messages describe colored stickers; these pairs reword them. */
@@ -8,6 +11,15 @@ const WORD_REPLACEMENTS = [
   [/colour/g, 'height'],
   [/two pieces of the same shape/g, 'two edges'],
 ];
+
+const HOLD_WORDING = {
+  describeCenters: (frontCode, [topCode]) =>
+    `Face the centre of {${frontCode}}, with the centre of {${topCode}} on top`,
+  describePiece: ({ codes, kindName, position, frontCode }) => {
+    const heights = joinWords(codes.map((code) => HEIGHTS[code].letter).sort());
+    return `${kindName} with heights ${heights} at the ${position}, {${frontCode}} facing you`;
+  },
+};
 
 const GUIDE_NOTE =
   'The blocks differ in size, so follow the straight cuts between the layers, not the outline.';
@@ -42,6 +54,8 @@ export function createMirrorCube(definition, invariants) {
       stickers: geometry.stickers.map(() => null),
     }),
     getShape: createShapeGetter(geometry),
+    describeHold: (state, palette, faceCode) =>
+      describeHold(geometry, state, palette, faceCode, { wording: HOLD_WORDING }),
     validateState: (state, palette) => cube.validateState(state, palette).map(rewordMessage),
     suggestFix: (state, palette) => {
       const fix = cube.suggestFix(state, palette);
