@@ -46,7 +46,7 @@ test('retake prompts', async ({ page, captureScreen }) => {
     await captureScreen(`scan-${name}`);
   }
   await tapButton(page, 'Continue anyway');
-  await captureScreen('scan-flagged');
+  await captureScreen('scan-continued');
 });
 
 test('denied', async ({ page, context, captureScreen }) => {

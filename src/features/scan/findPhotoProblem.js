@@ -1,9 +1,10 @@
-import { getBrightness, getColorPoint, getDistance, getMedian, getSum } from './colorSpace';
+import { getBrightness, getColorPoint, getDistance, getSum } from './colorSpace';
 import { CENTER_CELL, QUARTER_TURN_COUNTS, rotateCells } from './faceGrid';
 
 const MIN_PEAK_BRIGHTNESS = 60;
 const MIN_SEAM_COUNT = 8;
 const MAX_RELATIVE_DEVIATION = 0.16;
+const MAX_UNEVEN_CELL_COUNT = 2;
 const MAX_HIGHLIGHT_RATIO = 0.3;
 const CLIPPED_LEVEL = 243;
 const OVEREXPOSED_WHITE_COUNT = 3;
@@ -25,8 +26,8 @@ function hasGlare({ cells }) {
 
 /** A cube shows nine flat colors with seams between them. */
 function lacksCube({ cells, seamCount }) {
-  const deviation = getMedian(cells.map(({ relativeDeviation }) => relativeDeviation));
-  return seamCount < MIN_SEAM_COUNT || deviation > MAX_RELATIVE_DEVIATION;
+  const unevenCells = cells.filter((cell) => cell.relativeDeviation > MAX_RELATIVE_DEVIATION);
+  return seamCount < MIN_SEAM_COUNT || unevenCells.length > MAX_UNEVEN_CELL_COUNT;
 }
 
 /** Returns 'dark', 'noCube', 'glare' or null for a result of `samplePhoto`. */

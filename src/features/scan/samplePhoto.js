@@ -12,6 +12,8 @@ const GAP_BRIGHTNESS_RATIO = 0.7;
 const HIGHLIGHT_MIN_CHANNEL = 225;
 const MIN_STICKER_PIXEL_RATIO = 0.25;
 const HIGHLIGHT_MIN_CONTRAST = 70;
+/** Keeps sensor noise on a dark sticker from counting as texture. */
+const MIN_DEVIATION_DIVISOR = 100;
 const SEAM_BRIGHTNESS_RATIO = 0.8;
 const SEAM_CONTRAST_RATIO = 0.3;
 const SEAM_STEP_COUNT = 24;
@@ -58,19 +60,22 @@ function removeHighlights(pixels) {
   return colorPixels.length < MIN_STICKER_PIXEL_RATIO * pixels.length ? pixels : otherPixels;
 }
 
+function removeGaps(pixels) {
+  const minBrightness = GAP_BRIGHTNESS_RATIO * getMedian(pixels.map(getBrightness));
+  return pixels.filter((rgb) => getBrightness(rgb) >= minBrightness);
+}
+
 function sampleCell(image, cell) {
   const isCenter = cell === CENTER_CELL;
   const pixels = readRegion(image, cell, isCenter ? CENTER_REGION : CELL_REGION);
-  const minBrightness = GAP_BRIGHTNESS_RATIO * getMedian(pixels.map(getBrightness));
-  const litPixels = pixels.filter((rgb) => getBrightness(rgb) >= minBrightness);
   // On a center, white beside a color is a white sticker with a logo rather than a highlight.
-  const stickerPixels = isCenter ? litPixels : removeHighlights(litPixels);
-  const rgb = getMedianColor(stickerPixels);
+  const mattePixels = isCenter ? pixels : removeHighlights(pixels);
+  const rgb = getMedianColor(removeGaps(mattePixels));
   const deviation = getMedian(pixels.map((pixel) => getChannelDifference(pixel, rgb)));
   return {
     rgb,
-    highlightRatio: 1 - stickerPixels.length / litPixels.length,
-    relativeDeviation: deviation / Math.max(getBrightness(rgb), 1),
+    highlightRatio: 1 - mattePixels.length / pixels.length,
+    relativeDeviation: deviation / Math.max(getBrightness(rgb), MIN_DEVIATION_DIVISOR),
   };
 }
 

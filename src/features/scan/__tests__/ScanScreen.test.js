@@ -1,0 +1,188 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { LIGHTS } from '../../../../dev/cubePhotos';
+import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { renderApp } from '../../../__tests__/support/renderApp';
+import { createTestCamera } from '../../../__tests__/support/testCamera';
+import { createPhoto, createScanPhotos, createStickers } from './support/captures';
+
+const STICKERS = createStickers(3);
+const PHOTOS = createScanPhotos(STICKERS, LIGHTS.even);
+// The first face is held upside down relative to the net.
+const FIRST_TOP_LEFT_INDEX = 8;
+
+async function renderScan(cameraOverrides, route = 'Scan', params = undefined) {
+  AppState.addEventListener.mockClear();
+  const camera = createTestCamera(cameraOverrides);
+  const services = await renderApp({ route, params, services: { camera } });
+  await act(async () => {});
+  return services;
+}
+
+function press(label) {
+  return act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+function changeAppState(appState) {
+  const { calls } = AppState.addEventListener.mock;
+  return act(async () =>
+    calls.forEach(([type, listener]) => type === 'change' && listener(appState)),
+  );
+}
+
+function takePhoto(camera, photo) {
+  camera.capturePixels.mockResolvedValueOnce(photo);
+  return press('Take photo');
+}
+
+async function scanPhotos(camera, photos) {
+  for (const photo of photos) {
+    await takePhoto(camera, photo);
+    await press('Looks right');
+  }
+}
+
+function readDraft(storage) {
+  return waitFor(() => readStoredData(storage, 'entry').drafts['333'].state.stickers);
+}
+
+it('says how to hold each face and how to turn to it', async () => {
+  const { camera } = await renderScan();
+  expect(screen.getByText('White centre facing you, green on top')).toBeOnTheScreen();
+
+  await scanPhotos(camera, PHOTOS.slice(0, 1));
+
+  expect(screen.getByText('Orange centre facing you, green on top')).toBeOnTheScreen();
+  expect(screen.getByText('Turn the whole cube to the left')).toBeOnTheScreen();
+});
+
+it('replaces itself with the filled net after six faces', async () => {
+  const { camera, storage } = await renderScan();
+
+  await scanPhotos(camera, PHOTOS);
+
+  expect(screen.getByText('Enter colours')).toBeOnTheScreen();
+  expect(screen.queryByText('Scan your cube', { includeHiddenElements: true })).toBeNull();
+  expect(await readDraft(storage)).toEqual(STICKERS);
+});
+
+it('keeps a correction in the final classification', async () => {
+  const { camera, storage } = await renderScan();
+  await takePhoto(camera, PHOTOS[0]);
+  const [name, code] = STICKERS[FIRST_TOP_LEFT_INDEX] === 'B' ? ['red', 'R'] : ['blue', 'B'];
+
+  await press(/^Top left/);
+  await press(name);
+  await press('Looks right');
+  await scanPhotos(camera, PHOTOS.slice(1));
+
+  expect(await readDraft(storage)).toEqual(STICKERS.with(FIRST_TOP_LEFT_INDEX, code));
+});
+
+it('rotates the face under review clockwise', async () => {
+  const { camera } = await renderScan();
+  await takePhoto(camera, createPhoto('BUUUUUUUU'));
+
+  await press('Rotate');
+
+  expect(screen.getByLabelText('Top right, blue')).toBeOnTheScreen();
+});
+
+it('retakes an earlier face from its thumbnail', async () => {
+  const { camera } = await renderScan();
+  await scanPhotos(camera, PHOTOS.slice(0, 2));
+
+  await press('White face, scanned');
+  await press('Retake');
+  await scanPhotos(camera, PHOTOS.slice(0, 1));
+
+  expect(screen.getByText('Face 3 of 6')).toBeOnTheScreen();
+});
+
+it('names a face that is already scanned, and lets the user continue', async () => {
+  const { camera } = await renderScan();
+  await scanPhotos(camera, PHOTOS.slice(0, 1));
+
+  await takePhoto(camera, PHOTOS[0]);
+  expect(screen.getByText('White face already scanned')).toBeOnTheScreen();
+  await press('Continue anyway');
+
+  expect(screen.getByLabelText('Looks right')).toBeOnTheScreen();
+});
+
+it('switches the torch on', async () => {
+  await renderScan();
+
+  await press('Turn torch on');
+
+  expect(screen.getByTestId('camera')).toHaveProp('enableTorch', true);
+});
+
+it('stops the camera in the background', async () => {
+  await renderScan();
+
+  await changeAppState('background');
+
+  expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+it('resumes after access is allowed in the settings', async () => {
+  const { camera } = await renderScan({ requestPermission: async () => false });
+
+  await press('Open settings');
+  await changeAppState('active');
+
+  expect(camera.openSettings).toHaveBeenCalled();
+  expect(screen.getByLabelText('Take photo')).toBeEnabled();
+});
+
+it('keeps the scanned faces after a failed capture', async () => {
+  const { camera } = await renderScan();
+  await scanPhotos(camera, PHOTOS.slice(0, 1));
+  camera.capturePixels.mockRejectedValueOnce(new Error('ImageCaptureFailed'));
+
+  await press('Take photo');
+  expect(screen.getByText('That photo did not work')).toBeOnTheScreen();
+  await press('Try again');
+
+  expect(screen.getByLabelText('White face, scanned')).toBeOnTheScreen();
+});
+
+it('explains a camera that cannot start', async () => {
+  await renderScan();
+
+  fireEvent(screen.getByTestId('camera'), 'mountError', { message: 'Camera in use' });
+
+  expect(screen.getByText('No camera available')).toBeOnTheScreen();
+});
+
+it('asks before it discards scanned faces', async () => {
+  const { camera } = await renderScan();
+  await scanPhotos(camera, PHOTOS.slice(0, 1));
+
+  await press('Back');
+  expect(screen.getByText('Stop scanning?')).toBeOnTheScreen();
+  await press('Discard scan');
+
+  expect(screen.queryByText('Scan your cube')).toBeNull();
+});
+
+it('carries scanned faces over to typing', async () => {
+  const { camera, storage } = await renderScan();
+  await scanPhotos(camera, PHOTOS.slice(0, 1));
+
+  await press('Type colours instead');
+  await press('Keep and type the rest');
+
+  expect((await readDraft(storage)).slice(0, 10)).toEqual([...STICKERS.slice(0, 9), null]);
+});
+
+it('returns to the Input that opened it', async () => {
+  await renderScan({}, 'Input', { puzzleId: '333' });
+  await press(/^Scan/);
+
+  await press('Type colours instead');
+
+  expect(screen.getAllByText('Enter colours', { includeHiddenElements: true })).toHaveLength(1);
+  expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+});

@@ -1,0 +1,44 @@
+import { LIGHTS } from '../../../../dev/cubePhotos';
+import { rotateCells } from '../faceGrid';
+import { findPhotoProblem, isSameFace } from '../findPhotoProblem';
+import { samplePhoto } from '../samplePhoto';
+import { createPhoto, createSamples } from './support/captures';
+
+const CODES = 'RFBLUDDRF';
+
+function getChroma(rgb) {
+  return Math.max(...rgb) - Math.min(...rgb);
+}
+
+it('reads a white center around its logo', () => {
+  const { cells } = samplePhoto(createPhoto(CODES));
+
+  expect(getChroma(cells[4].rgb)).toBeLessThan(15);
+});
+
+it('reads a sticker around a highlight that covers half of its middle', () => {
+  const { cells } = samplePhoto(createPhoto('RRRRRRRRR', LIGHTS.glare));
+
+  expect(Math.min(...cells.map(({ rgb }) => getChroma(rgb)))).toBeGreaterThan(120);
+});
+
+it.each([
+  ['a scrambled face in warm light', CODES, LIGHTS.warm, null],
+  ['a solved face', 'BBBBBBBBB', LIGHTS.even, null],
+  ['darkness', CODES, LIGHTS.dark, 'dark'],
+  ['a reflection', CODES, LIGHTS.glare, 'glare'],
+  ['overexposure', 'UUUDDLUFB', { ...LIGHTS.even, tint: [1.8, 1.8, 1.8] }, 'glare'],
+  ['an empty table', null, LIGHTS.even, 'noCube'],
+])('finds the problem of %s', (_, codes, light, expectedCause) => {
+  expect(findPhotoProblem(samplePhoto(createPhoto(codes, light)))).toBe(expectedCause);
+});
+
+it('recognizes a face that is photographed again, rotated', () => {
+  const samples = createSamples([...CODES]);
+
+  expect(isSameFace(rotateCells(samples), samples)).toBe(true);
+});
+
+it('distinguishes a solved red face from a solved orange face', () => {
+  expect(isSameFace(createSamples([...'RRRRRRRRR']), createSamples([...'LLLLLLLLL']))).toBe(false);
+});
