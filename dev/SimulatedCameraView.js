@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     backgroundColor: 'rgba(0, 0, 0, 0.55)',
   },
-  control: { paddingHorizontal: 20, paddingVertical: 4 },
+  control: { paddingHorizontal: 12, paddingVertical: 4 },
 });
