@@ -63,8 +63,17 @@ describe('createCaseScramble', () => {
     expect(diagrams).toContain(lastLayerCase.diagram);
   });
 
+  it('merges the prefix of a PLL scramble with the solution', async () => {
+    const random = createRandom(1);
+    for (const lastLayerCase of listCases('PLL').slice(0, 5)) {
+      const scramble = await createCaseScramble(lastLayerCase, random, solveState);
+
+      expect(scramble.map(([face]) => face).join('')).not.toMatch(/(.)\1/);
+    }
+  });
+
   it('solves another state when a solution is the algorithm', async () => {
-    const lastLayerCase = getCase('PLL-T');
+    const lastLayerCase = getCase('OLL1');
     const solveMock = jest
       .fn()
       .mockResolvedValueOnce({ moves: getVariantMoves(lastLayerCase, 0) })
@@ -76,7 +85,7 @@ describe('createCaseScramble', () => {
   });
 
   it('rejects when every solution is the algorithm', async () => {
-    const lastLayerCase = getCase('PLL-T');
+    const lastLayerCase = getCase('OLL1');
     const solveMock = () => ({ moves: getVariantMoves(lastLayerCase, 0) });
 
     await expect(createCaseScramble(lastLayerCase, createRandom(1), solveMock)).rejects.toThrow(
