@@ -1,9 +1,10 @@
 import { BufferAttribute, DoubleSide } from 'three';
 import { createShaderMesh } from './meshes';
-import { createArrowVertices } from './moveArrow';
+import { appendArrows } from './moveArrow';
 import { ARROW_VERTEX_SHADER } from './shaders';
+import { createVertexList } from './strokes';
 
-// Three arrows with two heads each need 1,440 vertices.
+// Three arrows with two heads each need under 1,100 vertices.
 const MAX_VERTEX_COUNT = 1536;
 
 /** Creates the mesh of the move arrow, which is drawn flat over the puzzle. */
@@ -23,10 +24,10 @@ export function createArrowMesh() {
     setLayers(layers, view) {
       mesh.visible = layers !== null;
       if (!mesh.visible) return;
-      const vertices = layers.flatMap((turnLayers) => createArrowVertices(turnLayers, view));
-      positions.array.set(vertices);
+      const vertices = createVertexList(positions.array);
+      for (const turnLayers of layers) appendArrows(vertices, turnLayers, view);
       positions.needsUpdate = true;
-      mesh.geometry.setDrawRange(0, vertices.length / 3);
+      mesh.geometry.setDrawRange(0, vertices.count);
     },
   };
 }

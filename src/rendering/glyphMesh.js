@@ -4,7 +4,7 @@ import { createShaderMesh, packColor, replaceGeometry, writeAttribute } from './
 import { applyRotation, invertRotation } from './quaternions';
 import { GLYPH_VERTEX_SHADER } from './shaders';
 import { getGlyphColor, getLetteredColor } from './stickerColors';
-import { appendStroke } from './strokes';
+import { appendStroke, createVertexList } from './strokes';
 
 const NO_GLYPH_ID = 0;
 const MARK_GLYPH_ID = 1;
@@ -12,14 +12,14 @@ const FIRST_LETTER_GLYPH_ID = 2;
 const FALLBACK_UP_WEIGHT = 0.01;
 
 function createGlyphVertices(letters) {
-  const vertices = [];
+  const vertices = createVertexList();
   const appendGlyph = (strokes, glyphId) =>
     strokes.forEach((stroke) => appendStroke(vertices, stroke, GLYPH_STROKE_WIDTH, glyphId));
   appendGlyph(getMarkStrokes(), MARK_GLYPH_ID);
   letters.forEach((text, index) =>
     appendGlyph(getTextStrokes(text), FIRST_LETTER_GLYPH_ID + index),
   );
-  return new Float32Array(vertices);
+  return new Float32Array(vertices.values);
 }
 
 function createEmptyGeometry(glyphVertices, stickerCount) {

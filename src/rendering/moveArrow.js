@@ -1,5 +1,6 @@
 import {
   addVectors,
+  EPSILON,
   getCrossProduct,
   getDotProduct,
   getLength,
@@ -7,9 +8,10 @@ import {
   scaleVector,
   subtractVectors,
 } from '../puzzles/geometry/vector';
+import { createStickerCorners, flattenCorners } from './polygons';
 import { applyRotation, invertRotation } from './quaternions';
 import { createProjection, SPHERE_RATIO } from './projection';
-import { appendDisc, appendRibbon } from './strokes';
+import { appendConvexPolygon, appendDisc, appendRibbon } from './strokes';
 
 const DEGREE = Math.PI / 180;
 const DOUBLE_HEAD_MIN_ANGLE = 135 * DEGREE;
@@ -19,7 +21,7 @@ const SWEEP_TO_ANGLE_RATIO = 1.25;
 const ARC_SEGMENT_COUNT = 20;
 // A higher exponent follows the corners between a layer's sides more tightly.
 const CORNER_EXPONENT = 6;
-// Inradius over circumradius. A square has 0.707; a narrower section gets a circular arc.
+// Inradius over circumradius. A tapered layer with a narrower section gets a circular arc.
 const MIN_SECTION_ROUNDNESS = 0.68;
 const CIRCLE_TO_RING_RATIO = 0.8;
 // Leaves room for the head around a small tip. A part of the shape's radius.
@@ -35,6 +37,24 @@ const OUTLINE_WIDTH = 0.36;
 const HEAD_LENGTH = 2.9;
 const HEAD_HALF_WIDTH = 1.6;
 const HEAD_SPACING = 2.7;
+const HEAD_CORNER_RATIO = 0.8;
+const HEAD_CORNER_SEGMENT_COUNT = 3;
+
+// A head points along x, with its tip at the origin.
+const HEAD_POLYGON = [
+  [0, 0],
+  [-HEAD_LENGTH, HEAD_HALF_WIDTH],
+  [-HEAD_LENGTH, -HEAD_HALF_WIDTH],
+];
+const OUTLINE_PASS = {
+  width: 1 + 2 * OUTLINE_WIDTH,
+  headPolygon: flattenCorners(
+    createStickerCorners(HEAD_POLYGON, -OUTLINE_WIDTH, HEAD_CORNER_RATIO),
+    HEAD_CORNER_SEGMENT_COUNT,
+  ),
+  z: 0,
+};
+const FILL_PASS = { width: 1, headPolygon: HEAD_POLYGON, z: 1 };
 
 /**
  * Returns a function from a direction to the arc's distance from the centre of `ring`. That is a
@@ -42,14 +62,15 @@ const HEAD_SPACING = 2.7;
  */
 function createArcDistanceGetter(ring, { axis, sidePlanes, arrowOffset }, minDistance) {
   if (arrowOffset) return () => getLength(arrowOffset);
-  const sides = sidePlanes.map(({ normal, maxOffset }) => ({
+  const sides = sidePlanes.map(({ normal, meanOffset }) => ({
     normal,
-    clearance: maxOffset - getDotProduct(normal, ring.center),
+    clearance: meanOffset - getDotProduct(normal, ring.center),
   }));
   const inradius = Math.min(
     ...sides.map(({ normal, clearance }) => clearance / getLength(getCrossProduct(normal, axis))),
   );
-  if (inradius < Math.max(minDistance, MIN_SECTION_ROUNDNESS * ring.radius)) {
+  const isTapered = sides.some(({ normal }) => Math.abs(getDotProduct(normal, axis)) > EPSILON);
+  if (isTapered && inradius < Math.max(minDistance, MIN_SECTION_ROUNDNESS * ring.radius)) {
     return () => Math.max(minDistance, CIRCLE_TO_RING_RATIO * ring.radius);
   }
   return (direction) => {
@@ -116,31 +137,33 @@ function trimCurve(points, length) {
   return points.slice(0, 2);
 }
 
-/** Returns the triangle whose tip is the last point of `curve`. */
+/** Returns a head whose `tip` is the last point of `curve`, and its unit `direction`. */
 function createHead(curve, shaftWidth) {
   const tip = curve[curve.length - 1];
-  const [baseX, baseY] = trimCurve(curve, HEAD_LENGTH * shaftWidth).pop();
-  const sideX = ((baseY - tip[1]) * HEAD_HALF_WIDTH) / HEAD_LENGTH;
-  const sideY = ((tip[0] - baseX) * HEAD_HALF_WIDTH) / HEAD_LENGTH;
-  return [tip, [baseX + sideX, baseY + sideY], [baseX - sideX, baseY - sideY]];
+  const base = trimCurve(curve, HEAD_LENGTH * shaftWidth).pop();
+  const dx = tip[0] - base[0];
+  const dy = tip[1] - base[1];
+  const length = Math.hypot(dx, dy) || 1;
+  return { tip, direction: [dx / length, dy / length] };
 }
 
-/** Appends the arrow's triangles, grown by `margin` on every side. */
-function appendArrow(vertices, { shaft, heads, shaftWidth }, margin, z) {
-  appendRibbon(vertices, shaft, shaftWidth + 2 * margin, z);
-  appendDisc(vertices, shaft[0], shaftWidth / 2 + margin, z);
-  for (const head of heads) {
-    head.forEach((corner) => vertices.push(corner[0], corner[1], z));
-    if (margin === 0) continue;
-    head.forEach((corner, index) => {
-      appendDisc(vertices, corner, margin, z);
-      appendRibbon(vertices, [corner, head[(index + 1) % head.length]], 2 * margin, z);
-    });
+/** Appends one pass of an arrow: its outline or its fill. */
+function appendArrow(vertices, { shaft, heads, shaftWidth }, { width, headPolygon, z }) {
+  appendRibbon(vertices, shaft, width * shaftWidth, z);
+  appendDisc(vertices, shaft[0], (width * shaftWidth) / 2, z);
+  for (const { tip, direction } of heads) {
+    const dx = direction[0] * shaftWidth;
+    const dy = direction[1] * shaftWidth;
+    const points = headPolygon.map((point) => [
+      tip[0] + point[0] * dx - point[1] * dy,
+      tip[1] + point[0] * dy + point[1] * dx,
+    ]);
+    appendConvexPolygon(vertices, points, z);
   }
 }
 
-/** Returns triangles as x, y, z triples: first the outlines (z = 0), then the fills (z = 1). */
-export function createArrowVertices(layers, view) {
+/** Appends the arrows of `layers` to a vertex list: first the outlines, then the fills. */
+export function appendArrows(vertices, layers, view) {
   const spacingOnScreen = (layers.spacing / view.radius) * SPHERE_RATIO;
   const shaftWidth = Math.min(
     MAX_SHAFT_WIDTH,
@@ -154,8 +177,6 @@ export function createArrowVertices(layers, view) {
     ),
   }));
 
-  const vertices = [];
-  arrows.forEach((arrow) => appendArrow(vertices, arrow, OUTLINE_WIDTH * shaftWidth, 0));
-  arrows.forEach((arrow) => appendArrow(vertices, arrow, 0, 1));
-  return vertices;
+  arrows.forEach((arrow) => appendArrow(vertices, arrow, OUTLINE_PASS));
+  arrows.forEach((arrow) => appendArrow(vertices, arrow, FILL_PASS));
 }

@@ -1,59 +1,70 @@
 import { ShapeUtils, Vector2 } from 'three';
 import { createPoseTransform } from '../puzzles/geometry/pose';
-import { createStickerOutline, flattenPolygon, getPolygonNormal } from './planes';
-import { flattenCorners, isConvex } from './polygons';
+import { createStickerOutline, flattenPolygon, getPolygonNormal, isConvex } from './planes';
+import { flattenCorners } from './polygons';
 
 // Stickers lie this part of the shape's radius above the body, to pass the depth test.
 const STICKER_ELEVATION = 0.002;
 
 const meshesByPiece = new WeakMap();
 
-/** Returns the vertex indices of the triangles that fill a counter-clockwise 2D polygon. */
-function triangulatePolygon(points) {
-  if (!isConvex(points)) {
-    const contour = points.map(([x, y]) => new Vector2(x, y));
-    return ShapeUtils.triangulateShape(contour, []).flat();
+/** Appends the vertex indices of the triangles that fill a counter-clockwise polygon. */
+function appendTriangleIndices(indices, firstVertex, polygon, normal, isConvexPolygon) {
+  if (isConvexPolygon) {
+    for (let index = 2; index < polygon.length; index++) {
+      indices.push(firstVertex, firstVertex + index - 1, firstVertex + index);
+    }
+    return;
   }
-  const indices = [];
-  for (let index = 2; index < points.length; index++) indices.push(0, index - 1, index);
-  return indices;
+  const contour = flattenPolygon(polygon, normal).points.map(([x, y]) => new Vector2(x, y));
+  for (const [a, b, c] of ShapeUtils.triangulateShape(contour, [])) {
+    indices.push(firstVertex + a, firstVertex + b, firstVertex + c);
+  }
 }
 
 function triangulatePiece(piece, shape) {
-  const positions = [];
-  const normals = [];
-  const indices = [];
   const elevation = shape.radius * STICKER_ELEVATION;
-  const getVertexCount = () => positions.length / 3;
-
-  function addPolygon(vertices, points, normal) {
-    const firstVertex = getVertexCount();
-    for (const index of triangulatePolygon(points)) indices.push(firstVertex + index);
-    for (const vertex of vertices) {
-      positions.push(vertex[0], vertex[1], vertex[2]);
-      normals.push(normal[0], normal[1], normal[2]);
-    }
-  }
-
-  function addSticker(sticker) {
-    const { corners, center, inradius, toSpace } = createStickerOutline(sticker, shape, elevation);
-    const outline = flattenCorners(corners);
-    const firstVertex = getVertexCount();
-    addPolygon(outline.map(toSpace), outline, sticker.normal);
-    return { firstVertex, endVertex: getVertexCount(), center: toSpace(center), inradius };
-  }
-
-  for (const polygon of piece.bodyPolygons) {
+  const bodyParts = piece.bodyPolygons.map((polygon) => {
     const normal = getPolygonNormal(polygon);
-    addPolygon(polygon, flattenPolygon(polygon, normal).points, normal);
+    return { polygon, normal, isConvexPolygon: isConvex(polygon, normal) };
+  });
+  const stickerParts = piece.stickers.map((sticker) => {
+    const { corners, center, inradius, toSpace } = createStickerOutline(sticker, shape, elevation);
+    return {
+      polygon: flattenCorners(corners).map(toSpace),
+      normal: sticker.normal,
+      // Rounding keeps a polygon convex, and the original has far fewer vertices to test.
+      isConvexPolygon: isConvex(sticker.polygon, sticker.normal),
+      center: toSpace(center),
+      inradius,
+    };
+  });
+
+  const parts = bodyParts.concat(stickerParts);
+  const positions = new Float32Array(3 * parts.reduce((sum, part) => sum + part.polygon.length, 0));
+  const normals = new Float32Array(positions.length);
+  const indices = [];
+  let vertexCount = 0;
+
+  function addPart({ polygon, normal, isConvexPolygon, center, inradius }) {
+    const firstVertex = vertexCount;
+    appendTriangleIndices(indices, firstVertex, polygon, normal, isConvexPolygon);
+    for (let index = 0; index < polygon.length; index++) {
+      const vertex = polygon[index];
+      const offset = 3 * (firstVertex + index);
+      positions[offset] = vertex[0];
+      positions[offset + 1] = vertex[1];
+      positions[offset + 2] = vertex[2];
+      normals[offset] = normal[0];
+      normals[offset + 1] = normal[1];
+      normals[offset + 2] = normal[2];
+    }
+    vertexCount += polygon.length;
+    return { firstVertex, endVertex: vertexCount, center, inradius };
   }
-  const stickerRanges = piece.stickers.map(addSticker);
-  return {
-    positions: new Float32Array(positions),
-    normals: new Float32Array(normals),
-    indices,
-    stickerRanges,
-  };
+
+  bodyParts.forEach(addPart);
+  return { positions, normals, indices, stickerRanges: stickerParts.map(addPart) };
 }
 
 /** Applies a pose to a flat array of x, y, z triples, without an allocation per vertex. */

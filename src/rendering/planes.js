@@ -4,6 +4,7 @@ import { createStickerCorners, measurePolygon, getDefaultInset } from './polygon
 // Keeps the gap around a very large sticker in proportion. A part of the shape's radius.
 const MAX_INSET_RATIO = 0.03;
 const EPSILON = 1e-6;
+const CONVEXITY_TOLERANCE = 1e-9;
 
 /** Returns the unit normal of a counter-clockwise polygon, convex or not (Newell's method). */
 export function getPolygonNormal(polygon) {
@@ -18,6 +19,28 @@ export function getPolygonNormal(polygon) {
     z += (start[0] - end[0]) * (start[1] + end[1]);
   }
   return normalizeVector([x, y, z]);
+}
+
+/** Tests whether a polygon that is counter-clockwise about `normal` has no reflex vertex. */
+export function isConvex(polygon, normal) {
+  const count = polygon.length;
+  for (let index = 0; index < count; index++) {
+    const a = polygon[index];
+    const b = polygon[(index + 1) % count];
+    const c = polygon[(index + 2) % count];
+    const ux = b[0] - a[0];
+    const uy = b[1] - a[1];
+    const uz = b[2] - a[2];
+    const vx = c[0] - b[0];
+    const vy = c[1] - b[1];
+    const vz = c[2] - b[2];
+    const turn =
+      normal[0] * (uy * vz - uz * vy) +
+      normal[1] * (uz * vx - ux * vz) +
+      normal[2] * (ux * vy - uy * vx);
+    if (turn < -CONVEXITY_TOLERANCE) return false;
+  }
+  return true;
 }
 
 /**
@@ -54,16 +77,31 @@ export function createStickerOutline({ polygon, normal }, shape, elevation) {
   return { corners, center, inradius, toSpace };
 }
 
-/** Returns `{ normal, minOffset, maxOffset }` for each distinct normal of `stickers`. */
+function findPlane(planes, normal) {
+  for (let index = 0; index < planes.length; index++) {
+    const other = planes[index].normal;
+    const cosine = other[0] * normal[0] + other[1] * normal[1] + other[2] * normal[2];
+    if (cosine > 1 - EPSILON) return planes[index];
+  }
+  return null;
+}
+
+/** Returns `{ normal, minOffset, maxOffset, meanOffset }` for each distinct normal of `stickers`. */
 export function getStickerPlanes(stickers) {
   const planes = [];
-  const dotProduct = getDotProduct;
-  for (const { polygon, normal } of stickers) {
-    const offset = dotProduct(polygon[0], normal);
-    const plane = planes.find((other) => dotProduct(other.normal, normal) > 1 - EPSILON);
-    if (!plane) planes.push({ normal, minOffset: offset, maxOffset: offset });
-    else if (offset < plane.minOffset) plane.minOffset = offset;
-    else if (offset > plane.maxOffset) plane.maxOffset = offset;
+  for (let index = 0; index < stickers.length; index++) {
+    const { polygon, normal } = stickers[index];
+    const offset =
+      polygon[0][0] * normal[0] + polygon[0][1] * normal[1] + polygon[0][2] * normal[2];
+    const plane = findPlane(planes, normal);
+    if (!plane) {
+      planes.push({ normal, minOffset: offset, maxOffset: offset, meanOffset: offset, count: 1 });
+      continue;
+    }
+    if (offset < plane.minOffset) plane.minOffset = offset;
+    if (offset > plane.maxOffset) plane.maxOffset = offset;
+    plane.count++;
+    plane.meanOffset += (offset - plane.meanOffset) / plane.count;
   }
   return planes;
 }

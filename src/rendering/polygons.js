@@ -93,16 +93,17 @@ export function createStickerCorners(points, inset, cornerRatio = CORNER_RATIO) 
 }
 
 /** Returns the corners of `createStickerCorners` as a polygon. */
-export function flattenCorners(corners) {
+export function flattenCorners(corners, segmentCount = CORNER_SEGMENT_COUNT) {
   const points = [];
-  for (const corner of corners) {
+  for (let index = 0; index < corners.length; index++) {
+    const corner = corners[index];
     const start = corner[0];
     points.push(start);
     if (corner.length === 1) continue;
     const control = corner[1];
     const end = corner[2];
-    for (let step = 1; step <= CORNER_SEGMENT_COUNT; step++) {
-      const t = step / CORNER_SEGMENT_COUNT;
+    for (let step = 1; step <= segmentCount; step++) {
+      const t = step / segmentCount;
       const startWeight = (1 - t) * (1 - t);
       const controlWeight = 2 * t * (1 - t);
       points.push([
@@ -162,18 +163,6 @@ export function containsPoint(points, [x, y]) {
     if (x < crossingX) isInside = !isInside;
   });
   return isInside;
-}
-
-/** Tests whether a counter-clockwise polygon, with y up, has no reflex vertex. */
-export function isConvex(points) {
-  const count = points.length;
-  for (let index = 0; index < count; index++) {
-    const a = points[index];
-    const b = points[(index + 1) % count];
-    const c = points[(index + 2) % count];
-    if ((b[0] - a[0]) * (c[1] - b[1]) - (b[1] - a[1]) * (c[0] - b[0]) < -EPSILON) return false;
-  }
-  return true;
 }
 
 /** Returns `{ d, fill }` for each distinct fill of `items`, since every SVG shape is a native view. */

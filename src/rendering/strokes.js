@@ -1,46 +1,65 @@
 const JOIN_SEGMENT_COUNT = 8;
-const JOIN_DIRECTIONS = Array.from({ length: JOIN_SEGMENT_COUNT + 1 }, (_, index) => {
+const JOIN_DIRECTIONS = Array.from({ length: JOIN_SEGMENT_COUNT }, (_, index) => {
   const angle = (2 * Math.PI * index) / JOIN_SEGMENT_COUNT;
   return [Math.cos(angle), Math.sin(angle)];
 });
 
-// Each function appends counter-clockwise triangles to `vertices` as x, y, z triples.
+/**
+ * Returns a list that writes x, y, z triples to `values`, an array or a typed array. The functions
+ * below append counter-clockwise triangles to it.
+ */
+export function createVertexList(values = []) {
+  return { values, count: 0 };
+}
 
-export function appendDisc(vertices, center, radius, z) {
-  const x = center[0];
-  const y = center[1];
-  for (let index = 0; index < JOIN_SEGMENT_COUNT; index++) {
-    const start = JOIN_DIRECTIONS[index];
-    const end = JOIN_DIRECTIONS[index + 1];
-    vertices.push(x, y, z, x + start[0] * radius, y + start[1] * radius, z);
-    vertices.push(x + end[0] * radius, y + end[1] * radius, z);
+function appendTriangle(vertices, first, second, third, z) {
+  const { values } = vertices;
+  const offset = 3 * vertices.count;
+  values[offset] = first[0];
+  values[offset + 1] = first[1];
+  values[offset + 2] = z;
+  values[offset + 3] = second[0];
+  values[offset + 4] = second[1];
+  values[offset + 5] = z;
+  values[offset + 6] = third[0];
+  values[offset + 7] = third[1];
+  values[offset + 8] = z;
+  vertices.count += 3;
+}
+
+export function appendConvexPolygon(vertices, points, z) {
+  for (let index = 2; index < points.length; index++) {
+    appendTriangle(vertices, points[0], points[index - 1], points[index], z);
   }
 }
 
-/** Returns the left-hand normal of the line from `start` to `end`, with the given `length`. */
-function getLineNormal(start, end, length) {
-  const dx = end[0] - start[0];
-  const dy = end[1] - start[1];
-  const factor = length / (Math.sqrt(dx * dx + dy * dy) || 1);
-  return [-dy * factor, dx * factor];
+export function appendDisc(vertices, center, radius, z) {
+  const points = JOIN_DIRECTIONS.map((direction) => [
+    center[0] + direction[0] * radius,
+    center[1] + direction[1] * radius,
+  ]);
+  appendConvexPolygon(vertices, points, z);
 }
 
 /** Appends a band of `width` along a smooth curve, with flat ends. */
 export function appendRibbon(vertices, points, width, z) {
-  let previous = null;
+  let previousLeft;
+  let previousRight;
   for (let index = 0; index < points.length; index++) {
     const point = points[index];
-    const normal = getLineNormal(points[index - 1] ?? point, points[index + 1] ?? point, width / 2);
-    const leftX = point[0] + normal[0];
-    const leftY = point[1] + normal[1];
-    const rightX = point[0] - normal[0];
-    const rightY = point[1] - normal[1];
-    if (previous) {
-      vertices.push(previous.leftX, previous.leftY, z, previous.rightX, previous.rightY, z);
-      vertices.push(rightX, rightY, z, previous.leftX, previous.leftY, z);
-      vertices.push(rightX, rightY, z, leftX, leftY, z);
+    const start = index > 0 ? points[index - 1] : point;
+    const end = points[index + 1] ?? point;
+    const dx = end[0] - start[0];
+    const dy = end[1] - start[1];
+    const factor = width / 2 / (Math.sqrt(dx * dx + dy * dy) || 1);
+    const left = [point[0] - dy * factor, point[1] + dx * factor];
+    const right = [point[0] + dy * factor, point[1] - dx * factor];
+    if (index > 0) {
+      appendTriangle(vertices, previousLeft, previousRight, right, z);
+      appendTriangle(vertices, previousLeft, right, left, z);
     }
-    previous = { leftX, leftY, rightX, rightY };
+    previousLeft = left;
+    previousRight = right;
   }
 }
 

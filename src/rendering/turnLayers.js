@@ -15,49 +15,65 @@ const SIDE_MAX_COSINE = 0.95;
 const LAYER_COUNT_TOLERANCE = 0.75;
 const EPSILON = 1e-6;
 
+// A whole-cube rotation of a 7x7 passes 294 stickers through these loops within one frame, so they
+// use indices and allocate little: iterators and destructuring are slow on Hermes.
+
 /** Returns the stickers of `pieces` that go round `axis` rather than face along it. */
 function getSideStickers(pieces, [axisX, axisY, axisZ]) {
-  const stickers = [];
-  for (const piece of pieces) {
-    for (const sticker of piece.stickers) {
-      const { normal } = sticker;
+  const sideStickers = [];
+  for (let pieceIndex = 0; pieceIndex < pieces.length; pieceIndex++) {
+    const { stickers } = pieces[pieceIndex];
+    for (let index = 0; index < stickers.length; index++) {
+      const { normal } = stickers[index];
       const cosine = normal[0] * axisX + normal[1] * axisY + normal[2] * axisZ;
-      if (cosine < SIDE_MAX_COSINE && cosine > -SIDE_MAX_COSINE) stickers.push(sticker);
+      if (cosine < SIDE_MAX_COSINE && cosine > -SIDE_MAX_COSINE) sideStickers.push(stickers[index]);
     }
   }
-  return stickers;
+  return sideStickers;
 }
 
-/** Returns each polygon with the heights of its vertices along `axis`. */
-function measureHeights(polygons, [axisX, axisY, axisZ]) {
-  return polygons.map((polygon) => {
-    const heights = [];
+/**
+ * Returns `sides`, each polygon with its `min` and `max` height along `axis`, and over all of them
+ * `minHeight`, `maxHeight`, the `meanHeight` of their middles and the `maxSideDepth` of one.
+ */
+function measureSides(polygons, [axisX, axisY, axisZ]) {
+  let minHeight = Infinity;
+  let maxHeight = -Infinity;
+  let heightSum = 0;
+  let maxSideDepth = EPSILON;
+  const sides = polygons.map((polygon) => {
     let min = Infinity;
     let max = -Infinity;
     for (let index = 0; index < polygon.length; index++) {
       const vertex = polygon[index];
       const height = vertex[0] * axisX + vertex[1] * axisY + vertex[2] * axisZ;
-      heights.push(height);
       if (height < min) min = height;
       if (height > max) max = height;
     }
-    return { polygon, heights, min, max };
+    if (min < minHeight) minHeight = min;
+    if (max > maxHeight) maxHeight = max;
+    if (max - min > maxSideDepth) maxSideDepth = max - min;
+    heightSum += (min + max) / 2;
+    return { polygon, min, max };
   });
+  return { sides, minHeight, maxHeight, meanHeight: heightSum / sides.length, maxSideDepth };
 }
 
-/** Returns the distance from `center` to the farthest point of the cross-section at `height`. */
-function measureSectionRadius(sides, height, center) {
+/** Returns the distance from `center` to the farthest point of the cross-section through it. */
+function measureSectionRadius(sides, axis, center) {
+  const [axisX, axisY, axisZ] = axis;
+  const height = getDotProduct(center, axis);
   let maxSquaredDistance = 0;
-  for (const { polygon, heights, min, max } of sides) {
+  for (let sideIndex = 0; sideIndex < sides.length; sideIndex++) {
+    const { polygon, min, max } = sides[sideIndex];
     if (min > height + EPSILON || max < height - EPSILON) continue;
     for (let index = 0; index < polygon.length; index++) {
-      const nextIndex = (index + 1) % polygon.length;
-      const startOffset = heights[index] - height;
-      const endOffset = heights[nextIndex] - height;
+      const start = polygon[index];
+      const end = polygon[(index + 1) % polygon.length];
+      const startOffset = start[0] * axisX + start[1] * axisY + start[2] * axisZ - height;
+      const endOffset = end[0] * axisX + end[1] * axisY + end[2] * axisZ - height;
       if (startOffset * endOffset > EPSILON * EPSILON) continue;
       const fraction = startOffset / (startOffset - endOffset || 1);
-      const start = polygon[index];
-      const end = polygon[nextIndex];
       const x = start[0] + (end[0] - start[0]) * fraction - center[0];
       const y = start[1] + (end[1] - start[1]) * fraction - center[1];
       const z = start[2] + (end[2] - start[2]) * fraction - center[2];
@@ -72,12 +88,16 @@ function measureSectionRadius(sides, height, center) {
  * Describes a move as a unit `axis`, an `angle`, and one ring `{ center, radius }` around each
  * turning layer, or three spread across the layers if there are more. `spacing` is the distance
  * between rings; `sidePlanes` are the planes of the layers' outer sides. A motion's optional
- * `arrowOffset` is the vector from its axis to the middle of its arrow.
+ * `arrowOffset` is the vector from its axis to the middle of its arrow, and its optional
+ * `arrowRing` replaces the measured rings.
  */
 export function measureTurnLayers(shape, motions) {
   const { axis: rotationAxis, angle, origin } = getMainRotation(motions);
   const axis = normalizeVector(rotationAxis);
-  const { pieceIndices, arrowOffset } = motions[0];
+  const { pieceIndices, arrowOffset, arrowRing } = motions[0];
+  if (arrowRing) {
+    return { axis, angle, rings: [arrowRing], spacing: arrowRing.radius, sidePlanes: [] };
+  }
   const pieces = pieceIndices.map((index) => shape.pieces[index]);
   const sideStickers = getSideStickers(pieces, axis);
   // A flat piece, such as a clock's hand, has no side stickers.
@@ -85,12 +105,10 @@ export function measureTurnLayers(shape, motions) {
     sideStickers.length > 0
       ? sideStickers.map((sticker) => sticker.polygon)
       : pieces.flatMap((piece) => piece.bodyPolygons);
-  const sides = measureHeights(polygons, axis);
+  const { sides, minHeight, maxHeight, meanHeight, maxSideDepth } = measureSides(polygons, axis);
 
-  const minHeight = Math.min(...sides.map((side) => side.min));
-  const depth = Math.max(...sides.map((side) => side.max)) - minHeight;
-  const layerDepth = Math.max(EPSILON, ...sides.map((side) => side.max - side.min));
-  const layerCount = Math.max(1, Math.ceil(depth / layerDepth - LAYER_COUNT_TOLERANCE));
+  const depth = maxHeight - minHeight;
+  const layerCount = Math.max(1, Math.ceil(depth / maxSideDepth - LAYER_COUNT_TOLERANCE));
   const ringCount = Math.min(layerCount, MAX_RING_COUNT);
   const margin = depth / layerCount / 2;
   const ringSpacing = ringCount === 1 ? depth : (depth - 2 * margin) / (ringCount - 1);
@@ -98,9 +116,10 @@ export function measureTurnLayers(shape, motions) {
 
   const axisBase = subtractVectors(origin, scaleVector(axis, getDotProduct(origin, axis)));
   const rings = Array.from({ length: ringCount }, (_, index) => {
-    const height = minHeight + margin + index * ringSpacing;
+    // The mean keeps a single ring on the layer when a few pieces stand far out of it.
+    const height = ringCount === 1 ? meanHeight : minHeight + margin + index * ringSpacing;
     const center = addVectors(axisBase, scaleVector(axis, height));
-    return { center, radius: measureSectionRadius(sides, height, center) };
+    return { center, radius: measureSectionRadius(sides, axis, center) };
   });
   return { axis, angle, rings, spacing, arrowOffset, sidePlanes: getStickerPlanes(sideStickers) };
 }

@@ -16,11 +16,14 @@ import {
   createSkewbNotation,
 } from '../notation/axisNotation';
 import { createCubeNotation } from '../notation/cubeNotation';
+import { splitMove } from '../notation/suffixes';
 import { checkCornerTwist, checkEdgeFlip, checkEvenOrbits } from '../validation/invariants';
 import { checkSkewbTwist } from '../validation/skewbTwist';
 
 /** Shows all four faces that solutions turn. */
 const DIAMOND_VIEW = { yaw: -0.2, pitch: 0.62 };
+/** The arrow's radius over the puzzle's. A face's inscribed circle has 0.41. */
+const DIAMOND_ARROW_RATIO = 0.36;
 
 /** `createOverrides(puzzle)` returns the members that differ from those of the geometry engine. */
 function createEntry(definition, createNotation, invariants, createOverrides = () => ({})) {
@@ -32,9 +35,16 @@ function createEntry(definition, createNotation, invariants, createOverrides = (
 }
 
 /** A Diamond is entered one face at a time, but turned with a corner towards the user. */
-function createDiamondOverrides({ geometry, describeHold }) {
+function createDiamondOverrides({ geometry, describeHold, getMotions }) {
+  // The turning half includes parts of six other faces, so the arrow lies on the named one.
+  const getFaceMotions = memoize((move) => {
+    const { center } = geometry.facesByCode[splitMove(move).block];
+    const arrowRing = { center, radius: DIAMOND_ARROW_RATIO * geometry.radius };
+    return getMotions(null, move).map((motion) => ({ ...motion, arrowRing }));
+  });
   return {
     defaultView: DIAMOND_VIEW,
+    getMotions: (state, move) => getFaceMotions(move),
     describeHold: (state, palette, faceCode) =>
       faceCode
         ? describeHold(state, palette, faceCode)

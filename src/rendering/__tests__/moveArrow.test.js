@@ -1,7 +1,8 @@
 import { getPuzzle } from '../../puzzles/catalog';
-import { createArrowVertices, getArrowArcs } from '../moveArrow';
+import { appendArrows, getArrowArcs } from '../moveArrow';
 import { containsPoint } from '../polygons';
 import { createOrientation, createProjection } from '../projection';
+import { createVertexList } from '../strokes';
 import { measureTurnLayers } from '../turnLayers';
 
 const cube = getPuzzle('333');
@@ -52,7 +53,11 @@ it.each([
 });
 
 it('adds a second head for a half turn', () => {
-  const countVertices = (move) => createArrowVertices(getLayers(move), view).length;
+  function countVertices(move) {
+    const vertices = createVertexList();
+    appendArrows(vertices, getLayers(move), view);
+    return vertices.count;
+  }
 
   expect(countVertices('R2')).toBeGreaterThan(countVertices('R'));
 });
