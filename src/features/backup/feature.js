@@ -1,1 +1,3 @@
-export const backupFeature = { screens: {} };
+import BackupScreen from './BackupScreen';
+
+export const backupFeature = { screens: { Backup: { component: BackupScreen } } };

@@ -29,7 +29,7 @@ export const csTimerCsvFormat = {
     'This format names no puzzle or time zone, so dates are read in this phone’s zone. Split times are not imported.',
   ],
   columns: { number: 'No.', time: 'Time', note: 'Comment', scramble: 'Scramble', date: 'Date' },
-  requiredColumns: ['number', 'time', 'date'],
+  requiredColumns: ['number', 'time', 'scramble', 'date'],
   readRows: (table) => readCsvRows({ ...table, text: quoteBareNotes(table.text) }),
   readSolve: (row) => readResult(row.time),
   describeSession: () => ({ puzzleId: null, name: 'csTimer' }),

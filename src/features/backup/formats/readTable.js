@@ -4,14 +4,14 @@ import { inferDateOrder, needsDateOrder, parseDateText } from './dateText';
 import { findTable } from './findTable';
 import { createSolveCollector, READING_PROGRESS } from './solveCollector';
 
-const MISSING_DATE_PATTERN = /^(?:N\/A)?$/i;
+// csTimer's text for a solve without a date. An empty date is an error, as in a row of totals.
+const MISSING_DATE_PATTERN = /^N\/A$/i;
 
 /** Returns the text of each field, which is empty where the row or the table lacks it. */
 function createRow(cells, columns) {
   const row = {};
   columns.forEach(({ field, index }) => {
-    const cell = cells[index] ?? '';
-    row[field] = field === 'note' ? cell : cell.trim();
+    row[field] = cells[index]?.trim() ?? '';
   });
   return row;
 }

@@ -12,6 +12,8 @@ const CATEGORY_PLACEHOLDER_CODE = '10';
 const MULTI_BLIND_CODE = '333mbld';
 // The Cubic Timer fork has events as puzzles, such as "333oh".
 const EVENT_PATTERN = /^\d{3}([a-z]+)$/i;
+const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const MIN_EPOCH_SECONDS = Date.UTC(2000, 0) / 1000;
 const DEFAULT_NAME = 'Twisty Timer';
 
 const BACKUP_PENALTIES = new Map([
@@ -58,6 +60,16 @@ function* readUnescapedRows({ text, headings }) {
   yield { rows: splitRecord(recordLines, headings.length), fraction: 1 };
 }
 
+/** Returns undefined for a date that is not a number, which is then read as text. */
+function parseEpochMs(text) {
+  const value = parseInteger(text);
+  if (value === null && EXPONENT_PATTERN.test(text)) {
+    throw new RowError(`A spreadsheet has rounded the date to ${text}. Use the original backup.`);
+  }
+  if (value === null || value < MIN_EPOCH_SECONDS) return undefined;
+  return value < MIN_EPOCH_SECONDS * 1000 ? value * 1000 : value;
+}
+
 function readBackupSolve(row) {
   if (row.penalty === CATEGORY_PLACEHOLDER_CODE) {
     throw new RowError('This marks a category, and is not a solve.');
@@ -72,7 +84,7 @@ function readBackupSolve(row) {
     sessionKey: `${row.puzzle}\n${row.category}`.toLowerCase(),
     ms: penalty === 'plus2' ? ms - PLUS_TWO_MS : ms,
     penalty,
-    dateMs: parseInteger(row.date) ?? undefined,
+    dateMs: parseEpochMs(row.date),
   };
 }
 
