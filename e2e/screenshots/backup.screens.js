@@ -31,6 +31,7 @@ test('import', async ({ page, captureScreen }) => {
   await expect(page.getByText('Check the import')).toBeVisible();
   await captureScreen('backup-preview');
   await tapButton(page, 'Choose the puzzle');
+  await page.getByRole('button', { name: 'Square-1' }).locator('svg').waitFor();
   await captureScreen('backup-puzzle-choice');
   await tapButton(page, 'Leave this session out');
   await tapButton(page, 'Import 4 solves');

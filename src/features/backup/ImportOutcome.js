@@ -52,7 +52,7 @@ export default function ImportOutcome({ importing }) {
       title={isBackup ? 'Backup restored' : addedText}
       message={
         isBackup
-          ? `${addedText}, along with your progress and settings.`
+          ? `Your progress and settings are here. ${timeCount > 0 ? addedText : 'It had no new solves'}.`
           : 'Your records and streak now include them.'
       }
       actions={

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createPickedFile } from '../../../__tests__/support/testFiles';
@@ -10,8 +10,12 @@ const TIMEOUT = { timeout: 20000 };
 const HISTORY = { sessions: [SESSION], times: createEntries([10, 11]) };
 
 const findText = (text) => screen.findByText(text, {}, TIMEOUT);
-const pressText = async (text) => fireEvent.press(await findText(text));
 const createFixtureFile = (name) => createPickedFile(name, readFixture(name));
+
+async function pressText(text) {
+  const element = await findText(text);
+  await act(async () => fireEvent.press(element));
+}
 
 async function openBackup(documents) {
   const services = await renderApp({ route: 'Backup', documents });

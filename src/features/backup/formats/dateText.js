@@ -8,6 +8,8 @@ const NAME_AND_DAY_PATTERN = /^([a-z]{3})[a-z]*[. ]+(\d\d?)[, ]+(\d{4})(.*)$/i;
 const CLOCK_PATTERN =
   /^(?:[T,\s]+(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*([ap]m)?\s*(Z|UTC|GMT|([+-])(\d\d):?(\d\d)?)?)?$/i;
 const MONTH_COUNT = 12;
+const MINUTE_MS = 60 * 1000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function getMonthNumber(name) {
   return MONTH_NAMES.indexOf(name.toLowerCase()) + 1;
@@ -50,8 +52,32 @@ function isCalendarDay(year, monthIndex, day) {
   return monthIndex >= 0 && monthIndex < MONTH_COUNT && isInMonth;
 }
 
+/**
+ * Returns `toEpochMs(wallClockMs)`, which reads the UTC fields of `wallClockMs` as local time. A
+ * zone look-up is slow on Hermes, so it is done per day, except on a day when the clocks change.
+ */
+export function createLocalTimeConverter() {
+  const offsetsByDay = new Map();
+
+  function findOffsetMs(wallClockMs) {
+    const date = new Date(wallClockMs);
+    const day = [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()];
+    return new Date(...day, 0, 0, 0, wallClockMs % DAY_MS).getTime() - wallClockMs;
+  }
+
+  return function toEpochMs(wallClockMs) {
+    const dayStartMs = wallClockMs - (wallClockMs % DAY_MS);
+    if (!offsetsByDay.has(dayStartMs)) {
+      const offsetMs = findOffsetMs(dayStartMs);
+      const isConstant = offsetMs === findOffsetMs(dayStartMs + DAY_MS - 1);
+      offsetsByDay.set(dayStartMs, isConstant ? offsetMs : null);
+    }
+    return wallClockMs + (offsetsByDay.get(dayStartMs) ?? findOffsetMs(wallClockMs));
+  };
+}
+
 /** Returns the epoch milliseconds of `text`, in local time unless it has a zone. Throws a RowError. */
-export function parseDateText(text, dateOrder) {
+export function parseDateText(text, { dateOrder, toEpochMs }) {
   const date = splitDate(text, dateOrder);
   const clock = date && CLOCK_PATTERN.exec(date[3]);
   if (!clock) throw createFieldError('date', text);
@@ -67,8 +93,8 @@ export function parseDateText(text, dateOrder) {
   if (!isCalendarDay(year, monthIndex, day) || clockHours > 23 || minutes > 59 || seconds > 59) {
     throw createFieldError('date', text);
   }
-  if (!clock[6]) return new Date(year, monthIndex, day, hours, minutes, seconds, ms).getTime();
-  const offsetMinutes = Number(clock[8] ?? 0) * 60 + Number(clock[9] ?? 0);
-  const utcMinutes = clock[7] === '-' ? minutes + offsetMinutes : minutes - offsetMinutes;
-  return Date.UTC(year, monthIndex, day, hours, utcMinutes, seconds, ms);
+  const wallClockMs = Date.UTC(year, monthIndex, day, hours, minutes, seconds, ms);
+  if (!clock[6]) return toEpochMs(wallClockMs);
+  const offsetMs = (Number(clock[8] ?? 0) * 60 + Number(clock[9] ?? 0)) * MINUTE_MS;
+  return clock[7] === '-' ? wallClockMs + offsetMs : wallClockMs - offsetMs;
 }

@@ -81,7 +81,7 @@ export function findTable(fileText) {
     const headings = splitHeader(line);
     const missingLists = FORMATS_WITH_HEADER.map((format) => listMissingHeadings(format, headings));
     const format = FORMATS_WITH_HEADER[missingLists.findIndex(({ length }) => length === 0)];
-    missingHeading ??= missingLists.find(({ length }) => length === 1)?.[0];
+    missingHeading ??= missingLists.findLast(({ length }) => length === 1)?.[0];
     if (!format) continue;
     const delimitedText = format.hasOwnRowDelimiter ? searchedText.slice(start) : line;
     return createTable(format, headings, {

@@ -1,6 +1,11 @@
 import { ImportError, RowError } from '../importErrors';
 import { isEmptyRow } from './csvRows';
-import { inferDateOrder, needsDateOrder, parseDateText } from './dateText';
+import {
+  createLocalTimeConverter,
+  inferDateOrder,
+  needsDateOrder,
+  parseDateText,
+} from './dateText';
 import { findTable } from './findTable';
 import { createSolveCollector, READING_PROGRESS } from './solveCollector';
 
@@ -27,21 +32,23 @@ function* findDateOrder(table, ambiguousText) {
   throw new ImportError('ambiguousDate', ambiguousText);
 }
 
-function readSolve(row, format, dateOrder) {
+function readSolve(row, format, dateOptions) {
   const solve = format.readSolve(row);
   solve.scramble ??= row.scramble;
   solve.note ??= row.note ?? '';
-  solve.dateMs ??= MISSING_DATE_PATTERN.test(row.date) ? null : parseDateText(row.date, dateOrder);
+  solve.dateMs ??= MISSING_DATE_PATTERN.test(row.date)
+    ? null
+    : parseDateText(row.date, dateOptions);
   return solve;
 }
 
 /** Steps that return the result of `parseTimerExport` for any format with one solve a row. */
-export function* readTable(text, fileName, chosenDateOrder) {
+export function* readTable(text, fileName, dateOrder) {
   const table = findTable(text);
   const { format, columns, minCellCount } = table;
   const dateIndex = columns.find(({ field }) => field === 'date').index;
   const collector = createSolveCollector();
-  let dateOrder = chosenDateOrder;
+  const dateOptions = { dateOrder, toEpochMs: createLocalTimeConverter() };
   let rowNumber = table.firstRowNumber - 1;
   let isLastRowShort = false;
 
@@ -52,7 +59,7 @@ export function* readTable(text, fileName, chosenDateOrder) {
     try {
       if (cells.length <= dateIndex) throw new RowError('The row is incomplete.');
       const row = createRow(cells, columns);
-      collector.addSolve(readSolve(row, format, dateOrder), () =>
+      collector.addSolve(readSolve(row, format, dateOptions), () =>
         format.describeSession(row, fileName),
       );
     } catch (error) {
@@ -63,8 +70,8 @@ export function* readTable(text, fileName, chosenDateOrder) {
   yield 0;
   for (const { rows, fraction } of format.readRows(table)) {
     const getDateText = (cells) => cells[dateIndex]?.trim() ?? '';
-    const ambiguousText = !dateOrder && rows.map(getDateText).find(needsDateOrder);
-    if (ambiguousText) dateOrder = yield* findDateOrder(table, ambiguousText);
+    const ambiguousText = !dateOptions.dateOrder && rows.map(getDateText).find(needsDateOrder);
+    if (ambiguousText) dateOptions.dateOrder = yield* findDateOrder(table, ambiguousText);
     rows.forEach(addRow);
     yield fraction * READING_PROGRESS;
   }

@@ -12,6 +12,7 @@ const CATEGORY_PLACEHOLDER_CODE = '10';
 const MULTI_BLIND_CODE = '333mbld';
 // The Cubic Timer fork has events as puzzles, such as "333oh".
 const EVENT_PATTERN = /^\d{3}([a-z]+)$/i;
+const EPOCH_PATTERN = /^\d{9,}(?:\.\d+)?$/;
 const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const MIN_EPOCH_SECONDS = Date.UTC(2000, 0) / 1000;
 const DEFAULT_NAME = 'Twisty Timer';
@@ -62,12 +63,12 @@ function* readUnescapedRows({ text, headings }) {
 
 /** Returns undefined for a date that is not a number, which is then read as text. */
 function parseEpochMs(text) {
-  const value = parseInteger(text);
+  const value = EPOCH_PATTERN.test(text) ? Number(text) : parseInteger(text);
   if (value === null && EXPONENT_PATTERN.test(text)) {
     throw new RowError(`A spreadsheet has rounded the date to ${text}. Use the original backup.`);
   }
   if (value === null || value < MIN_EPOCH_SECONDS) return undefined;
-  return value < MIN_EPOCH_SECONDS * 1000 ? value * 1000 : value;
+  return Math.round(value < MIN_EPOCH_SECONDS * 1000 ? value * 1000 : value);
 }
 
 function readBackupSolve(row) {
