@@ -33,10 +33,15 @@ it.each([
   expect(findPhotoProblem(samplePhoto(createPhoto(codes, light)))).toBe(expectedCause);
 });
 
-it('recognizes a face that is photographed again, rotated', () => {
+it('recognizes a face that is photographed again, rotated and darker', () => {
   const samples = createSamples([...CODES]);
+  const darkerSamples = samples.map((rgb) => rgb.map((value) => value * 0.7));
 
-  expect(isSameFace(rotateCells(samples), samples)).toBe(true);
+  expect(isSameFace(rotateCells(darkerSamples), samples)).toBe(true);
+});
+
+it('recognizes a repeated center among different stickers', () => {
+  expect(isSameFace(createSamples([...CODES]), createSamples([...'BBBBUBBBB']))).toBe(true);
 });
 
 it('distinguishes a solved red face from a solved orange face', () => {
