@@ -7,6 +7,8 @@ import { openApp, openTile, readStorage } from './app';
 
 const SWIPE_DISTANCE = 70;
 const MOVE_EVENT_COUNT = 3;
+// Lifting a moving finger starts a fling in Chromium, which then emits no click for the next tap.
+const RELEASE_DELAY_MS = 120;
 
 /** Opens Free play past its hint. `cube` is the stored `{ scramble, moves, race }`, or part of it. */
 export async function openFreePlay(page, { puzzleId = '333', cube } = {}) {
@@ -63,7 +65,10 @@ export async function createTouchInput(page, puzzleId) {
     return dragTouches([point], [direction[0] * distance, direction[1] * distance]);
   }
 
-  const releaseTouches = () => sendTouches('touchEnd', []);
+  async function releaseTouches() {
+    await page.waitForTimeout(RELEASE_DELAY_MS);
+    await sendTouches('touchEnd', []);
+  }
 
   /** Swipes outer-layer or single inner-layer `moves`; a half turn takes two swipes. */
   async function swipeMoves(moves) {
