@@ -15,8 +15,8 @@ import NetOverview from './NetOverview';
 import { getFillIndices, listPaintableIndices, paintEntry } from './painting';
 import TiltStep from './tilts/TiltStep';
 
-// On a short screen, a face with more stickers needs the overview's height to be tapped reliably.
-const MAX_COMPACT_STICKER_COUNT = 24;
+// On a short screen, the stickers of a larger puzzle need the overview's height to be tappable.
+const MAX_COMPACT_STICKER_COUNT = 120;
 
 function getNextLabel(puzzle, faceIndex) {
   if (isTiltStep(puzzle, faceIndex)) return 'First face';
@@ -34,13 +34,13 @@ export default function NetEditor({
   onEdit,
   onSelectFace,
 }) {
-  const { entryOrder, faces } = puzzle.geometry;
+  const { entryOrder } = puzzle.geometry;
   const isCompact = useIsCompact();
   const palette = usePalette(puzzle);
   const playTick = useHaptics();
   const [colorCode, setColorCode] = useState(Object.keys(palette)[0]);
   const [isOverviewVisible, setIsOverviewVisible] = useState(
-    !isCompact || faces[0].stickerIndices.length <= MAX_COMPACT_STICKER_COUNT,
+    !isCompact || puzzle.stickerCount <= MAX_COMPACT_STICKER_COUNT,
   );
   // The stickers under the current touch. They are drawn at once and stored when it ends.
   const [strokeIndices, setStrokeIndices] = useState([]);
