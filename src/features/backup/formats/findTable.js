@@ -60,10 +60,9 @@ function splitHeader(line) {
 /**
  * Finds the header, or the first row of the format that has none, below any title rows. Returns
  * `{ format, headings, columns, text, delimiter, firstRowNumber, minCellCount }`, where `text` holds
- * the rows, with LF line breaks.
+ * the rows. Line breaks must be LF.
  */
-export function findTable(fileText) {
-  const text = fileText.includes('\r') ? fileText.replace(/\r\n?/g, '\n') : fileText;
+export function findTable(text) {
   const searchedText = text.slice(0, SEARCHED_TEXT_LENGTH);
   let missingHeading = null;
   let start = 0;

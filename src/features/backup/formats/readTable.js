@@ -1,5 +1,5 @@
 import { ImportError, RowError } from '../importErrors';
-import { isEmptyRow } from './csvRows';
+import { BATCH_TEXT_LENGTH, findLineEnd, isEmptyRow } from './csvRows';
 import {
   createLocalTimeConverter,
   inferDateOrder,
@@ -11,6 +11,18 @@ import { createSolveCollector, READING_PROGRESS } from './solveCollector';
 
 // csTimer's text for a solve without a date. An empty date is an error, as in a row of totals.
 const MISSING_DATE_PATTERN = /^N\/A$/i;
+
+/** Steps that return `text` with LF line breaks. */
+function* normalizeLineBreaks(text) {
+  if (!text.includes('\r')) return text;
+  const parts = [];
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    end = findLineEnd(text, start + BATCH_TEXT_LENGTH);
+    parts.push(text.slice(start, end).split('\r\n').join('\n').split('\r').join('\n'));
+    yield 0;
+  }
+  return parts.join('');
+}
 
 /** Returns the text of each field, which is empty where the row or the table lacks it. */
 function createRow(cells, columns) {
@@ -44,7 +56,7 @@ function readSolve(row, format, dateOptions) {
 
 /** Steps that return the result of `parseTimerExport` for any format with one solve a row. */
 export function* readTable(text, fileName, dateOrder) {
-  const table = findTable(text);
+  const table = findTable(yield* normalizeLineBreaks(text));
   const { format, columns, minCellCount } = table;
   const dateIndex = columns.find(({ field }) => field === 'date').index;
   const collector = createSolveCollector();

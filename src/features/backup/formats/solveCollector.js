@@ -1,4 +1,4 @@
-import { mergeByDate, sortByDate } from '../../../times/dateOrder';
+import { sortByDate } from '../../../times/dateOrder';
 import { MAX_SOLVE_MS } from '../../../times/results';
 import { MAX_TEXT_LENGTH } from '../../../times/timeEntry';
 import { RowError } from '../importErrors';
@@ -10,6 +10,7 @@ export const UNKNOWN_DATE = '1970-01-01T00:00:00.000Z';
 export const READING_PROGRESS = 0.9;
 
 const MAX_DATE_MS = Date.UTC(9999, 0);
+const DAY_TEXT_LENGTH = 'YYYY-MM-DD'.length;
 const MAX_NAME_LENGTH = 200;
 const UNDATED_WARNING =
   'Some solves have no date. They take the date of the solve before them, or 1 January 1970.';
@@ -22,19 +23,22 @@ function checkSolve({ ms, dateMs, scramble, note }) {
   if (note.length > MAX_TEXT_LENGTH) throw new RowError('The note is too long.');
 }
 
-/** A stable merge sort, in steps. */
+/** Steps of a stable sort. Grouping by day first keeps it near linear for rows in any order. */
 function* sortEntries(entries) {
-  let runs = [];
-  yield* forEachBatch(entries, (batch) => runs.push(sortByDate(batch)));
-  while (runs.length > 1) {
-    const mergedRuns = [];
-    for (let index = 0; index < runs.length; index += 2) {
-      mergedRuns.push(mergeByDate(runs[index], runs[index + 1] ?? []));
-      yield 1;
-    }
-    runs = mergedRuns;
+  const entriesByDay = new Map();
+  yield* forEachBatch(entries, (batch) =>
+    batch.forEach((entry) => {
+      const day = entry.createdAt.slice(0, DAY_TEXT_LENGTH);
+      if (!entriesByDay.has(day)) entriesByDay.set(day, []);
+      entriesByDay.get(day).push(entry);
+    }),
+  );
+  const sortedEntries = [];
+  for (const day of [...entriesByDay.keys()].sort()) {
+    sortByDate(entriesByDay.get(day)).forEach((entry) => sortedEntries.push(entry));
+    yield 1;
   }
-  return runs[0] ?? [];
+  return sortedEntries;
 }
 
 /** Builds the result of `parseTimerExport` from the rows of a file. */
