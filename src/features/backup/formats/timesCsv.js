@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { listPuzzles } from '../../../puzzles/catalog';
+import { memoize } from '../../../puzzles/memoize';
 import { createFieldError } from '../importErrors';
 import { forEachBatch } from '../steps';
 import { parseDuration, parseInteger, parsePenalty } from './cellValues';
@@ -57,11 +58,11 @@ export function* writeTimesCsv({ sessions, times }, write) {
   yield* forEachBatch(times, (batch) => write(formatRows(batch.map(createRow))));
 }
 
-function findPuzzleIdByName(text) {
+const findPuzzleIdByName = memoize((text) => {
   const normalizeName = (name) => name.toLowerCase().replace(/×/g, 'x');
   const puzzle = listPuzzles().find(({ name }) => normalizeName(name) === normalizeName(text));
   return puzzle?.id ?? findPuzzleId(text);
-}
+});
 
 function readRace(row) {
   const puzzleId = findPuzzleIdByName(row.puzzle);
@@ -76,7 +77,7 @@ export const timesCsvFormat = {
   requiredColumns: ['puzzle', 'session', 'date', 'time', 'penalty'],
   readRows: readCsvRows,
   readSolve: (row) => ({
-    sessionKey: `${row.puzzle.toLowerCase()}\n${row.session}`,
+    sessionKey: `${findPuzzleIdByName(row.puzzle) ?? row.puzzle}\n${row.session}`,
     ms: parseDuration(row.time),
     penalty: parsePenalty(row.penalty, PENALTIES),
     scramble: unescapeFormula(row.scramble),
