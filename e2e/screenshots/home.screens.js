@@ -11,11 +11,22 @@ test('home and picker', async ({ page, captureScreen }) => {
     await card.locator('svg').waitFor({ state: 'attached' });
   }
   await captureScreen('picker');
+  await page.getByRole('button', { name: listPuzzles().at(-1).name }).scrollIntoViewIfNeeded();
+  await captureScreen('picker-end');
 });
 
 test('damaged data', async ({ page, captureScreen }) => {
   await openApp(page, { documents: { settings: '{' } });
   await captureScreen('home-damaged-data');
+});
+
+test('render error', async ({ page, captureScreen }) => {
+  await openApp(page);
+  // Settings formats its slider values with toFixed.
+  await page.evaluate('delete Number.prototype.toFixed');
+  await tapButton(page, 'Settings');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen('render-error');
 });
 
 test('settings', async ({ page, captureScreen }) => {

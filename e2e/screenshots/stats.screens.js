@@ -12,6 +12,16 @@ test('empty stats', async ({ page, captureScreen }) => {
   await captureScreen('stats-empty');
 });
 
+test('history still loading', async ({ page, captureScreen }) => {
+  // The history is read after the list of stored keys, whose request now never completes.
+  await page.addInitScript(() => (IDBObjectStore.prototype.getAllKeys = () => ({})));
+  await openApp(page);
+  await captureScreen('home-loading');
+  await openTile(page, 'Stats');
+  await page.getByText('Opening your times').waitFor();
+  await captureScreen('stats-loading');
+});
+
 test('a few solves', async ({ page, captureScreen }) => {
   const results = [31.2, 'DNF', 28.4, 35, 26.7, { ms: 64210, scramble: 'UR3+ DL2- y2' }];
   await openApp(page, { documents: createHistoryDocuments(results) });

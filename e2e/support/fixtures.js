@@ -3,6 +3,7 @@ import http from 'node:http';
 import path from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import serveFiles from 'serve-handler';
+import { emulateFontScale } from './fontScale';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
@@ -33,6 +34,9 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
+  /** The system font size to emulate, or null for the browser's own text layout. */
+  fontScale: [null, { option: true }],
+
   baseURL: ({ previewUrl }, use) => use(previewUrl),
 
   /** The URLs of requests for anything but the app's own files. Each is blocked. */
@@ -49,10 +53,11 @@ export const test = baseTest.extend({
   },
 
   /** Every test fails on an uncaught error or an outside request. */
-  page: async ({ page, outsideRequests }, use) => {
+  page: async ({ page, outsideRequests, fontScale }, use) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     await page.addInitScript(deleteApisAbsentFromHermes);
+    if (fontScale) await emulateFontScale(page, fontScale);
     await use(page);
     expect(pageErrors).toEqual([]);
     expect(outsideRequests).toEqual([]);

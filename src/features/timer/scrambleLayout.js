@@ -1,12 +1,15 @@
 const MIN_FONT_SIZE = 10;
-const CHARACTER_WIDTH_RATIO = 0.6;
+const MIN_READABLE_FONT_SIZE = 14;
+const LETTER_SPACING_RATIO = -0.03;
+const CHARACTER_WIDTH_RATIO = 0.6 + LETTER_SPACING_RATIO;
 const LOOSE_LINE_HEIGHT_RATIO = 1.5;
-const TIGHT_LINE_HEIGHT_RATIO = 1.2;
+const MIN_LINE_GAP = 2;
 // Text engines round glyph advances, so a line needs slightly more than its nominal width.
 const USABLE_WIDTH_RATIO = 0.98;
 
 // In the notation of Megaminx scrambles, a row of R++ and D-- turns ends with a turn of U.
 const ROW_END_PATTERN = /(?:\+\+|--) U'?$/;
+const HALF_ROW_LENGTH = 'R++ D++ R++ D++ R++ D++'.length;
 
 function wrapMoves(moves, maxLineLength) {
   const lines = [];
@@ -20,21 +23,33 @@ function wrapMoves(moves, maxLineLength) {
   return lines;
 }
 
+function computeMaxLineLength(width, fontSize) {
+  return (width * USABLE_WIDTH_RATIO) / (fontSize * CHARACTER_WIDTH_RATIO);
+}
+
 /**
- * Returns `{ lines, fontSize, lineHeight }` for the largest monospaced text in which `moves` fit.
- * Breaking the lines here keeps a move such as "R--" or "(1,-2)" in one piece.
+ * Returns `{ lines, fontSize, lineHeight, letterSpacing }` for the largest monospaced text in which
+ * `moves` fit. Breaking the lines here keeps a move such as "R--" or "(1,-2)" in one piece. Each row
+ * of a Megaminx scramble takes one line, or two where one would be too small to read.
  */
 export function layOutScramble(moves, { width, height, maxFontSize }) {
   const rows = wrapMoves(moves, Infinity);
+  const rowLength = Math.max(...rows.map((row) => row.length));
+  const fitsWholeRows = rowLength <= computeMaxLineLength(width, MIN_READABLE_FONT_SIZE);
+  const rowLineLength = fitsWholeRows ? rowLength : HALF_ROW_LENGTH;
+
   for (let fontSize = Math.round(maxFontSize); ; fontSize--) {
-    const maxLineLength = (width * USABLE_WIDTH_RATIO) / (fontSize * CHARACTER_WIDTH_RATIO);
-    const lines = wrapMoves(moves, maxLineLength);
-    const minLineHeight = fontSize * TIGHT_LINE_HEIGHT_RATIO;
+    const maxLineLength = computeMaxLineLength(width, fontSize);
+    const lineLength = rows.length > 1 ? rowLineLength : maxLineLength;
+    const lines = wrapMoves(moves, lineLength);
+    const letterSpacing = fontSize * LETTER_SPACING_RATIO;
+    const minLineHeight = fontSize + MIN_LINE_GAP;
     const lineHeight = Math.floor(
       Math.min(height / lines.length, fontSize * LOOSE_LINE_HEIGHT_RATIO),
     );
-    const keepsRows = rows.length === 1 || lines.length === rows.length;
-    if (keepsRows && lineHeight >= minLineHeight) return { lines, fontSize, lineHeight };
-    if (fontSize <= MIN_FONT_SIZE) return { lines, fontSize, lineHeight: minLineHeight };
+    const fits = lineLength <= maxLineLength && lineHeight >= minLineHeight;
+    if (fits || fontSize <= MIN_FONT_SIZE) {
+      return { lines, fontSize, letterSpacing, lineHeight: Math.max(lineHeight, minLineHeight) };
+    }
   }
 }
