@@ -15,8 +15,14 @@ import { searchTwoPhases } from './twoPhaseSearch';
 /** Every cube has a solution of at most this many moves. */
 const GODS_NUMBER = 20;
 const MAX_SOLUTION_LENGTH = 22;
-/** A cube this close to solved gets a shortest solution. */
-const MAX_OPTIMAL_LENGTH = 9;
+/**
+ * The exhaustive searches for a shortest solution, and the share of the timeout at which each stops.
+ * The second is instant unless phase 1 is nearly solved, as on a cube with only PLL left.
+ */
+const OPTIMAL_SEARCHES = [
+  { maxLength: 7, endFraction: Infinity },
+  { maxLength: 9, endFraction: 0.2 },
+];
 const SCRAMBLE_TARGET_LENGTH = 21;
 const DEFAULT_TIMEOUT_MS = 1000;
 /** The share of the timeout after which a solution above 20 moves is accepted. */
@@ -78,14 +84,16 @@ export function solveCube(
   );
 
   // One root without pre-moves, searched to exhaustion, covers every short sequence.
-  const optimalMoves = searchTwoPhases(searches, {
-    roots: [createRoot(cube)],
-    maxLength: MAX_OPTIMAL_LENGTH,
-    targetLength: 0,
-    maxPreMoveCount: 0,
-    shouldStop: () => false,
-  });
-  if (optimalMoves !== null) return optimalMoves;
+  for (const { maxLength, endFraction } of OPTIMAL_SEARCHES) {
+    const optimalMoves = searchTwoPhases(searches, {
+      roots: [createRoot(cube)],
+      maxLength,
+      targetLength: 0,
+      maxPreMoveCount: 0,
+      shouldStop: () => pollElapsedFraction() >= endFraction,
+    });
+    if (optimalMoves !== null) return optimalMoves;
+  }
 
   // A tight bound from the start reaches the target sooner than improving on longer solutions.
   const roots = listAxisRoots(cube);
