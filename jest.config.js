@@ -8,15 +8,18 @@ const sharedConfig = {
 const phoneConfig = {
   ...sharedConfig,
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
-  moduleNameMapper: { '^three$': '<rootDir>/node_modules/three/build/three.module.js' },
+  // three's CommonJS build needs no transform, which saves the slowest file of an uncached run.
+  moduleNameMapper: { '^three$': '<rootDir>/node_modules/three/build/three.cjs' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|three/))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list))',
   ],
 };
 
 module.exports = {
   // With an empty cache, a file's first test also transforms React Native's lazily loaded modules.
   testTimeout: 180000,
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
