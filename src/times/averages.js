@@ -56,9 +56,14 @@ export function computeRollingAverages(results, size) {
   return averages;
 }
 
+/** Returns the unrounded average of the `size` results that start at `startIndex`. */
+export function computeAverageAt(results, size, startIndex) {
+  return computeRollingAverages(results.slice(startIndex, startIndex + size), size)[0];
+}
+
 /** Returns the average of all `entries`: ao5 for five, mo3 for three. */
 export function computeAverageMs(entries) {
-  return roundAverageMs(computeRollingAverages(entries.map(getResultMs), entries.length)[0]);
+  return roundAverageMs(computeAverageAt(entries.map(getResultMs), entries.length, 0));
 }
 
 /** Returns the average of the last `size` entries, or null if there are fewer. */
@@ -81,10 +86,11 @@ export function findLowestIndex(values) {
 
 /** Returns the mean of the results that are not DNFs: DNF if all are, null if there are none. */
 export function computeMeanMs(results) {
+  const dnf = DNF;
   let sum = 0;
   let finishedCount = 0;
   for (let index = 0; index < results.length; index++) {
-    if (results[index] === DNF) continue;
+    if (results[index] === dnf) continue;
     sum += results[index];
     finishedCount++;
   }

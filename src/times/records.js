@@ -1,4 +1,5 @@
-import { computeCurrentAverageMs, computeRollingAverages, findLowestIndex } from './averages';
+import { computeCurrentAverageMs, findLowestIndex } from './averages';
+import { findBestAverage } from './bestAverage';
 import { getResultMs, roundAverageMs } from './results';
 import { selectSolves } from './timeEntry';
 
@@ -6,8 +7,7 @@ const RECORD_SIZES = { ao5: 5, ao12: 12 };
 const RECENT_COUNT = 12;
 const EMPTY_RECORDS = { count: 0, recent: [], best: { single: null, ao5: null, ao12: null } };
 
-function getLowest(previousMs, values) {
-  const lowestMs = values[findLowestIndex(values)];
+function getLowest(previousMs, lowestMs) {
   if (lowestMs === undefined) return previousMs;
   return Math.min(previousMs ?? lowestMs, lowestMs);
 }
@@ -16,9 +16,9 @@ function getLowest(previousMs, values) {
 function extendRecords(records, newSolves) {
   const solves = records.recent.concat(newSolves);
   const results = solves.map(getResultMs);
-  const best = { single: getLowest(records.best.single, results) };
+  const best = { single: getLowest(records.best.single, results[findLowestIndex(results)]) };
   for (const [name, size] of Object.entries(RECORD_SIZES)) {
-    const lowestMs = getLowest(records.best[name], computeRollingAverages(results, size));
+    const lowestMs = getLowest(records.best[name], findBestAverage(results, size)?.ms);
     best[name] = lowestMs === null ? null : roundAverageMs(lowestMs);
   }
   return { count: records.count + newSolves.length, recent: solves.slice(-RECENT_COUNT), best };

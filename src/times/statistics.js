@@ -1,24 +1,25 @@
-import { computeMeanMs, computeRollingAverages, findLowestIndex } from './averages';
+import { computeAverageAt, computeMeanMs, findLowestIndex } from './averages';
+import { findBestAverage } from './bestAverage';
 import { getResultMs, roundAverageMs } from './results';
 
 export const AVERAGE_SIZES = [3, 5, 12, 50, 100];
 
-function describeAverage(rollingAverages, startIndex) {
-  return startIndex < 0 ? null : { ms: roundAverageMs(rollingAverages[startIndex]), startIndex };
+function roundAverage({ ms, startIndex }) {
+  return { ms: roundAverageMs(ms), startIndex };
 }
 
 function computeAverages(results, size) {
-  const rolling = computeRollingAverages(results, size);
+  const startIndex = results.length - size;
+  if (startIndex < 0) return { current: null, best: null };
   return {
-    rolling,
-    current: describeAverage(rolling, rolling.length - 1),
-    best: describeAverage(rolling, findLowestIndex(rolling)),
+    current: roundAverage({ ms: computeAverageAt(results, size, startIndex), startIndex }),
+    best: roundAverage(findBestAverage(results, size)),
   };
 }
 
 /**
  * Returns the statistics of date-ordered `solves`. `getAverages(size)` computes one size on first
- * use and returns `{ rolling, current, best }`, where the last two are `{ ms, startIndex }`, or null
+ * use and returns `{ current, best }`, which are each `{ ms, startIndex }`, or null
  * with fewer than `size` solves.
  */
 export function computeStatistics(solves) {

@@ -17,17 +17,17 @@ function chooseAverageSize(solveCount) {
   return solveCount < 500 ? 12 : 100;
 }
 
-export default function ChartCard({ statistics: { results, getAverages } }) {
+export default function ChartCard({ statistics: { results } }) {
   const { colors } = useTheme();
   const [showsAll, setShowsAll] = useState(false);
   const solveCount = showsAll ? results.length : Math.min(results.length, RECENT_COUNT);
   const startIndex = results.length - solveCount;
   const averageSize = chooseAverageSize(solveCount);
-  const { rolling } = getAverages(averageSize);
+  const hasAverage = results.length >= averageSize;
   const title = `${showsAll ? 'All' : 'Last'} ${formatCount(solveCount, 'solve')}`;
   const legend = [
-    { label: 'single', opacity: rolling.length > 0 ? SINGLES_OPACITY : 1 },
-    ...(rolling.length > 0 ? [{ label: getAverageName(averageSize), opacity: 1 }] : []),
+    { label: 'single', opacity: hasAverage ? SINGLES_OPACITY : 1 },
+    ...(hasAverage ? [{ label: getAverageName(averageSize), opacity: 1 }] : []),
   ];
 
   return (
@@ -52,7 +52,7 @@ export default function ChartCard({ statistics: { results, getAverages } }) {
       </View>
       {results.slice(startIndex).some((ms) => ms !== DNF) ? (
         <View accessible role="img" aria-label={`Chart: ${title}`}>
-          <TimeChart results={results} rolling={rolling} startIndex={startIndex} />
+          <TimeChart results={results} averageSize={averageSize} startIndex={startIndex} />
         </View>
       ) : (
         <AppText color="mutedText">Finish a solve without a DNF to start the chart.</AppText>

@@ -13,13 +13,13 @@ const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 7;
 const MAX_DOTTED_COUNT = 25;
 
-/** Draws the `results` from `startIndex` and their `rolling` average. A DNF is a gap. */
-export default function TimeChart({ results, rolling, startIndex }) {
+/** Draws the `results` from `startIndex` and their rolling average of `averageSize`. A DNF is a gap. */
+export default function TimeChart({ results, averageSize, startIndex }) {
   const { colors } = useTheme();
   const width = useCardWidth();
   const { singles, averages } = useMemo(
-    () => selectChartPoints(results, rolling, startIndex),
-    [results, rolling, startIndex],
+    () => selectChartPoints(results, averageSize, startIndex),
+    [results, averageSize, startIndex],
   );
   const ticks = chooseTicks([...singles, ...averages]);
   const left = MARGIN + CHARACTER_WIDTH * Math.max(0, ...ticks.map((ms) => formatMark(ms).length));

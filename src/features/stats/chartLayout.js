@@ -1,3 +1,4 @@
+import { computeAverageAt } from '../../times/averages';
 import { DNF } from '../../times/results';
 import { chooseStepMs, getQuantile, sampleFinishedResults } from './timeScale';
 
@@ -9,11 +10,12 @@ const OUTLIER_RATIO = 1.5;
 
 /** Returns the lowest and highest result of a range in their order, or a gap if all are DNFs. */
 function selectExtremes(results, start, end) {
-  let lowest = { index: start, ms: DNF };
+  const dnf = DNF;
+  let lowest = { index: start, ms: dnf };
   let highest = null;
   for (let index = start; index < end; index++) {
     const ms = results[index];
-    if (ms === DNF) continue;
+    if (ms === dnf) continue;
     if (ms < lowest.ms) lowest = { index, ms };
     if (!highest || ms > highest.ms) highest = { index, ms };
   }
@@ -23,17 +25,18 @@ function selectExtremes(results, start, end) {
 
 /**
  * Returns the `{ index, ms }` points of the singles and of the rolling average, for the results from
- * `startIndex`. A long range is reduced to buckets. `rolling` ends at the last result.
+ * `startIndex`. A long range is reduced to buckets.
  */
-export function selectChartPoints(results, rolling, startIndex) {
+export function selectChartPoints(results, averageSize, startIndex) {
   const bucketSize = Math.ceil((results.length - startIndex) / MAX_BUCKET_COUNT);
-  const rollingOffset = results.length - rolling.length;
   const singles = [];
   const averages = [];
   for (let start = startIndex; start < results.length; start += bucketSize) {
     const index = Math.min(start + bucketSize, results.length) - 1;
     singles.push(...selectExtremes(results, start, index + 1));
-    if (index >= rollingOffset) averages.push({ index, ms: rolling[index - rollingOffset] });
+    const windowStart = index + 1 - averageSize;
+    if (windowStart >= 0)
+      averages.push({ index, ms: computeAverageAt(results, averageSize, windowStart) });
   }
   return { singles, averages };
 }

@@ -17,12 +17,20 @@ export function computeHistogram(results) {
   const counts = Array(lastIndex + 1).fill(0);
   let hasLowOutlier = false;
   let hasHighOutlier = false;
-  for (const ms of results) {
-    if (ms === DNF) continue;
-    const index = Math.floor(ms / stepMs) - firstStep;
-    hasLowOutlier ||= index < 0;
-    hasHighOutlier ||= index > lastIndex;
-    counts[Math.max(0, Math.min(index, lastIndex))]++;
+  const dnf = DNF;
+  for (let resultIndex = 0; resultIndex < results.length; resultIndex++) {
+    const ms = results[resultIndex];
+    if (ms === dnf) continue;
+    const index = ((ms / stepMs) | 0) - firstStep;
+    if (index < 0) {
+      hasLowOutlier = true;
+      counts[0]++;
+    } else if (index > lastIndex) {
+      hasHighOutlier = true;
+      counts[lastIndex]++;
+    } else {
+      counts[index]++;
+    }
   }
 
   function getLabel(index) {

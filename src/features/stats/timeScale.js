@@ -1,4 +1,4 @@
-import { DNF, formatTime } from '../../times/results';
+import { formatTime } from '../../times/results';
 
 const STEPS_MS = [
   ...[0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 15, 30].map((seconds) => seconds * 1000),
@@ -13,7 +13,7 @@ export function chooseStepMs(rangeMs, stepCount) {
 
 /** Returns an evenly spaced sample of the results that are not DNFs, in ascending order. */
 export function sampleFinishedResults(results) {
-  const finished = results.filter((ms) => ms !== DNF);
+  const finished = results.filter(Number.isFinite);
   const stride = Math.ceil(finished.length / MAX_SAMPLE_COUNT);
   const sample = [];
   for (let index = 0; index < finished.length; index += stride) sample.push(finished[index]);

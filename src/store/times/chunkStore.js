@@ -38,14 +38,17 @@ export function createChunkStore({ persistence, createId }) {
       nextIndex = Math.max(-1, ...selectChunkKeys(usedKeys).map(getChunkIndex)) + 1;
     },
 
+    /**
+     * Removes the entries of `chunk` whose id is in the set `ids`, and adds the other ids to it. A
+     * backup restored while a chunk was unreadable leaves a second copy of its entries.
+     */
+    removeDuplicates(chunk, ids) {
+      const entries = selectNewItems(chunk.entries, ids);
+      if (entries.length < chunk.entries.length) writeChunk(chunk, entries);
+    },
+
     /** Adds the chunks that were read at launch, and returns their entries. */
     addStoredChunks(storedChunks) {
-      const ids = new Set();
-      for (const chunk of storedChunks) {
-        // A backup restored while a chunk was unreadable leaves a second copy of its entries.
-        const entries = selectNewItems(chunk.entries, ids);
-        if (entries.length < chunk.entries.length) writeChunk(chunk, entries);
-      }
       chunks = [...storedChunks, ...chunks];
       return [].concat(...storedChunks.map((chunk) => chunk.entries));
     },

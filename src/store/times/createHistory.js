@@ -52,11 +52,14 @@ export function createHistory({ set, get, persistence, services }, updateSession
     const markers = findMarkers(keys ?? []);
     const uncommittedKeys = markers.flatMap((marker) => marker.chunkKeys);
     const storedChunks = [];
+    const entryIds = new Set();
     for (const key of selectChunkKeys(keys ?? [])) {
       if (uncommittedKeys.includes(key) || chunkStore.hasChunk(key)) continue;
       const entries = await persistence.readValue(key, CHUNK_FORMAT);
       if (!isCurrent()) return;
-      storedChunks.push({ key, entries });
+      const chunk = { key, entries };
+      chunkStore.removeDuplicates(chunk, entryIds);
+      storedChunks.push(chunk);
     }
     const entries = chunkStore.addStoredChunks(storedChunks);
     if (keys) setUsedKeys([...keys, ...uncommittedKeys]);

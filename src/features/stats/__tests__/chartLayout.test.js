@@ -1,7 +1,7 @@
 import { DNF } from '../../../times/results';
 import { chooseTicks, selectChartPoints, splitAtGaps } from '../chartLayout';
 
-const toPoints = (results) => selectChartPoints(results, [], 0).singles;
+const toPoints = (results) => selectChartPoints(results, 5, 0).singles;
 
 it('leaves a gap at a DNF', () => {
   const runs = splitAtGaps(toPoints([1000, 2000, DNF, 3000]));
@@ -10,7 +10,7 @@ it('leaves a gap at a DNF', () => {
 });
 
 it('ends the rolling average at the last solve', () => {
-  const { averages } = selectChartPoints([1000, 2000, 3000, 4000], [2000, 3000], 0);
+  const { averages } = selectChartPoints([1000, 2000, 3000, 4000], 3, 0);
 
   expect(averages).toEqual([
     { index: 2, ms: 2000 },
