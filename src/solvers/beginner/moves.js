@@ -1,10 +1,6 @@
 import ALGORITHMS from '../../data/beginnerAlgorithms.json';
 import { getPuzzle } from '../../puzzles/catalog';
 import { memoize } from '../../puzzles/memoize';
-import { findTarget } from './slots';
-
-/** The rotation that moves each face to the bottom. */
-const ROTATIONS_TO_BOTTOM = { U: ['z2'], R: ['z'], F: ["x'"], D: [], L: ["z'"], B: ['x'] };
 
 export function applyMoves(stickers, moves) {
   return getPuzzle('333').applyMoves({ stickers }, moves).stickers;
@@ -13,11 +9,6 @@ export function applyMoves(stickers, moves) {
 export const getAlgorithmMoves = memoize((algorithmId) =>
   getPuzzle('333').parseMoves(ALGORITHMS[algorithmId]),
 );
-
-/** Returns the rotation, if any, that puts the center of `crossColorCode` on the bottom. */
-export function findHoldMoves(stickers, crossColorCode) {
-  return ROTATIONS_TO_BOTTOM[findTarget(stickers, [crossColorCode])];
-}
 
 /** Returns the four positions of `block`, such as "U" or "y", as move sequences. */
 export function listTurns(block) {

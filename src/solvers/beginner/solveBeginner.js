@@ -1,7 +1,9 @@
 import { getPuzzle } from '../../puzzles/catalog';
+import { findRotationToBottom } from '../cube/cubeOrientation';
+import { joinStages } from '../solutionStages';
 import { FIRST_LAYER_STEPS } from './firstLayerSteps';
 import { LAST_LAYER_STEPS } from './lastLayerSteps';
-import { applyMoves, findHoldMoves, getAlgorithmMoves } from './moves';
+import { applyMoves, getAlgorithmMoves } from './moves';
 import { findLocation, getExpectedPiece, getStickerIndices } from './slots';
 
 /*
@@ -58,20 +60,19 @@ function planStep(step, startStickers) {
 
 /** Returns `{ moves, stages }`. A stage also has `caseIds`, the cases that it met, in order. */
 export function solveBeginner(state, crossColorCode) {
-  const moves = [];
-  const stages = [];
-
-  function addStage(fields, stageMoves) {
-    const start = moves.length;
-    moves.push(...stageMoves);
-    stages.push({ ...fields, start, end: moves.length, skipped: stageMoves.length === 0 });
-  }
-
+  const stagePlans = [];
   const isSolved = getPuzzle('333').isSolved(state);
-  const holdMoves = isSolved ? [] : findHoldMoves(state.stickers, crossColorCode);
+  const holdMoves = isSolved ? [] : findRotationToBottom(state, crossColorCode);
   if (holdMoves.length > 0) {
     const detail = `{${crossColorCode}} centre to the bottom`;
-    addStage({ name: 'Hold', detail, group: 'cross', lessonId: 'cross', caseIds: [] }, holdMoves);
+    stagePlans.push({
+      name: 'Hold',
+      detail,
+      group: 'cross',
+      lessonId: 'cross',
+      caseIds: [],
+      moves: holdMoves,
+    });
   }
 
   let stickers = applyMoves(state.stickers, holdMoves);
@@ -79,7 +80,7 @@ export function solveBeginner(state, crossColorCode) {
     for (const [index, plan] of planStep(step, stickers).entries()) {
       stickers = plan.stickers;
       if (step.isAlignment && plan.moves.length === 0) continue;
-      const fields = {
+      stagePlans.push({
         name: step.isPerPiece ? `${step.name} ${index + 1}` : step.name,
         detail: step.describe(plan.pieces),
         group: step.group,
@@ -88,9 +89,9 @@ export function solveBeginner(state, crossColorCode) {
         stickerIndices: plan.pieces.flatMap((piece) =>
           getStickerIndices(findLocation(state.stickers, piece)),
         ),
-      };
-      addStage(fields, plan.moves);
+        moves: plan.moves,
+      });
     }
   }
-  return { moves, stages };
+  return joinStages(stagePlans);
 }

@@ -6,6 +6,7 @@
  */
 import { findShortSolution } from '../search/shortSolution';
 import { getTables, hasTables } from '../search/tableStore';
+import { createSolutionStage, joinStages } from '../solutionStages';
 import { fastestSolver } from '../two-phase/solvers';
 import { ALL_AXES, createMove, listBlockMoves, mergeMoves } from './blockMoves';
 import { finishCube } from './finishCube';
@@ -48,23 +49,15 @@ function joinMoves({ sectionNames }, candidate, finishNames) {
 
 function listPlayerStages({ sectionNames }, moves) {
   const countMovesBefore = (index) => moves.filter((move) => move.sectionIndex < index).length;
-  return [...sectionNames, FINISH_SECTION_NAME].map((name, index) => {
-    const start = countMovesBefore(index);
-    const end = countMovesBefore(index + 1);
-    return { name, start, end, skipped: start === end };
-  });
+  return [...sectionNames, FINISH_SECTION_NAME].map((name, index) =>
+    createSolutionStage({ name }, countMovesBefore(index), countMovesBefore(index + 1)),
+  );
 }
 
 /** Returns `{ moves, stages }` for a legal `state`. `plan` comes from `createReductionPlan`. */
 export function solveBigCube(plan, state, job) {
   const shortMoves = findShortSolution(getCubePuzzle(plan.size), state, job);
-  if (shortMoves) {
-    const end = shortMoves.length;
-    return {
-      moves: shortMoves,
-      stages: [{ name: 'Whole cube', start: 0, end, skipped: end === 0 }],
-    };
-  }
+  if (shortMoves) return joinStages([{ name: 'Whole cube', moves: shortMoves }]);
 
   const searchJob = loadTables(plan, job);
   const candidates = reduceCube(plan, state, searchJob.createSubjob(0, REDUCTION_SHARE));

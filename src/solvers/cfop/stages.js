@@ -3,6 +3,7 @@ import { joinColors } from '../../puzzles/text';
 import { getFaceColor } from '../cube/cubeOrientation';
 import { createRange } from '../search/coordinates';
 import { CORNER_NAMES, CORNER_STICKERS, EDGE_NAMES, EDGE_STICKERS } from '../cube/cubeLayout';
+import { joinStages } from '../solutionStages';
 import { CROSS_HALVES, getMoveNames, SLOT_PIECES } from './coordinates';
 import { listCandidateMoves } from './f2lSearch';
 
@@ -66,12 +67,10 @@ export function createSolution(startState, candidate, lastLayerSteps) {
     })),
   ].filter((step) => step.moves.length > 0 || !step.isOptional);
 
-  const moves = [];
-  const stages = steps.map(({ name, detail, group, slotStickers, moves: stepMoves }) => {
-    const start = moves.length;
-    const end = moves.push(...stepMoves);
-    const stickerIndices = slotStickers.map((index) => startIndices[index]);
-    return { name, detail, group, start, end, skipped: start === end, stickerIndices };
-  });
-  return { moves, stages };
+  return joinStages(
+    steps.map(({ name, detail, group, moves, slotStickers }) => {
+      const stickerIndices = slotStickers.map((index) => startIndices[index]);
+      return { name, detail, group, moves, stickerIndices };
+    }),
+  );
 }

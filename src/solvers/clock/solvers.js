@@ -1,6 +1,7 @@
 import { HOUR_COUNT } from '../../puzzles/clock/dials';
 import { FLIP_MOVE, formatTurn, parseTurn } from '../../puzzles/clock/notation';
 import { getRandomIndex } from '../../puzzles/random';
+import { joinStages } from '../solutionStages';
 import { FULL_TURN_TABLE_SET } from './fullTurnTables';
 import { solveDials } from './solveDials';
 
@@ -21,13 +22,10 @@ export const clockSolver = {
   solve({ state }, job) {
     const { frontTurns, backTurns } = solveDials(state.dials, job);
     const backMoves = backTurns.length > 0 ? [FLIP_MOVE, ...backTurns.map(formatTurn)] : [];
-    const moves = [...frontTurns.map(formatTurn), ...backMoves];
-    const flipIndex = frontTurns.length;
-    const stages = [
-      { name: 'Front', start: 0, end: flipIndex, skipped: flipIndex === 0 },
-      { name: 'Back', start: flipIndex, end: moves.length, skipped: backMoves.length === 0 },
-    ];
-    return { moves, stages };
+    return joinStages([
+      { name: 'Front', moves: frontTurns.map(formatTurn) },
+      { name: 'Back', moves: backMoves },
+    ]);
   },
 
   createScramble: (random) =>

@@ -1,3 +1,5 @@
+import { createSolutionStage } from '../solutionStages';
+
 /** Returns a stage's `detail`: the color of the face that touches none of `remainingCodes`. */
 function describeSolvedFace({ faces }, solvedState, remainingCodes) {
   const { stickerIndices } = faces.find(({ code, neighborCodes }) =>
@@ -13,7 +15,7 @@ export function createStages(puzzle, state, { moves, blockEnds }, stagePlans) {
   );
   const [firstStage, ...laterStages] = stageEnds.map(({ end }, index) => {
     const start = index === 0 ? 0 : stageEnds[index - 1].end;
-    return { name: stagePlans[index].name, start, end, skipped: start === end };
+    return createSolutionStage({ name: stagePlans[index].name }, start, end);
   });
   const solvedState = puzzle.applyMoves(state, moves);
   const detail = describeSolvedFace(puzzle.geometry, solvedState, stageEnds[0].faceCodes);

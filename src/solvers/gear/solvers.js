@@ -7,6 +7,7 @@ import { memoize } from '../../puzzles/memoize';
 import { getRandomItem, shuffleItems } from '../../puzzles/random';
 import { rankPermutation } from '../search/coordinates';
 import { createCoordinateSearch } from '../search/coordinateSearch';
+import { joinStages } from '../solutionStages';
 
 const MAX_LENGTH = 6;
 const MIN_SCRAMBLE_LENGTH = 4;
@@ -74,8 +75,7 @@ function solve({ state }, job) {
     createSearchState((index) => positions[index]),
     job,
   );
-  const stage = { name: 'Whole cube', start: 0, end: moves.length, skipped: moves.length === 0 };
-  return { moves, stages: [stage] };
+  return joinStages([{ name: 'Whole cube', moves }]);
 }
 
 /** Draws uniform search states until one is reachable, as one in eight is, and far enough. */

@@ -50,16 +50,16 @@ function inferAnchoredStickers(puzzle, state) {
 /** Returns the moves that equal `anchoredMoves` on a puzzle that is never rotated. */
 function removeRotations(puzzle, anchoredMoves) {
   const allMoves = puzzle.moveGroups.flat();
-  let held = createRange(puzzle.stickerCount);
-  const applyMove = (move) => applyPermutation(held, puzzle.getMovePermutation(move));
+  let sourceIndices = createRange(puzzle.stickerCount);
+  const applyMove = (move) => applyPermutation(sourceIndices, puzzle.getMovePermutation(move));
 
   return anchoredMoves.map((anchoredMove) => {
     const turn = getAnchoredPermutation(puzzle, anchoredMove);
-    const expected = applyPermutation(restoreAnchor(puzzle, held), turn);
+    const expected = applyPermutation(restoreAnchor(puzzle, sourceIndices), turn);
     const move = allMoves.find((candidate) =>
       restoreAnchor(puzzle, applyMove(candidate)).every((source, i) => source === expected[i]),
     );
-    held = applyMove(move);
+    sourceIndices = applyMove(move);
     return move;
   });
 }

@@ -1,31 +1,22 @@
+/**
+ * Each solver reads the stickers as pieces, encodes those as a few coordinates and runs IDA* with
+ * exact distance tables over pairs of them, so every solution is a shortest one.
+ */
 import { getPuzzle } from '../../puzzles/catalog';
 import { createRandomMoves } from '../../puzzles/randomMoves';
+import { joinStages } from '../solutionStages';
 import { createCube222Scramble, cube222Search } from './cube222';
 import { dinoSearch } from './dinoSearch';
 import { createPuzzleSearch } from './puzzleSearch';
 import { createPyraminxScramble, findTipMoves, pyraminxSearch } from './pyraminx';
 import { IVY_SEARCH, SKEWB_DIAMOND_SEARCH, SKEWB_SEARCH, TOWER_SEARCH } from './searchDefinitions';
 
-// Each solver reads the stickers as pieces, encodes those as a few coordinates and runs IDA* with
-// exact distance tables over pairs of them, so every solution is a shortest one.
-
-/** Returns the solution that plays the moves of each stage in `movesByStageName` in order. */
-function joinStages(movesByStageName) {
-  const moves = [];
-  const stages = Object.entries(movesByStageName).map(([name, stageMoves]) => {
-    const start = moves.length;
-    moves.push(...stageMoves);
-    return { name, start, end: moves.length, skipped: stageMoves.length === 0 };
-  });
-  return { moves, stages };
-}
-
 function createSolver({ puzzleId, tableSet, solveState }, stageName) {
   return {
     puzzleId,
     method: 'generic',
     tableSets: [tableSet],
-    solve: ({ state }, job) => joinStages({ [stageName]: solveState(state, job) }),
+    solve: ({ state }, job) => joinStages([{ name: stageName, moves: solveState(state, job) }]),
   };
 }
 
@@ -49,7 +40,10 @@ const pyraminxSolver = {
   method: 'generic',
   tableSets: [pyraminxSearch.tableSet],
   solve: ({ state }, job) =>
-    joinStages({ Tips: findTipMoves(state), Layers: pyraminxSearch.solveState(state, job) }),
+    joinStages([
+      { name: 'Tips', moves: findTipMoves(state) },
+      { name: 'Layers', moves: pyraminxSearch.solveState(state, job) },
+    ]),
   scrambleTableSets: [],
   createScramble: createPyraminxScramble,
 };

@@ -1,5 +1,10 @@
+/**
+ * A two-phase search that minimizes slices. Phase 1 reaches two square layers with the solved
+ * parity, and phase 2 solves the pieces while both stay square. See docs/solvers/square-one.md.
+ */
 import { getPuzzle } from '../../puzzles/catalog';
 import { isSquare, parseOrder } from '../../puzzles/square-one/layers';
+import { joinStages } from '../solutionStages';
 import { createRandomLayers } from './randomLayers';
 import { solveLayers } from './solveLayers';
 import { SQUARE_ONE_TABLE_SET } from './tables';
@@ -29,11 +34,10 @@ export const squareOneSolver = {
   solve({ state }, job) {
     const moves = solveLayers(parseOrder(state.sq1Order), SOLVE_NODE_BUDGET, job);
     const shapeEnd = countShapeMoves(state, moves);
-    const stages = [
-      { name: 'Cube shape', start: 0, end: shapeEnd, skipped: shapeEnd === 0 },
-      { name: 'Pieces', start: shapeEnd, end: moves.length, skipped: shapeEnd === moves.length },
-    ];
-    return { moves, stages };
+    return joinStages([
+      { name: 'Cube shape', moves: moves.slice(0, shapeEnd) },
+      { name: 'Pieces', moves: moves.slice(shapeEnd) },
+    ]);
   },
 
   createScramble: (random, job) =>
