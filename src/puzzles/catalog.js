@@ -1,11 +1,7 @@
-import { BIG_CUBE_ENTRIES } from './entries/bigCubes';
-import { CLOCK_ENTRIES } from './entries/clock';
+import { CUBE_ENTRIES } from './entries/cubes';
 import { DODECAHEDRON_ENTRIES } from './entries/dodecahedra';
-import { GEAR_ENTRIES } from './entries/gear';
-import { MIRROR_ENTRIES } from './entries/mirror';
 import { SMALL_PUZZLE_ENTRIES } from './entries/smallPuzzles';
-import { SQUARE_ONE_ENTRIES } from './entries/squareOne';
-import { STANDARD_CUBE_ENTRIES } from './entries/standardCube';
+import { SPECIAL_PUZZLE_ENTRIES } from './entries/specialPuzzles';
 import { memoize } from './memoize';
 
 const DISPLAY_ORDER = [
@@ -16,14 +12,10 @@ const DISPLAY_ORDER = [
 
 /** An entry is `{ definition, create(definition) }`; `definition` holds the PuzzleType fields. */
 const ENTRIES = [
-  ...STANDARD_CUBE_ENTRIES,
+  ...CUBE_ENTRIES,
   ...SMALL_PUZZLE_ENTRIES,
-  ...BIG_CUBE_ENTRIES,
-  ...CLOCK_ENTRIES,
   ...DODECAHEDRON_ENTRIES,
-  ...GEAR_ENTRIES,
-  ...MIRROR_ENTRIES,
-  ...SQUARE_ONE_ENTRIES,
+  ...SPECIAL_PUZZLE_ENTRIES,
 ];
 
 /**

@@ -1,4 +1,7 @@
+import CUBE_333 from '../../data/puzzles/333.json';
 import { getPuzzle } from '../catalog';
+import { createPuzzle } from '../createPuzzle';
+import { createCubeNotation } from '../notation/cubeNotation';
 import { createPalette, getDefaultColorIds } from '../palette';
 import { createCodePalette, PLANE_CUT_PUZZLES } from './support/planeCutPuzzles';
 import { createScrambledState, cycleStickers, rearrangeState, setStickers } from './support/states';
@@ -146,9 +149,13 @@ describe('3x3 fix', () => {
 
   it('offers no fix when two changes each give a legal cube', () => {
     // UF and UR both read white-green. Without the parity invariant, either could be white-red.
+    const cubeWithoutInvariants = createPuzzle(CUBE_333, {
+      createNotation: createCubeNotation,
+      invariants: [],
+    });
     const state = setStickers(solved, { [UR[1]]: 'F' });
 
-    expect(PLANE_CUT_PUZZLES[333].suggestFix(state)).toBeNull();
+    expect(cubeWithoutInvariants.suggestFix(state)).toBeNull();
   });
 });
 

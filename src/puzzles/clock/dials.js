@@ -27,7 +27,7 @@ export const CORNERS = [
   { pin: PINS.DR, dialIndex: 8, backDialIndex: 15, coupledIndices: [4, 5, 7] },
 ];
 
-export function listCorners(pins) {
+function listCorners(pins) {
   return CORNERS.filter(({ pin }) => pins & pin);
 }
 

@@ -1,11 +1,8 @@
+import { findIndices } from '../arrays';
 import { CORNERS, DIAL_COUNT, DIAL_NAMES, HOUR_COUNT } from './dials';
 
 function isHour(value) {
   return Number.isInteger(value) && value >= 0 && value < HOUR_COUNT;
-}
-
-function findIndices(dials, predicate) {
-  return dials.flatMap((value, index) => (predicate(value) ? index : []));
 }
 
 function findCornerProblems(dials) {

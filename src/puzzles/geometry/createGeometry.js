@@ -1,5 +1,5 @@
 import SOLIDS from '../../data/solids.json';
-import { groupItems } from '../groupItems';
+import { groupItems } from '../arrays';
 import { createAxes, cutShape, getCellKey, getDistinctAxes, getLayerIndex } from './axes';
 import { createNet, transformPolygon } from './net';
 import { OUTLINE_FACTORIES } from './outlines';

@@ -14,6 +14,17 @@ export function applyPermutation(values, permutation) {
   return permutation.map((sourceIndex) => values[sourceIndex]);
 }
 
+/** Returns 1 if the order of the distinct `values` is an odd permutation, and 0 if it is even. */
+export function getPermutationParity(values) {
+  let inversionCount = 0;
+  for (let index = 1; index < values.length; index++) {
+    for (let earlierIndex = 0; earlierIndex < index; earlierIndex++) {
+      if (values[earlierIndex] > values[index]) inversionCount++;
+    }
+  }
+  return inversionCount % 2;
+}
+
 /** Returns the permutation that `transformVector` causes, or null if a sticker has no image. */
 function createPermutation({ faces, facesByCode, stickers }, stickerIndices, transformVector) {
   const permutation = stickers.map((_, index) => index);

@@ -1,4 +1,5 @@
 import HEIGHTS from '../../data/heights.json';
+import { rotateItems } from '../arrays';
 import { posePiece } from '../geometry/pose';
 import { addVectors, getCrossProduct, scaleVector } from '../geometry/vector';
 import { memoize } from '../memoize';
@@ -56,11 +57,6 @@ function createTemplate(codes, cutOffset) {
       color: code === BLANK_CODE ? BLANK_TILE_COLOR : TILE_COLOR,
     })),
   };
-}
-
-/** Rotates `items` left by `offset`. */
-function rotateItems(items, offset) {
-  return [...items.slice(offset), ...items.slice(0, offset)];
 }
 
 /**

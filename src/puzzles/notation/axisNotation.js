@@ -12,7 +12,7 @@ function listGuideMoves([firstGroup, ...otherGroups]) {
  * Returns a notation for axes of order 3 or 5, in which a letter names a block of layers.
  * `blocks[letter]` is `{ axisCode, lastLayer, name }`, where `name` follows the word "Turn".
  */
-export function createAxisNotation({ axes }, { blocks, intro }) {
+function createAxisNotation({ axes }, { blocks, intro }) {
   const suffixes = SUFFIXES_BY_TURN_ORDER[axes[0].turnOrder];
   const moveGroups = Object.keys(blocks).map((letter) => suffixes.map((suffix) => letter + suffix));
 

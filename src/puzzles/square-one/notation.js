@@ -24,7 +24,7 @@ export function parseTurn(move) {
   return match.slice(1).map(Number);
 }
 
-export function formatTurn(steps) {
+function formatTurn(steps) {
   return `(${steps.map((stepCount) => getSignedResidue(stepCount, SLOT_COUNT)).join(',')})`;
 }
 

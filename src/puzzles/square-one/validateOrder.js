@@ -1,3 +1,4 @@
+import { findIndices } from '../arrays';
 import { joinColors } from '../text';
 import {
   getSlotCount,
@@ -16,10 +17,6 @@ const MAX_NAMED_PIECE_COUNT = 2;
 /** Returns a `formatColorText` template such as "{U}, {F} and {L} corner". */
 export function getPieceName(piece) {
   return `${joinColors([...piece])} ${isCorner(piece) ? 'corner' : 'edge'}`;
-}
-
-function findIndices(slots, predicate) {
-  return slots.flatMap((piece, index) => (predicate(piece) ? index : []));
 }
 
 function findOverfullLayers(layers) {

@@ -1,4 +1,4 @@
-import { groupItems } from '../groupItems';
+import { groupItems } from '../arrays';
 import { joinWords } from '../text';
 
 // A problem is `{ code, message, stickerIndices }`. Until `validateState` formats it, `message`

@@ -1,17 +1,9 @@
+import { getPermutationParity } from '../geometry/permutations';
 import { getKindName } from '../text';
 import { mergeOrbits } from './pieceModel';
 
 // An invariant is `(orbits) => problems`, where `orbits` comes from `readOrbits`. Twist, flip and
 // parity are sums that identify no piece, so each highlights every piece of the orbits it covers.
-
-/** Returns 0 for an even `permutation` and 1 for an odd one. */
-export function getParity(permutation) {
-  let inversionCount = 0;
-  permutation.forEach((value, index) => {
-    inversionCount += permutation.slice(0, index).filter((earlier) => earlier > value).length;
-  });
-  return inversionCount % 2;
-}
 
 function hasOrientationError({ orientation, pieces }) {
   const sum = orientation.reduce((total, value) => total + value, 0);
@@ -64,7 +56,9 @@ export function checkEdgeFlip(orbits) {
 }
 
 function checkParity(orbits) {
-  return getParity(mergeOrbits(orbits).permutation) === 0 ? [] : [createParityProblem(orbits)];
+  return getPermutationParity(mergeOrbits(orbits).permutation) === 0
+    ? []
+    : [createParityProblem(orbits)];
 }
 
 /** Returns the invariant that the orbits passing `isIncluded` form an even permutation together. */

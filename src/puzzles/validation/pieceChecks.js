@@ -1,4 +1,4 @@
-import { groupItems } from '../groupItems';
+import { groupItems } from '../arrays';
 import { getKindName, joinColors } from '../text';
 
 function getColors({ stickerIndices }, stickers) {

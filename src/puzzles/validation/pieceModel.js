@@ -1,4 +1,4 @@
-import { groupItems } from '../groupItems';
+import { groupItems } from '../arrays';
 import { memoize } from '../memoize';
 
 /** Returns, for each sticker, the lowest index that `permutations` can move it to. */

@@ -1,6 +1,7 @@
+import { groupItems } from '../arrays';
+import { getPermutationParity } from '../geometry/permutations';
 import { EPSILON } from '../geometry/vector';
-import { groupItems } from '../groupItems';
-import { createTwistProblem, getParity } from './invariants';
+import { createTwistProblem } from './invariants';
 import { mergeOrbits } from './pieceModel';
 
 // A Skewb's corners form two tetrads of four that never mix. A turn twists one corner of a tetrad
@@ -33,7 +34,7 @@ function hasLegalTwist(tetrad, otherTetrad) {
 export function checkSkewbTwist(orbits) {
   const cornerOrbits = orbits.filter(({ kind }) => kind === 'corner');
   const tetrads = [...groupItems(cornerOrbits, getTetradSign).values()].map(mergeOrbits);
-  if (tetrads.some(({ permutation }) => getParity(permutation) === 1)) return [];
+  if (tetrads.some(({ permutation }) => getPermutationParity(permutation) === 1)) return [];
   return tetrads
     .filter((tetrad, index) => !hasLegalTwist(tetrad, tetrads[1 - index]))
     .map(createTwistProblem);

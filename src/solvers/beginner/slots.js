@@ -1,3 +1,4 @@
+import { rotateItems } from '../../puzzles/arrays';
 import { memoize } from '../../puzzles/memoize';
 import {
   CENTER_STICKERS,
@@ -16,10 +17,6 @@ export const BOTTOM_CORNERS = ['DFR', 'DRB', 'DBL', 'DLF'];
 export const MIDDLE_EDGES = ['FR', 'BR', 'BL', 'FL'];
 export const TOP_EDGES = ['UF', 'UR', 'UB', 'UL'];
 export const TOP_CORNERS = ['URF', 'UBR', 'ULB', 'UFL'];
-
-function rotateItems(items, offset) {
-  return [...items.slice(offset), ...items.slice(0, offset)];
-}
 
 const getSlots = memoize(() => {
   const slotStickers = [

@@ -1,4 +1,4 @@
-import { getPermutationParity } from '../search/coordinates';
+import { getPermutationParity } from '../../puzzles/geometry/permutations';
 import {
   createRandomOrbit,
   createSolvedOrbit,

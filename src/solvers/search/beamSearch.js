@@ -18,7 +18,7 @@ import { createRange } from './coordinates';
 import { listGoalPaths } from './goalPaths';
 import { createSearchGraph, NO_MOVE } from './searchGraph';
 
-export const MAX_SCORE = 4095;
+const MAX_SCORE = 4095;
 
 const DEFAULT_LEVEL_LIMIT = 30;
 const MAX_ATTEMPT_COUNT = 6;

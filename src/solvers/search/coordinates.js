@@ -36,14 +36,6 @@ export function rankPermutation(values) {
   return rank;
 }
 
-/** Returns 1 for an odd permutation and 0 for an even one. */
-export function getPermutationParity(values) {
-  const inversionCounts = values.map(
-    (value, index) => values.slice(index).filter((laterValue) => laterValue < value).length,
-  );
-  return inversionCounts.reduce((sum, count) => sum + count, 0) % 2;
-}
-
 export function unrankPermutation(rank, length) {
   const unusedValues = createRange(length);
   return createRange(length).map((index) => {

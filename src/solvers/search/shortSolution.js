@@ -1,5 +1,5 @@
 /** A state this close to solved gets a shortest solution. */
-export const MAX_SHORT_LENGTH = 3;
+const MAX_SHORT_LENGTH = 3;
 
 /**
  * Returns a shortest sequence of at most `MAX_SHORT_LENGTH` moves from `puzzle.moveGroups` after which

@@ -1,4 +1,4 @@
-import { groupItems } from '../../puzzles/groupItems';
+import { groupItems } from '../../puzzles/arrays';
 import { mergeOrbits, readOrbits } from '../../puzzles/validation/pieceModel';
 import { multiplyOrbits } from '../search/orbit';
 

@@ -1,5 +1,5 @@
+import { getPermutationParity } from '../../puzzles/geometry/permutations';
 import { HALF_SLOT_COUNT, isCorner, listPlacements, PIECES } from '../../puzzles/square-one/layers';
-import { getPermutationParity } from '../search/coordinates';
 
 // A shape is the pattern of corners and edges in the four half layers, with the parity of the piece
 // order. A half is a string in which "C" is a corner and "e" an edge.

@@ -1,36 +1,13 @@
-import { createPuzzle } from '../../createPuzzle';
-import {
-  createCornerNotation,
-  createDiamondNotation,
-  createPyraminxNotation,
-  createSkewbNotation,
-} from '../../notation/axisNotation';
-import { createCubeNotation } from '../../notation/cubeNotation';
-import { createMinxNotation } from '../../notation/minxNotation';
+import { getPuzzle } from '../../catalog';
+import { CUBE_ENTRIES } from '../../entries/cubes';
+import { DODECAHEDRON_ENTRIES } from '../../entries/dodecahedra';
+import { SMALL_PUZZLE_ENTRIES } from '../../entries/smallPuzzles';
 
-const NOTATIONS = {
-  222: createCubeNotation,
-  223: createCubeNotation,
-  333: createCubeNotation,
-  444: createCubeNotation,
-  555: createCubeNotation,
-  666: createCubeNotation,
-  777: createCubeNotation,
-  pyraminx: createPyraminxNotation,
-  skewb: createSkewbNotation,
-  'skewb-diamond': createDiamondNotation,
-  dino: createCornerNotation,
-  ivy: createCornerNotation,
-  kilominx: createMinxNotation,
-  megaminx: createMinxNotation,
-};
+const ENTRIES = [...CUBE_ENTRIES, ...SMALL_PUZZLE_ENTRIES, ...DODECAHEDRON_ENTRIES];
 
-/** Every definition that the geometry engine builds, by id, without invariants. */
+/** The catalog's puzzles that the geometry engine builds, by id. */
 export const PLANE_CUT_PUZZLES = Object.fromEntries(
-  Object.entries(NOTATIONS).map(([id, createNotation]) => [
-    id,
-    createPuzzle(require(`../../../data/puzzles/${id}.json`), { createNotation, invariants: [] }),
-  ]),
+  ENTRIES.map(({ definition: { id } }) => [id, getPuzzle(id)]),
 );
 
 /** Returns a palette that names each color of `puzzle` by its code. */

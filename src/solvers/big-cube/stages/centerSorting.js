@@ -7,8 +7,8 @@
  * change; this is why no parity algorithm is needed. The front slots are always empty in that round,
  * so two of them hold a marker bit that a change of parity moves from one to the other.
  */
+import { getPermutationParity } from '../../../puzzles/geometry/permutations';
 import { memoize } from '../../../puzzles/memoize';
-import { getPermutationParity } from '../../search/coordinates';
 import { ALL_AXES, isSecondHalfTurn, listBlockMoves, NO_AXES } from '../blockMoves';
 import { readEdgeHomes } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, getRanking, moveMask, readMask } from '../masks';

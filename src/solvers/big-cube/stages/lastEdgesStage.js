@@ -6,8 +6,8 @@
  * Without midges, the stage also gives the edges the same permutation parity as the corners, as on
  * a 3x3. Midges already have it.
  */
+import { getPermutationParity } from '../../../puzzles/geometry/permutations';
 import { memoize } from '../../../puzzles/memoize';
-import { getPermutationParity } from '../../search/coordinates';
 import { getEdgeSlots, listLastEdgeMoves, listMidgeTargets, listWingTargets } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, moveMask, readMask } from '../masks';
 import {

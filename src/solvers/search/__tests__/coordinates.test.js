@@ -1,7 +1,7 @@
+import { getPermutationParity } from '../../../puzzles/geometry/permutations';
 import {
   createRange,
   getBinomial,
-  getPermutationParity,
   rankCombination,
   rankOrientation,
   rankPermutation,

@@ -6,7 +6,7 @@ import { getCubeStickers } from '../../../../solvers/cube/cubeStickers';
 import { getScanSteps } from '../../scanSteps';
 
 /** Sticker colors as a camera sees them in daylight. */
-export const RGB_BY_CODE = {
+const RGB_BY_CODE = {
   U: [220, 220, 220],
   R: [190, 25, 30],
   F: [25, 150, 70],

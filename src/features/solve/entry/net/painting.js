@@ -1,4 +1,4 @@
-import { groupItems } from '../../../../puzzles/groupItems';
+import { groupItems } from '../../../../puzzles/arrays';
 
 export function paintStickers(state, stickerIndices, colorCode) {
   const stickers = [...state.stickers];

@@ -30,7 +30,7 @@ function listSlots(state, pattern) {
   );
 }
 
-export function areSlotsSolved(state, pattern) {
+function areSlotsSolved(state, pattern) {
   return listSlots(state, pattern).every((slot) => slot.isPositioned && slot.isOriented);
 }
 

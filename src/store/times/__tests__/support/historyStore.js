@@ -26,7 +26,7 @@ export function createAndroidStorage(entries = []) {
   };
 }
 
-export function createStore(storage) {
+function createStore(storage) {
   return createAppStore({ storage, createId: () => `id-${++idCount}` });
 }
 
