@@ -14,7 +14,7 @@ import {
 } from '../../solvers/beginner/slots';
 import { findRotationToBottom } from '../../solvers/cube/cubeOrientation';
 
-// docs/guide/learn.md describes the fields of lessons.json.
+// docs/architecture.md describes the fields of lessons.json.
 
 const SLOT_GROUPS = {
   bottomEdges: BOTTOM_EDGES,
