@@ -14,7 +14,12 @@ export default function PuzzleCanvas({ puzzleScene, frameStore, viewController, 
     if (!isFocused) return undefined;
 
     function drawScene(renderer) {
-      puzzleScene.update(frameStore.getState(), viewController.getOrientation());
+      const frame = frameStore.getState();
+      if (!puzzleScene.prepare(frame)) {
+        frameLoop.requestFrame();
+        return;
+      }
+      puzzleScene.update(frame, viewController.getOrientation());
       renderer.render(puzzleScene.scene);
     }
     const handleAppState = (appState) =>

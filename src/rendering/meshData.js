@@ -1,4 +1,7 @@
-import { getPieceMesh } from './pieceMesh';
+import { getPieceMesh, hasPieceMesh } from './pieceMesh';
+
+// A whole 3x3 fits within this limit; a 7x7 takes five steps.
+const MAX_VERTEX_COUNT_PER_STEP = 2500;
 
 const meshDataByShape = new WeakMap();
 
@@ -50,4 +53,18 @@ function createMeshData(shape) {
 export function getMeshData(shape) {
   if (!meshDataByShape.has(shape)) meshDataByShape.set(shape, createMeshData(shape));
   return meshDataByShape.get(shape);
+}
+
+/**
+ * Does a limited part of the work of `getMeshData`, so that a large shape does not block the thread.
+ * Returns true once every piece of `shape` is triangulated.
+ */
+export function prepareMeshData(shape) {
+  if (meshDataByShape.has(shape)) return true;
+  let vertexCount = 0;
+  for (const piece of shape.pieces) {
+    if (!hasPieceMesh(piece)) vertexCount += getPieceMesh(piece, shape).positions.length / 3;
+    if (vertexCount > MAX_VERTEX_COUNT_PER_STEP) return false;
+  }
+  return true;
 }

@@ -105,3 +105,7 @@ export function getPieceMesh(piece, shape) {
   }
   return meshesByPiece.get(piece);
 }
+
+export function hasPieceMesh(piece) {
+  return meshesByPiece.has(piece);
+}

@@ -1,7 +1,7 @@
 import { Scene } from 'three';
 import { createArrowMesh } from './arrowMesh';
 import { createGlyphMesh } from './glyphMesh';
-import { getMeshData } from './meshData';
+import { getMeshData, prepareMeshData } from './meshData';
 import { getMotionTransform, IDENTITY_TRANSFORM, listArrowMotions } from './motions';
 import { createPuzzleMesh } from './puzzleMesh';
 import { MAX_GROUP_COUNT } from './shaders';
@@ -96,6 +96,9 @@ export function createPuzzleScene(puzzle, { palette, isDark, showLetters }) {
 
   return {
     scene,
+
+    /** Builds part of the frame's mesh, and returns true once `update` has little left to do. */
+    prepare: ({ state, move }) => prepareMeshData(getShape(state, move)),
 
     /** `frame` is the state of a frame store. */
     update({ state, move, fraction, showArrow, dimmedIndices, markedIndices }, orientation) {

@@ -1,6 +1,7 @@
+import { getPuzzle } from '../../puzzles/catalog';
 import { createRotationPose, posePiece } from '../../puzzles/geometry/pose';
 import { getCrossProduct, subtractVectors } from '../../puzzles/geometry/vector';
-import { getMeshData } from '../meshData';
+import { getMeshData, prepareMeshData } from '../meshData';
 
 const L_SHAPE = [
   [2, 1, 0],
@@ -22,6 +23,18 @@ it('fills a concave polygon with outward triangles that do not overlap', () => {
   });
   expect(Math.min(...areas)).toBeGreaterThanOrEqual(0);
   expect(areas.reduce((sum, area) => sum + area)).toBeCloseTo(3);
+});
+
+it.each([
+  ['333', 1],
+  ['777', 5],
+])('prepares the mesh of %s in %i steps', (puzzleId, expectedStepCount) => {
+  const shape = getPuzzle(puzzleId).getShape();
+
+  let stepCount = 1;
+  while (!prepareMeshData(shape)) stepCount++;
+
+  expect(stepCount).toBe(expectedStepCount);
 });
 
 describe('a posed piece', () => {
