@@ -21,8 +21,9 @@ const SWEEP_TO_ANGLE_RATIO = 1.25;
 const ARC_SEGMENT_COUNT = 20;
 // A higher exponent follows the corners between a layer's sides more tightly.
 const CORNER_EXPONENT = 6;
-// Inradius over circumradius. A tapered layer with a narrower section gets a circular arc.
-const MIN_SECTION_ROUNDNESS = 0.68;
+// Inradius over circumradius. A narrower section, such as a flat Clock's, gets a circular arc.
+const MIN_TAPERED_ROUNDNESS = 0.68;
+const MIN_PRISM_ROUNDNESS = 0.33;
 const CIRCLE_TO_RING_RATIO = 0.8;
 // Leaves room for the head around a small tip. A part of the shape's radius.
 const MIN_ARC_RADIUS = 0.24;
@@ -70,7 +71,8 @@ function createArcDistanceGetter(ring, { axis, sidePlanes, arrowOffset }, minDis
     ...sides.map(({ normal, clearance }) => clearance / getLength(getCrossProduct(normal, axis))),
   );
   const isTapered = sides.some(({ normal }) => Math.abs(getDotProduct(normal, axis)) > EPSILON);
-  if (isTapered && inradius < Math.max(minDistance, MIN_SECTION_ROUNDNESS * ring.radius)) {
+  const minRoundness = isTapered ? MIN_TAPERED_ROUNDNESS : MIN_PRISM_ROUNDNESS;
+  if (inradius < Math.max(minDistance, minRoundness * ring.radius)) {
     return () => Math.max(minDistance, CIRCLE_TO_RING_RATIO * ring.radius);
   }
   return (direction) => {

@@ -35,3 +35,14 @@ it('points clockwise on the outer side of a bottom wheel of a Clock', () => {
   expect(arc.every(([x, y]) => x < wheelX && y > wheelY)).toBe(true);
   expect(arc.at(-1)[1]).toBeLessThan(arc[0][1]);
 });
+
+it('spans much of a Clock with the arrow of its flip', () => {
+  const puzzle = getPuzzle('clock');
+  const state = puzzle.createSolvedState();
+  const shape = puzzle.getShape(state, 'y2');
+  const view = { radius: shape.radius, orientation: createOrientation(puzzle.defaultView) };
+
+  const [arc] = getArrowArcs(measureTurnLayers(shape, puzzle.getMotions(state, 'y2')), view);
+
+  expect(arc[0][0] - arc.at(-1)[0]).toBeGreaterThan(0.35);
+});
