@@ -78,7 +78,9 @@ export default function SimulatedCameraView({ ref, enableTorch, style, onCameraR
       <View style={styles.controls}>
         {controls.map(({ label, text, onPress }) => (
           <Touchable key={label} aria-label={label} style={styles.control} onPress={onPress}>
-            <AppText variant="caption">{text}</AppText>
+            <AppText variant="caption" allowFontScaling={false}>
+              {text}
+            </AppText>
           </Touchable>
         ))}
       </View>

@@ -27,7 +27,7 @@ test('flow', async ({ page, captureScreen }) => {
   await captureScreen('scan-torch');
   await tapButton(page, 'Turn torch off');
   await scanFaces(page, 2);
-  await page.getByTestId('entry-net').waitFor();
+  await waitForButton(page, 'Solve');
   await captureScreen('scan-finished');
 });
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Card from './Card';
@@ -22,7 +22,7 @@ export default function PuzzleGrid({ puzzles, selectedId, iconSize = 64, onSelec
             onPress={() => onSelect(id)}
           >
             <PuzzleIcon puzzleId={id} size={iconSize} />
-            <AppText variant="caption" align="center">
+            <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
               {name}
             </AppText>
           </Card>

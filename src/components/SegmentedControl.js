@@ -25,7 +25,13 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}>
-              <AppText variant="caption" color={isSelected ? 'text' : 'mutedText'} align="center">
+              <AppText
+                variant="caption"
+                color={isSelected ? 'text' : 'mutedText'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {option.label}
               </AppText>
             </View>
@@ -39,5 +45,10 @@ export default function SegmentedControl({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.iconButton },
   target: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: RADII.token },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADII.token,
+  },
 });

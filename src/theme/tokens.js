@@ -64,6 +64,8 @@ export const SPACING = { screen: 16, card: 14, gap: 12, smallGap: 8 };
 export const TOUCH_TARGET_SIZE = 44;
 export const MAX_COLUMN_WIDTH = 600;
 export const MAX_FONT_SCALE = 1.4;
+/** The limit for text in a narrow cell, where a larger word would overflow or break. */
+export const MAX_DENSE_FONT_SCALE = 1.1;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 

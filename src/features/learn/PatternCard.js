@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import PuzzlePicture from '../../components/PuzzlePicture';
 import { getPuzzle } from '../../puzzles/catalog';
-import { SPACING } from '../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, SPACING } from '../../theme/tokens';
 
 /** A pattern's picture, name and move count. It opens the Player from a solved cube. */
 export default function PatternCard({ pattern }) {
@@ -39,7 +39,7 @@ export default function PatternCard({ pattern }) {
   return (
     <Card aria-label={`${pattern.name}, ${moveCountText}`} style={styles.card} onPress={openPlayer}>
       <PuzzlePicture puzzle={puzzle} state={patternState} size={116} />
-      <AppText variant="strong" align="center">
+      <AppText variant="strong" align="center" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
         {pattern.name}
       </AppText>
       <AppText variant="secondary">{moveCountText}</AppText>

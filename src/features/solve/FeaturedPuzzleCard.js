@@ -3,7 +3,7 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import PuzzleIcon from '../../components/PuzzleIcon';
 import Touchable from '../../components/Touchable';
-import { SPACING } from '../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, SPACING } from '../../theme/tokens';
 
 /** `children` is a second action at the end of the card. */
 export default function FeaturedPuzzleCard({ label, puzzle, onPress, children }) {
@@ -12,8 +12,12 @@ export default function FeaturedPuzzleCard({ label, puzzle, onPress, children })
       <Touchable aria-label={`${label}: ${puzzle.name}`} style={styles.button} onPress={onPress}>
         <PuzzleIcon puzzleId={puzzle.id} size={60} />
         <View style={styles.texts}>
-          <AppText variant="label">{label}</AppText>
-          <AppText variant="title">{puzzle.name}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
+            {label}
+          </AppText>
+          <AppText variant="title" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
+            {puzzle.name}
+          </AppText>
         </View>
       </Touchable>
       {children}

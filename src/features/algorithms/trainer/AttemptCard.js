@@ -35,7 +35,7 @@ export default function AttemptCard({ attempt, onOpen, onDelete, onRestore }) {
           <AppText variant="strong" numberOfLines={1}>
             {title} · {lastLayerCase.name}
           </AppText>
-          <AppText variant="caption" color="primary">
+          <AppText variant="caption" color="primary" numberOfLines={1} adjustsFontSizeToFit>
             {recordText}
           </AppText>
         </View>
