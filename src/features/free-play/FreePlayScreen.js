@@ -81,7 +81,7 @@ export default function FreePlayScreen({ navigation }) {
 
   function openStats() {
     game.dismissResult();
-    navigation.navigate('Stats', { puzzleId: puzzle.id });
+    navigation.navigate('Stats', { puzzleId: puzzle.id, initialTab: 'races' });
   }
 
   function closeHint() {

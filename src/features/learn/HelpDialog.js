@@ -9,7 +9,8 @@ export default function HelpDialog({ onClose }) {
 
   function openRoute(route, params) {
     onClose();
-    navigation.navigate(route, { ...params, method: 'beginner' });
+    // A lesson opened from the Player has an Input below it; `pop` returns to that one.
+    navigation.navigate(route, { ...params, method: 'beginner' }, { pop: true });
   }
 
   return (

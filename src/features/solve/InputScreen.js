@@ -77,7 +77,6 @@ export default function InputScreen({ navigation, route }) {
     navigation.navigate('Scan', { method });
   }
 
-  const canScan = puzzle.scannable && navigation.getState().routeNames.includes('Scan');
   return (
     <Screen
       header={
@@ -86,7 +85,7 @@ export default function InputScreen({ navigation, route }) {
           faceIndex={faceIndex}
           canUndo={canUndo}
           canClear={canClear}
-          onScan={canScan ? openScan : undefined}
+          onScan={puzzle.scannable ? openScan : undefined}
           onUndo={undoEdit}
           onClear={startNewEntry}
         />

@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
 import PuzzleGrid from '../../components/PuzzleGrid';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
@@ -14,6 +17,7 @@ export default function PuzzlePickerScreen({ navigation }) {
   const setLastPuzzleId = useAppStore((store) => store.setLastPuzzleId);
   const puzzles = listPuzzles();
   const featuredPuzzle = puzzles.find(({ id }) => id === (lastPuzzleId ?? DEFAULT_PUZZLE_ID));
+  const openScan = () => navigation.navigate('Scan');
 
   function openInput(puzzleId) {
     setLastPuzzleId(puzzleId);
@@ -33,12 +37,19 @@ export default function PuzzlePickerScreen({ navigation }) {
             variant="secondary"
             icon="camera-outline"
             label="Scan"
-            onPress={() => navigation.navigate('Scan')}
+            onPress={openScan}
           />
         )}
       </FeaturedPuzzleCard>
+      {!featuredPuzzle.scannable && (
+        <Card style={styles.scanCard}>
+          <ListRow icon="camera-outline" label="Scan a 3×3" onPress={openScan} />
+        </Card>
+      )}
       <AppText variant="label">All puzzles</AppText>
       <PuzzleGrid puzzles={puzzles} onSelect={openInput} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ scanCard: { paddingVertical: 4 } });

@@ -22,10 +22,18 @@ import TimeList from './TimeList';
 const NO_ENTRIES = [];
 
 /** The statistics of `solves` and the lists of them and of `races`. One of the two has entries. */
-export default function StatsContent({ solves, races, streak, today, onDelete, onOpenTimer }) {
+export default function StatsContent({
+  initialTab = 'times',
+  solves,
+  races,
+  streak,
+  today,
+  onDelete,
+  onOpenTimer,
+}) {
   const navigation = useNavigation();
   const statistics = useMemo(() => computeStatistics(solves), [solves]);
-  const [chosenTab, setChosenTab] = useState('times');
+  const [chosenTab, setChosenTab] = useState(initialTab);
   const [openAverage, setOpenAverage] = useState(null);
   const [openEntryId, setOpenEntryId] = useState(null);
 

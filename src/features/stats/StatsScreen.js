@@ -80,6 +80,7 @@ export default function StatsScreen({ navigation, route }) {
       {hasContent && (
         <StatsContent
           key={`${puzzleId} ${sessionId}`}
+          initialTab={route.params?.initialTab}
           solves={solves}
           races={races}
           streak={streak}

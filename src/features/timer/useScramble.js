@@ -1,13 +1,16 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { createScrambleQueue } from '../../components/timing/scrambleQueue';
 import { useServices } from '../../services/ServicesContext';
-import { createScrambleQueue } from './scrambleQueue';
 
 /** Returns `{ moves, state, hasFailed, advance }`. `moves` and `state` are null until it is ready. */
 export function useScramble(puzzle) {
   const { solver } = useServices();
-  const queue = useMemo(() => createScrambleQueue(solver, puzzle.id), [solver, puzzle]);
-  const { moves, hasFailed, start, stop, advance } = useStore(queue);
+  const queue = useMemo(
+    () => createScrambleQueue(() => solver.createScramble({ puzzleId: puzzle.id })),
+    [solver, puzzle],
+  );
+  const { scramble: moves, hasFailed, start, stop, advance } = useStore(queue);
   const state = useMemo(
     () => moves && puzzle.applyMoves(puzzle.createSolvedState(), moves),
     [puzzle, moves],

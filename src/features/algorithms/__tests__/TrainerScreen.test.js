@@ -53,6 +53,15 @@ it('shows the updated times after an attempt', async () => {
   expect(screen.getByText('New best')).toBeOnTheScreen();
 });
 
+it('shows the next scramble without waiting', async () => {
+  const { solver } = await renderWithScramble();
+  await finishJob(solver);
+
+  pressButton('Skip this case');
+
+  expect(screen.getByTestId('scramble')).toBeOnTheScreen();
+});
+
 it('restores the previous record when an attempt is deleted', async () => {
   const { storage } = await renderWithScramble();
   timeSolve(1005);

@@ -15,3 +15,11 @@ it('offers the last-used puzzle first', async () => {
 
   expect(screen.getByLabelText('Last used: 3×3')).toBeOnTheScreen();
 });
+
+it('offers the scan when the last-used puzzle cannot be scanned', async () => {
+  await renderApp({ route: 'PuzzlePicker', documents: { entry: { lastPuzzleId: 'skewb' } } });
+
+  fireEvent.press(screen.getByText('Scan a 3×3'));
+
+  expect(await screen.findByText('Scan your cube')).toBeOnTheScreen();
+});

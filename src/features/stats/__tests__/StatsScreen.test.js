@@ -68,6 +68,14 @@ it('lists a free-play result apart from the statistics', async () => {
   expect(screen.getByLabelText('Best single: 10.00')).toBeOnTheScreen();
 });
 
+it('opens on the tab that the route names', async () => {
+  const documents = { sessions: [SESSION], times: createEntries([10, RACE]) };
+
+  await renderApp({ route: 'Stats', params: { initialTab: 'races' }, documents });
+
+  expect(await screen.findByLabelText('5.00, 40 turns, best')).toBeOnTheScreen();
+});
+
 it('saves a note when its dialog closes', async () => {
   const { storage } = await renderStats([10]);
   await pressLabel('10.00, best');

@@ -5,7 +5,7 @@ let solver;
 let getState;
 beforeEach(() => {
   solver = createManualSolver();
-  ({ getState } = createScrambleQueue(solver, '333'));
+  ({ getState } = createScrambleQueue(() => solver.createScramble({ puzzleId: '333' })));
   getState().start();
 });
 
@@ -17,7 +17,7 @@ it('keeps showing a scramble when the next one arrives', async () => {
   await resolveJob(['R']);
   await resolveJob(['U']);
 
-  expect(getState().moves).toEqual(['R']);
+  expect(getState().scramble).toEqual(['R']);
 });
 
 it('shows the next scramble without waiting', async () => {
@@ -26,7 +26,7 @@ it('shows the next scramble without waiting', async () => {
 
   getState().advance();
 
-  expect(getState().moves).toEqual(['U']);
+  expect(getState().scramble).toEqual(['U']);
 });
 
 it('never shows a used scramble while the next one is late', async () => {
@@ -34,7 +34,7 @@ it('never shows a used scramble while the next one is late', async () => {
 
   getState().advance();
 
-  expect(getState().moves).toBeNull();
+  expect(getState().scramble).toBeNull();
 });
 
 it('retries after a failure', async () => {
@@ -44,7 +44,7 @@ it('retries after a failure', async () => {
   getState().advance();
   await resolveJob(['R']);
 
-  expect(getState()).toMatchObject({ moves: ['R'], hasFailed: false });
+  expect(getState()).toMatchObject({ scramble: ['R'], hasFailed: false });
 });
 
 it('cancels its job when stopped', () => {
