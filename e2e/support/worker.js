@@ -1,10 +1,10 @@
-/** Runs in the page: wraps `Worker` so that `globalThis.workerMode` controls solves and scrambles. */
-function wrapWorker(initialMode) {
+/** Runs in the page: wraps `Worker` so that `globalThis.workerMode` controls tasks of `taskTypes`. */
+function wrapWorker({ initialMode, taskTypes }) {
   globalThis.workerMode = initialMode;
   globalThis.terminatedWorkerCount = 0;
   globalThis.Worker = class extends Worker {
     postMessage(task) {
-      const mode = ['solve', 'scramble'].includes(task.type) ? globalThis.workerMode : 'normal';
+      const mode = taskTypes.includes(task.type) ? globalThis.workerMode : 'normal';
       if (mode === 'failing') {
         this.dispatchEvent(new ErrorEvent('error', { message: 'Simulated worker failure' }));
       } else if (mode === 'stalled') {
@@ -25,11 +25,11 @@ function wrapWorker(initialMode) {
 }
 
 /**
- * Takes control of the solver's worker; call it before `openApp`. In mode "failing" a solve or
- * scramble crashes the worker, in "stalled" it never finishes, and in "normal" it runs.
+ * Takes control of the solver's worker; call it before `openApp`. In mode "failing" a task of
+ * `taskTypes` crashes the worker, in "stalled" it never finishes, and in "normal" it runs.
  */
-export async function controlWorker(page, initialMode) {
-  await page.addInitScript(wrapWorker, initialMode);
+export async function controlWorker(page, initialMode, taskTypes = ['solve', 'scramble']) {
+  await page.addInitScript(wrapWorker, { initialMode, taskTypes });
   return {
     /** Applies to later requests. */
     setMode: (mode) => page.evaluate((value) => (globalThis.workerMode = value), mode),
