@@ -10,6 +10,7 @@ export default function SliderRow({ label, valueText, range, value, inline, onCh
   const slider = (
     <Slider
       accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuetext={valueText}
       style={[styles.slider, inline && styles.inlineSlider]}
       minimumValue={range.min}

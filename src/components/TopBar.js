@@ -9,8 +9,8 @@ import Touchable from './Touchable';
 // Below this window width, only a short title fits beside two buttons at its full size.
 const NARROW_WINDOW_WIDTH = 360;
 const MAX_SHORT_TITLE_LENGTH = 11;
-// A text that still does not fit, as with a large system font, shrinks before it is truncated.
-const ONE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.75 };
+// A text that still does not fit, as with a large system font, shrinks.
+const ONE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /** The compact header. `children` are its icon buttons; `onPressTitle` makes the title a menu. */
 export default function TopBar({ title, subtitle, onPressTitle, children }) {

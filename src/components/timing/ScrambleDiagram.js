@@ -7,6 +7,7 @@ export default function ScrambleDiagram({ puzzle, state, height }) {
   const [width, setWidth] = useState(0);
   return (
     <View
+      accessible
       role="img"
       aria-label="The scrambled puzzle"
       style={{ height }}

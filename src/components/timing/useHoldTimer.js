@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAppStore } from '../../store/useAppStore';
@@ -29,6 +30,11 @@ export function useHoldTimer({ disabled = false, hasInspection = false, onStop, 
     setState(stateRef.current);
   });
   const { phase, readyAtMs, inspectionStartMs } = state;
+
+  // Android's Back stays available under the digits. It cancels inspection and spares a solve.
+  usePreventRemove(phase === 'running' || inspectionStartMs !== null, () => {
+    if (stateRef.current.phase !== 'running') dispatch({ type: 'reset' });
+  });
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

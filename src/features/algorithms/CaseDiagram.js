@@ -52,7 +52,7 @@ function CaseDiagram({ lastLayerCase, size }) {
   const arrowColor = getGlyphColor(topColor);
 
   return (
-    <View role="img" aria-label={`Diagram of ${formatCaseTitle(lastLayerCase)}`}>
+    <View accessible role="img" aria-label={`Diagram of ${formatCaseTitle(lastLayerCase)}`}>
       <Svg width={size} height={size}>
         {/* Fills the gaps between the top stickers, which would otherwise look like arrows. */}
         {isDark && arrows.length > 0 && (

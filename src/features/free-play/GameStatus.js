@@ -1,14 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
 import { formatCount } from '../../components/timing/formatCount';
 import RunningDigits from '../../components/timing/RunningDigits';
 import TimeDigits from '../../components/timing/TimeDigits';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import { formatTime } from '../../times/results';
 import { isRaceStarted } from './game';
 import { useBestTime } from './useBestTime';
 
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
+const MIN_REGULAR_HEIGHT = 740;
 const REGULAR_LAYOUT = { digitSize: 46, minHeight: 92 };
 const COMPACT_LAYOUT = { digitSize: 32, minHeight: 60 };
 
@@ -21,7 +22,7 @@ function describeCube({ moves, race }, isSolved) {
 
 /** The race clock or the turn counter, or the progress of `scrambleRequest` while there is one. */
 export default function GameStatus({ game, cube, isSolved, scrambleRequest }) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useSafeHeight() < MIN_REGULAR_HEIGHT;
   const { digitSize, minHeight } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   const bestMs = useBestTime(game.puzzle.id);
   const bestText = bestMs === null ? '' : ` · best ${formatTime(bestMs)}`;

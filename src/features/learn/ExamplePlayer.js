@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import CompactPlaybackCard from '../../components/playback/CompactPlaybackCard';
 import { usePlayback } from '../../components/playback/usePlayback';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import PuzzleView from '../../rendering/PuzzleView';
 
 const MIN_CAPTION_SCREEN_HEIGHT = 640;
@@ -20,7 +21,7 @@ export default function ExamplePlayer({ puzzle, example, children }) {
   const { state, moves, highlightedIndices } = example;
   const playback = usePlayback({ puzzle, state, moves, highlightedIndices });
   const { viewController } = playback;
-  const showsCaption = useWindowDimensions().height >= MIN_CAPTION_SCREEN_HEIGHT;
+  const showsCaption = useSafeHeight() >= MIN_CAPTION_SCREEN_HEIGHT;
 
   useEffect(() => {
     viewController.showView(example.view);

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import { formatColorText } from '../../puzzles/palette';
 import { FONTS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { splitStepText } from './lessons';
@@ -12,13 +13,13 @@ const MIN_FULL_TEXT_HEIGHT = 700;
 /** A step's title and text. The text scrolls when the screen leaves too little room for it. */
 export default function StepCard({ step, stepIndex, stepCount, palette, onPrevious }) {
   const scrollViewRef = useRef(null);
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_TEXT_HEIGHT;
+  const isShortScreen = useSafeHeight() < MIN_FULL_TEXT_HEIGHT;
   const textVariant = isShortScreen ? 'secondary' : 'body';
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <View aria-live="polite" style={styles.titles}>
+        <View collapsable={false} aria-live="polite" style={styles.titles}>
           <AppText variant="label">{`Step ${stepIndex + 1} of ${stepCount}`}</AppText>
           <AppText role="heading" variant={isShortScreen ? 'strong' : 'title'}>
             {formatColorText(step.title, palette)}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
 import { useHaptics } from '../../components/useHaptics';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import { getPuzzle } from '../../puzzles/catalog';
 import { usePalette } from '../../theme/usePalette';
 import CameraProblem from './CameraProblem';
@@ -31,14 +31,14 @@ import { useCameraCapture } from './useCameraCapture';
 import { useCameraPermission } from './useCameraPermission';
 import { useScanExit } from './useScanExit';
 
-/** Below this window height, smaller controls leave more room for the preview. */
+/** Below this safe height, smaller controls leave more room for the preview. */
 const MIN_REGULAR_HEIGHT = 780;
 
 /** Owns the scan session. It outlives a camera failure, so no scanned face is lost to one. */
 export default function ScanFlow({ method }) {
   const palette = usePalette(getPuzzle(SCAN_PUZZLE_ID));
   const playTick = useHaptics();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useSafeHeight() < MIN_REGULAR_HEIGHT;
   const [session, setSession] = useState(createSession);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { faces, step, isReviewing } = session;

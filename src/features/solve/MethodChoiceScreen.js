@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import PuzzlePicture from '../../components/PuzzlePicture';
 import Screen from '../../components/Screen';
 import SwitchRow from '../../components/SwitchRow';
 import TopBar from '../../components/TopBar';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import METHODS from '../../data/methods.json';
 import { getPuzzle } from '../../puzzles/catalog';
 import { useAppStore } from '../../store/useAppStore';
@@ -21,7 +22,7 @@ export default function MethodChoiceScreen({ navigation, route }) {
   const results = useMethodSolutions(state);
   const colourNeutral = useAppStore((store) => store.settings.colourNeutral);
   const updateSettings = useAppStore((store) => store.updateSettings);
-  const pictureSize = Math.min(useWindowDimensions().height - OCCUPIED_HEIGHT, MAX_PICTURE_SIZE);
+  const pictureSize = Math.min(useSafeHeight() - OCCUPIED_HEIGHT, MAX_PICTURE_SIZE);
 
   function openPlayer({ method, solution }) {
     navigation.navigate('Player', solution ? { solution } : { state, method });

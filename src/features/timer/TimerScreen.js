@@ -9,6 +9,7 @@ import TimeDigits from '../../components/timing/TimeDigits';
 import { useHoldTimer } from '../../components/timing/useHoldTimer';
 import { useUndoableDelete } from '../../components/timing/useUndoableDelete';
 import TopBar from '../../components/TopBar';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import { getPuzzle } from '../../puzzles/catalog';
 import { DEFAULT_SESSION_NAME } from '../../store/times/sessions';
 import { useAppStore } from '../../store/useAppStore';
@@ -56,7 +57,7 @@ export default function TimerScreen({ navigation, route }) {
     },
   });
 
-  const isCompact = windowSize.height < COMPACT_BELOW_HEIGHT;
+  const isCompact = useSafeHeight() < COMPACT_BELOW_HEIGHT;
   const { digitSize, resultHeight } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   const closeDialog = () => setDialogName(null);
   const notice = wasTooLong

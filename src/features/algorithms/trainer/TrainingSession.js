@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
@@ -10,6 +10,7 @@ import HoldSurface, { PHASE_COLORS } from '../../../components/timing/HoldSurfac
 import TimeDigits from '../../../components/timing/TimeDigits';
 import { useHoldTimer } from '../../../components/timing/useHoldTimer';
 import TopBar from '../../../components/TopBar';
+import { useSafeHeight } from '../../../components/useSafeHeight';
 import { formatTime } from '../../../times/results';
 import AlgorithmDialog from './AlgorithmDialog';
 import AttemptCard from './AttemptCard';
@@ -22,7 +23,7 @@ const COMPACT_DIGIT_SIZE = 64;
 
 /** Presents and times `cases`, a memoised array that is not empty. */
 export default function TrainingSession({ cases, onChooseCases }) {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isCompact = useSafeHeight() < MIN_REGULAR_HEIGHT;
   const scramble = useCaseScramble(cases);
   const { attempt, saveAttempt, deleteAttempt, restoreAttempt } = useLatestAttempt();
   const [revealedCase, setRevealedCase] = useState(null);

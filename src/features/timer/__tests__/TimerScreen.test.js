@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import {
@@ -159,6 +159,34 @@ it('shows a failure to save', async () => {
   timeSolve(9000);
 
   expect(await screen.findByText(/latest changes are not saved/)).toBeOnTheScreen();
+});
+
+describe("Android's Back button", () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+  function pressBackButton() {
+    const [, listener] = addBackListener.mock.lastCall;
+    act(() => void listener());
+  }
+
+  it('leaves a running solve running', async () => {
+    const { storage } = await renderTimer();
+    const startMs = startSolve();
+
+    pressBackButton();
+    tapSurface(startMs + 9000);
+
+    await expectStoredTimes(storage, [{ ms: 9000 }]);
+  });
+
+  it('cancels inspection without closing the timer', async () => {
+    await renderTimer([], { useInspection: true });
+    tapSurface(performance.now());
+
+    pressBackButton();
+
+    expect(screen.getByText('Tap to start inspection')).toBeOnTheScreen();
+  });
 });
 
 describe('sessions', () => {
