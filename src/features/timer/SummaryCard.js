@@ -10,12 +10,12 @@ import { formatTime } from '../../times/results';
 /** The session's figures around the scramble's picture. `summary` is null while it loads. */
 export default function SummaryCard({ summary, puzzle, state, isCompact, onPressPicture }) {
   const variant = isCompact ? 'strong' : 'title';
-  const format = (name, formatValue) => (summary ? formatValue(summary[name]) : '…');
+  const formatFigure = (name, formatValue) => (summary ? formatValue(summary[name]) : '…');
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.figures}>
-        <Figure variant={variant} label="ao5" value={format('ao5Ms', formatTime)} />
-        <Figure variant={variant} label="ao12" value={format('ao12Ms', formatTime)} />
+        <Figure variant={variant} label="ao5" value={formatFigure('ao5Ms', formatTime)} />
+        <Figure variant={variant} label="ao12" value={formatFigure('ao12Ms', formatTime)} />
       </View>
       <Touchable
         aria-label="Enlarge the scramble"
@@ -26,12 +26,17 @@ export default function SummaryCard({ summary, puzzle, state, isCompact, onPress
         <ScrambleDiagram puzzle={puzzle} state={state} height={isCompact ? 76 : 112} />
       </Touchable>
       <View style={styles.figures}>
-        <Figure variant={variant} align="right" label="Best" value={format('bestMs', formatTime)} />
+        <Figure
+          variant={variant}
+          align="right"
+          label="Best"
+          value={formatFigure('bestMs', formatTime)}
+        />
         <Figure
           variant={variant}
           align="right"
           label="Solves"
-          value={format('count', formatNumber)}
+          value={formatFigure('count', formatNumber)}
         />
       </View>
     </Card>

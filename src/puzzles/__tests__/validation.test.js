@@ -4,7 +4,13 @@ import { createPuzzle } from '../createPuzzle';
 import { createCubeNotation } from '../notation/cubeNotation';
 import { createPalette, getDefaultColorIds } from '../palette';
 import { createCodePalette, PLANE_CUT_PUZZLES } from './support/planeCutPuzzles';
-import { createScrambledState, cycleStickers, rearrangeState, setStickers } from './support/states';
+import {
+  createScrambledState,
+  cycleStickers,
+  listProblemCodes,
+  rearrangeState,
+  setStickers,
+} from './support/states';
 
 const SEEDS = Array.from({ length: 20 }, (_, seed) => seed);
 // Sticker indices of 3x3 pieces.
@@ -19,7 +25,7 @@ const cube = getPuzzle('333');
 const solved = cube.createSolvedState();
 
 function getCodes(puzzle, state) {
-  return puzzle.validateState(state, createCodePalette(puzzle)).map(({ code }) => code);
+  return listProblemCodes(puzzle, state, createCodePalette(puzzle));
 }
 
 describe('3x3 validation', () => {

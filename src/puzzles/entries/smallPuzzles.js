@@ -27,11 +27,11 @@ const DIAMOND_ARROW_RATIO = 0.36;
 
 /** `createOverrides(puzzle)` returns the members that differ from those of the geometry engine. */
 function createEntry(definition, createNotation, invariants, createOverrides = () => ({})) {
-  function create() {
+  function createModel() {
     const puzzle = createPuzzle(definition, { createNotation, invariants });
     return { ...puzzle, ...createOverrides(puzzle) };
   }
-  return { definition, create };
+  return { definition, create: createModel };
 }
 
 /** A Diamond is entered one face at a time, but turned with a corner towards the user. */

@@ -55,7 +55,7 @@ const SLICES = [
   },
 ];
 
-function placeOutline(outline, { center, right, up }, turnCount) {
+function positionOutline(outline, { center, right, up }, turnCount) {
   return outline
     .map((point) => rotatePoint(point, turnCount))
     .map(([x, y]) => addVectors(center, addVectors(scaleVector(right, x), scaleVector(up, y))));
@@ -82,10 +82,10 @@ function createCells(cubeGeometry) {
   for (const face of cubeGeometry.faces) {
     for (const { kind, offset, turnCount } of FACE_CELLS) {
       const cellIndex = face.stickerIndices[offset];
-      const outline = placeOutline(CELL_OUTLINE_FACTORIES[kind](), face, turnCount);
+      const outline = positionOutline(CELL_OUTLINE_FACTORIES[kind](), face, turnCount);
       const polygons =
         kind === 'edge'
-          ? [0, 1, 2].map((tooth) => placeOutline(createToothOutline(tooth), face, turnCount))
+          ? [0, 1, 2].map((tooth) => positionOutline(createToothOutline(tooth), face, turnCount))
           : [outline];
       const stickerIndices = polygons.map((_, position) => stickers.length + position);
       const mainIndex = stickerIndices[kind === 'edge' ? 1 : 0];

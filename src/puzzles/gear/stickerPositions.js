@@ -17,11 +17,11 @@ function inferFaceCodes(cubeGeometry, colors) {
   );
   const faceCodes = {};
   for (const index of fixedCorner.stickerIndices) {
-    const homeFace = facesByCode[stickers[index].faceCode];
+    const solvedFace = facesByCode[stickers[index].faceCode];
     const centerFace = faces.find((face) => colors[face.centerStickerIndex] === colors[index]);
     const oppositeColor = colors[findOppositeFace(cubeGeometry, centerFace).centerStickerIndex];
-    faceCodes[colors[index]] = homeFace.code;
-    faceCodes[oppositeColor] = findOppositeFace(cubeGeometry, homeFace).code;
+    faceCodes[colors[index]] = solvedFace.code;
+    faceCodes[oppositeColor] = findOppositeFace(cubeGeometry, solvedFace).code;
   }
   return faceCodes;
 }
@@ -42,7 +42,7 @@ function listCellKeys({ pieces }, codes) {
  */
 export function createStickerLocator(cubeGeometry, { cells, slices }) {
   const solvedCodes = cubeGeometry.stickers.map(({ faceCode }) => faceCode);
-  const homeIndices = new Map(
+  const solvedIndices = new Map(
     listCellKeys(cubeGeometry, solvedCodes).map((key, index) => [key, cells[index].mainIndex]),
   );
   const sliceIndices = cells.map(({ mainIndex }) =>
@@ -56,7 +56,7 @@ export function createStickerLocator(cubeGeometry, { cells, slices }) {
     listCellKeys(cubeGeometry, codes).forEach((key, cellIndex) => {
       // A clockwise tilt carries the middle tooth of a half to the preceding index.
       const tilt = tilts[sliceIndices[cellIndex]] ?? 0;
-      positions[homeIndices.get(key)] = cells[cellIndex].mainIndex - tilt;
+      positions[solvedIndices.get(key)] = cells[cellIndex].mainIndex - tilt;
     });
     return positions;
   };

@@ -33,9 +33,10 @@ function createSticker(code, polygon) {
 
 /** Extrudes an outline from `top` down to `bottom`, and turns it over if `isInverted`. */
 function createPiece({ points, sideCodes }, { capCode, top, bottom, isInverted }) {
-  const orient = (vector) => (isInverted ? rotateVector(vector, CUT_DIRECTION, Math.PI) : vector);
-  const cap = points.map(([x, y]) => orient([x, top, -y]));
-  const { sides, polygons } = extrudePolygon(cap, orient([0, bottom - top, 0]));
+  const orientVector = (vector) =>
+    isInverted ? rotateVector(vector, CUT_DIRECTION, Math.PI) : vector;
+  const cap = points.map(([x, y]) => orientVector([x, top, -y]));
+  const { sides, polygons } = extrudePolygon(cap, orientVector([0, bottom - top, 0]));
   const stickers = [capCode, ...sideCodes].flatMap((code, index) =>
     code ? createSticker(code, [cap, ...sides][index]) : [],
   );

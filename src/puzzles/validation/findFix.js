@@ -16,8 +16,8 @@ function describeFaceFix(face, stickers, stepCount) {
     face.centerStickerIndex === null
       ? `${face.name} face`
       : `face with the {${stickers[face.centerStickerIndex]}} centre`;
-  const mistake = 2 * stepCount === face.polygon.length ? 'upside down' : 'the wrong way up';
-  return `The ${name} was probably entered ${mistake}.`;
+  const rotationText = 2 * stepCount === face.polygon.length ? 'upside down' : 'the wrong way up';
+  return `The ${name} was probably entered ${rotationText}.`;
 }
 
 function listFaceFixes(geometry, stickers) {

@@ -83,16 +83,18 @@ export function createPieceModel(geometry, permutations) {
  */
 export function readOrbits({ orbits, identifyPiece }, stickers, solvedStickers) {
   return orbits.map((orbit) => {
-    const homes = orbit.pieces.map((piece) => identifyPiece(piece, (i) => solvedStickers[i]));
-    const homeIndicesByKey = groupItems(homes.keys(), (index) => homes[index].key);
+    const solvedPieces = orbit.pieces.map((piece) =>
+      identifyPiece(piece, (i) => solvedStickers[i]),
+    );
+    const solvedIndicesByKey = groupItems(solvedPieces.keys(), (index) => solvedPieces[index].key);
     const permutation = [];
     const orientation = [];
     for (const piece of orbit.pieces) {
       const { key, offset } = identifyPiece(piece, (index) => stickers[index]);
-      const homeIndex = homeIndicesByKey.get(key).shift();
+      const solvedIndex = solvedIndicesByKey.get(key).shift();
       const stickerCount = piece.stickerIndices.length;
-      permutation.push(homeIndex);
-      orientation.push((offset - homes[homeIndex].offset + stickerCount) % stickerCount);
+      permutation.push(solvedIndex);
+      orientation.push((offset - solvedPieces[solvedIndex].offset + stickerCount) % stickerCount);
     }
     return { ...orbit, permutation, orientation };
   });

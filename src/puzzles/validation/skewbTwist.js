@@ -21,8 +21,8 @@ function getSharedAxis(first, second) {
 
 /** An even permutation of a tetrad is a rotation. Returns how far it shifts the axes x, y, z. */
 function getAxisShift({ pieces, permutation }) {
-  const homeAxis = getSharedAxis(pieces[permutation[0]], pieces[permutation[1]]);
-  return getSharedAxis(pieces[0], pieces[1]) - homeAxis;
+  const solvedAxis = getSharedAxis(pieces[permutation[0]], pieces[permutation[1]]);
+  return getSharedAxis(pieces[0], pieces[1]) - solvedAxis;
 }
 
 function hasLegalTwist(tetrad, otherTetrad) {

@@ -59,7 +59,7 @@ const getSlotsByFaces = memoize((size) => {
 });
 
 /** Returns, for each slot of the edge pieces in `column`, the slot in which its piece is solved. */
-export function readEdgeHomes(stickers, size, column) {
+export function readSolvedEdgeSlots(stickers, size, column) {
   const slotsByFaces = getSlotsByFaces(size);
   const faceCount = FACE_CODES.length;
   return getEdgeStickers(size)[column].map(

@@ -56,7 +56,11 @@ function rotateCandidate(candidate, { sources, targets, sourceCodes }) {
   for (const code of Object.keys(sourceCodes)) {
     heldCodes[code] = candidate.heldCodes[sourceCodes[code]];
   }
-  return { ...candidate, heldCodes, locations: sources.map((home) => targets[locations[home]]) };
+  return {
+    ...candidate,
+    heldCodes,
+    locations: sources.map((solvedIndex) => targets[locations[solvedIndex]]),
+  };
 }
 
 /** Returns each of `candidates` under each of `rotations`, still in order of length. */

@@ -2,13 +2,14 @@ import { rankOrientation } from '../search/coordinates';
 import { buildMoveTable } from '../search/moveTable';
 
 /**
- * A coordinate is `{ homes, size, encode }`. It follows the stickers that belong at `homes`, and
- * `encode` maps their locations to an integer below `size`, which is 0 when they are solved.
+ * A coordinate is `{ solvedIndices, size, encode }`. It follows the stickers that belong at
+ * `solvedIndices`, and `encode` maps their locations to an integer below `size`, which is 0
+ * when they are solved.
  */
 
-/** Returns every location that `subgroup` can move the sticker at `home` to, `home` first. */
-function listReachableLocations({ turns }, home) {
-  const reachedLocations = [home];
+/** Returns every location that `subgroup` can move the sticker at `solvedIndex` to, that one first. */
+function listReachableLocations({ turns }, solvedIndex) {
+  const reachedLocations = [solvedIndex];
   for (const location of reachedLocations) {
     for (const turn of turns) {
       const [nextLocation] = turn.apply([location]);
@@ -19,10 +20,10 @@ function listReachableLocations({ turns }, home) {
 }
 
 /** Returns the coordinate of the position and orientation of one piece. */
-export function createPieceCoordinate(subgroup, { stickerIndices: [home] }) {
-  const reachableLocations = listReachableLocations(subgroup, home);
+export function createPieceCoordinate(subgroup, { stickerIndices: [solvedIndex] }) {
+  const reachableLocations = listReachableLocations(subgroup, solvedIndex);
   return {
-    homes: [home],
+    solvedIndices: [solvedIndex],
     size: reachableLocations.length,
     encode: (locations) => reachableLocations.indexOf(locations[0]),
   };
@@ -34,28 +35,29 @@ export function createPieceCoordinate(subgroup, { stickerIndices: [home] }) {
  */
 export function createFlipCoordinate(subgroup, nextSubgroup) {
   const isEdge = ({ kind }) => kind === 'edge';
-  const [firstHome] = nextSubgroup.pieces.find(isEdge).stickerIndices;
-  const unflippedSides = listReachableLocations(nextSubgroup, firstHome);
-  const homes = subgroup.pieces
+  const [firstSolvedIndex] = nextSubgroup.pieces.find(isEdge).stickerIndices;
+  const unflippedSides = listReachableLocations(nextSubgroup, firstSolvedIndex);
+  const solvedIndices = subgroup.pieces
     .filter(isEdge)
     .map(({ stickerIndices: [first, second] }) =>
       unflippedSides.includes(second) ? second : first,
     );
-  const listFlips = (locations) => homes.map((home) => (locations.includes(home) ? 0 : 1));
+  const listFlips = (locations) =>
+    solvedIndices.map((solvedIndex) => (locations.includes(solvedIndex) ? 0 : 1));
   return {
-    homes,
-    size: 2 ** (homes.length - 1),
+    solvedIndices,
+    size: 2 ** (solvedIndices.length - 1),
     encode: (locations) => rankOrientation(listFlips(locations), 2),
   };
 }
 
 /** Returns the value of `coordinate` in the state `locations`. */
-export function readCoordinate({ homes, encode }, locations) {
-  return encode(homes.map((home) => locations[home]));
+export function readCoordinate({ solvedIndices, encode }, locations) {
+  return encode(solvedIndices.map((solvedIndex) => locations[solvedIndex]));
 }
 
 export function buildCoordinateMoveTable(coordinate, { turns }, job) {
-  return buildMoveTable(coordinate, { solvedState: coordinate.homes, turns }, job);
+  return buildMoveTable(coordinate, { solvedState: coordinate.solvedIndices, turns }, job);
 }
 
 /** Returns the move table of `firstValue * secondSize + secondValue`, which must fit in 16 bits. */

@@ -14,8 +14,9 @@ function readGroupValue(coordinates, locations) {
 
 function isSolvedAfter({ pieces }, locations, moves) {
   return pieces.every(
-    ({ stickerIndices: [home] }) =>
-      moves.reduce((location, { targets }) => targets[location], locations[home]) === home,
+    ({ stickerIndices: [solvedIndex] }) =>
+      moves.reduce((location, { targets }) => targets[location], locations[solvedIndex]) ===
+      solvedIndex,
   );
 }
 

@@ -4,8 +4,9 @@ import { readOrbits } from '../../puzzles/validation/pieceModel';
 import { invertPermutation } from '../search/orbit';
 
 /**
- * The solver's view of a puzzle. A state is `locations`, where `locations[home]` is the index at
- * which the sticker that belongs at index `home` is now. One sticker locates and orients its piece.
+ * The solver's view of a puzzle. A state is `locations`, where `locations[solvedIndex]` is the
+ * current index of the sticker that belongs at `solvedIndex`.
+ * One sticker locates and orients its piece.
  */
 
 /** In order of clockwise steps, as move tables expect. */
@@ -72,8 +73,8 @@ export function readLocations(state) {
   const locations = new Array(state.stickers.length).fill(0);
   for (const { pieces, permutation, orientation } of orbits) {
     pieces.forEach(({ stickerIndices }, slot) => {
-      pieces[permutation[slot]].stickerIndices.forEach((home, side) => {
-        locations[home] = stickerIndices[(side + orientation[slot]) % stickerIndices.length];
+      pieces[permutation[slot]].stickerIndices.forEach((solvedIndex, side) => {
+        locations[solvedIndex] = stickerIndices[(side + orientation[slot]) % stickerIndices.length];
       });
     });
   }

@@ -34,7 +34,7 @@ function createDinoModel(puzzle) {
   });
 }
 
-/** Returns the solved stickers in which the edge now in the anchor's position is at home. */
+/** Returns the solved stickers in which the edge now in the anchor's position is solved. */
 function inferAnchoredStickers(puzzle, state) {
   const { pieces, stickers } = puzzle.geometry;
   const anchorIndices = pieces[stickers[ANCHOR_INDEX].pieceIndex].stickerIndices;

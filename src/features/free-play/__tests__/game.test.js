@@ -11,7 +11,7 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-function makeTurns(game, moves, intervalMs = 0) {
+function performTurns(game, moves, intervalMs = 0) {
   for (const move of moves) {
     nowMs += intervalMs;
     game.completeTurn(move, 0.5);
@@ -69,7 +69,7 @@ describe('turning', () => {
   it('records nothing for a cube solved outside a race', async () => {
     const { game, getTimes } = await createTestGame({ scramble: ['R'] });
 
-    makeTurns(game, ["R'"]);
+    performTurns(game, ["R'"]);
 
     expect(getTimes()).toEqual([]);
   });
@@ -80,7 +80,7 @@ describe('racing', () => {
     const { game, getTimes } = await createTestGame(READY_RACE);
     game.resumeRace();
 
-    makeTurns(game, ["U'", "R'"], 2500);
+    performTurns(game, ["U'", "R'"], 2500);
 
     expect(getTimes()).toMatchObject([
       { puzzleId: '333', source: 'freeplay', ms: 2500, turnCount: 2, scramble: 'R U' },
@@ -90,7 +90,7 @@ describe('racing', () => {
   it('stops when the cube is solved in another orientation', async () => {
     const { game, getCube } = await createTestGame(READY_RACE);
 
-    makeTurns(game, ["U'", "L'", "M'"]);
+    performTurns(game, ["U'", "L'", "M'"]);
 
     expect(game.statusStore.getState().state).not.toEqual(game.puzzle.createSolvedState());
     expect(getCube().race).toBeNull();
@@ -98,13 +98,13 @@ describe('racing', () => {
 
   it('leaves a pause out of the time', async () => {
     const { game, getTimes } = await createTestGame(READY_RACE);
-    makeTurns(game, ["U'"]);
+    performTurns(game, ["U'"]);
 
     nowMs += 1000;
     game.pauseRace();
     nowMs += 60000;
     game.resumeRace();
-    makeTurns(game, ["R'"], 500);
+    performTurns(game, ["R'"], 500);
 
     expect(getTimes()[0].ms).toBe(1500);
   });
@@ -113,7 +113,7 @@ describe('racing', () => {
     const { game, getTimes } = await createTestGame({ scramble: ['R'], race: { elapsedMs: 7000 } });
 
     game.resumeRace();
-    makeTurns(game, ["R'"], 500);
+    performTurns(game, ["R'"], 500);
 
     expect(getTimes()[0].ms).toBe(7500);
   });
@@ -121,17 +121,17 @@ describe('racing', () => {
   it('limits the time to the longest that can be stored', async () => {
     const { game, getTimes } = await createTestGame(READY_RACE);
 
-    makeTurns(game, ["U'", "R'"], 2 * MAX_SOLVE_MS);
+    performTurns(game, ["U'", "R'"], 2 * MAX_SOLVE_MS);
 
     expect(getTimes()[0].ms).toBe(MAX_SOLVE_MS);
   });
 
   it('records nothing after the race has been ended', async () => {
     const { game, getTimes } = await createTestGame(READY_RACE);
-    makeTurns(game, ["U'"]);
+    performTurns(game, ["U'"]);
 
     game.endRace();
-    makeTurns(game, ["R'"]);
+    performTurns(game, ["R'"]);
 
     expect(getTimes()).toEqual([]);
   });

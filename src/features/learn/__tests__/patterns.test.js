@@ -1,4 +1,5 @@
 import PATTERNS from '../../../data/patterns.json';
+import { createStateAfter } from '../../../puzzles/__tests__/support/states';
 import { getPuzzle } from '../../../puzzles/catalog';
 import { createSolvedCube } from '../../../solvers/cube/cube';
 import { createCubeFromStickers } from '../../../solvers/cube/cubeStickers';
@@ -7,7 +8,7 @@ const puzzle = getPuzzle('333');
 
 function getPatternStickers(patternId) {
   const { moves } = PATTERNS.find(({ id }) => id === patternId);
-  return puzzle.applyMoves(puzzle.createSolvedState(), puzzle.parseMoves(moves)).stickers;
+  return createStateAfter(puzzle, moves).stickers;
 }
 
 it('has 15 patterns with distinct states', () => {

@@ -2,6 +2,11 @@ import { applyPermutation } from '../../geometry/permutations';
 import { createRandom, getRandomItem, shuffleItems } from '../../random';
 import { createRandomMoves } from '../../randomMoves';
 
+/** Returns the state that the moves in `notation` produce from the solved one. */
+export function createStateAfter(puzzle, notation) {
+  return puzzle.applyMoves(puzzle.createSolvedState(), puzzle.parseMoves(notation));
+}
+
 export function createScrambledState(puzzle, seed) {
   const moves = createRandomMoves(puzzle, 40, createRandom(seed));
   return puzzle.applyMoves(puzzle.createSolvedState(), moves);
@@ -27,4 +32,8 @@ export function cycleStickers(state, ...cycles) {
     cycle.map((index, position) => [index, state.stickers[cycle.at(position - 1)]]),
   );
   return setStickers(state, Object.fromEntries(changes));
+}
+
+export function listProblemCodes(puzzle, state, palette) {
+  return puzzle.validateState(state, palette).map(({ code }) => code);
 }

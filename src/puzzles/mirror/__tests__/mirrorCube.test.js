@@ -1,6 +1,11 @@
 import HEIGHTS from '../../../data/heights.json';
 import REFERENCE_STATES from '../../__tests__/fixtures/referenceStates.json';
-import { createScrambledState, cycleStickers, setStickers } from '../../__tests__/support/states';
+import {
+  createScrambledState,
+  createStateAfter,
+  cycleStickers,
+  setStickers,
+} from '../../__tests__/support/states';
 import { getPuzzle } from '../../catalog';
 import { getDotProduct, rotateVector } from '../../geometry/vector';
 
@@ -39,7 +44,7 @@ describe.each(['222', '333'])('mirror-%s', (cubeId) => {
   it.each(REFERENCE_STATES.cases[cubeId])(
     'matches the cube after $moves',
     ({ moves, stickers }) => {
-      const state = puzzle.applyMoves(puzzle.createSolvedState(), puzzle.parseMoves(moves));
+      const state = createStateAfter(puzzle, moves);
 
       expect(state.stickers.join('')).toBe(stickers);
     },

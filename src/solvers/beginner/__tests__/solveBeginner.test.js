@@ -1,4 +1,5 @@
 import ALGORITHMS from '../../../data/beginnerAlgorithms.json';
+import { createStateAfter } from '../../../puzzles/__tests__/support/states';
 import { FACE_CODES } from '../../cube/cubeLayout';
 import { solveBeginner } from '../solveBeginner';
 import { createRandomStates, LESSON_GOALS, puzzle } from './support/goals';
@@ -18,7 +19,7 @@ function getCenterColor(state, faceCode) {
 }
 
 function solveScramble(text) {
-  return solveBeginner(puzzle.applyMoves(puzzle.createSolvedState(), puzzle.parseMoves(text)), 'U');
+  return solveBeginner(createStateAfter(puzzle, text), 'U');
 }
 
 function listStages(namePattern) {

@@ -22,14 +22,14 @@ const ENDS_WEIGHT = 2;
 /** The 6x6 sorts its inner ring, which has x-centers only, in the same search. */
 export function planPairStage(round) {
   const size = 6;
-  const barOrbits = () => [2, 3].map((column) => createOrbit(size, 1, column));
+  const createBarOrbits = () => [2, 3].map((column) => createOrbit(size, 1, column));
   return {
     tableSets: [getCenterTableSet('x')],
     createStage: () =>
       createSortingStage({
         round,
         layer: INNER_LAYER,
-        orbits: [createOrbit(size, INNER_LAYER, INNER_LAYER), ...barOrbits()],
+        orbits: [createOrbit(size, INNER_LAYER, INNER_LAYER), ...createBarOrbits()],
         moves: listRingMoves(round, size, INNER_LAYER),
         createScorer: (maskMoveTables) => createPairScorer(round, maskMoveTables),
       }),

@@ -10,7 +10,7 @@
 import { getPermutationParity } from '../../../puzzles/geometry/permutations';
 import { memoize } from '../../../puzzles/memoize';
 import { ALL_AXES, isSecondHalfTurn, listBlockMoves, NO_AXES } from '../blockMoves';
-import { readEdgeHomes } from '../edgeSlots';
+import { readSolvedEdgeSlots } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, getRanking, moveMask, readMask } from '../masks';
 import { createOrbit, listSlotTargets, REFERENCE_SIZE } from '../slots';
 import { buildMaskCosts } from '../tables/costTables';
@@ -102,7 +102,7 @@ export function createSortingStage({ round, layer, orbits, moves, createScorer }
 
   function readMarker(stickers) {
     if (!round.tracksParity) return 0;
-    const isOdd = getPermutationParity(readEdgeHomes(stickers, orbits[0].size, layer)) === 1;
+    const isOdd = getPermutationParity(readSolvedEdgeSlots(stickers, orbits[0].size, layer)) === 1;
     return 1 << (isOdd ? ODD_SLOT : EVEN_SLOT);
   }
 

@@ -5,7 +5,7 @@
  */
 import { invertPermutation } from '../../search/orbit';
 import { createMove, isSecondHalfTurn, listMoveIndices } from '../blockMoves';
-import { getEdgeSlots, readEdgeHomes } from '../edgeSlots';
+import { getEdgeSlots, readSolvedEdgeSlots } from '../edgeSlots';
 import { hasTCenters, listRingOrbits, REFERENCE_SIZE } from '../slots';
 import { buildCenterCoordinate } from '../tables/centerCoordinate';
 
@@ -40,9 +40,11 @@ export function listSearchedMoveIndices(moves, { size }) {
  * midges, it is the wing that is solved there.
  */
 export function readWingSlots(stickers, { size, layer, hasMidges }) {
-  const wingSlotsByHome = invertPermutation(readEdgeHomes(stickers, size, layer));
-  if (!hasMidges) return wingSlotsByHome;
-  return readEdgeHomes(stickers, size, layer + 1).map((home) => wingSlotsByHome[home]);
+  const wingSlotsBySolvedSlot = invertPermutation(readSolvedEdgeSlots(stickers, size, layer));
+  if (!hasMidges) return wingSlotsBySolvedSlot;
+  return readSolvedEdgeSlots(stickers, size, layer + 1).map(
+    (solvedSlot) => wingSlotsBySolvedSlot[solvedSlot],
+  );
 }
 
 /** Returns the slots `{ high, low, midge }` of each edge's pieces, once the wings are oriented. */

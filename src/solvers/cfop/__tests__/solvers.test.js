@@ -1,3 +1,4 @@
+import { createStateAfter } from '../../../puzzles/__tests__/support/states';
 import { getPuzzle } from '../../../puzzles/catalog';
 import {
   createVariantState,
@@ -20,10 +21,6 @@ const RANDOM_STATES = Array.from({ length: 20 }, () => ({
   stickers: getCubeStickers(createRandomCube(random)),
 }));
 const BOTTOM_CENTER_INDEX = 31;
-
-function createState(text) {
-  return puzzle.applyMoves(puzzle.createSolvedState(), puzzle.parseMoves(text));
-}
 
 /** Returns the solution, with `moves`, `endState` and `endCube` added to each stage. */
 function solveState(state, method, prefs) {
@@ -173,7 +170,7 @@ describe('the cross', () => {
   });
 
   it('is skipped, and is no x-cross, when only pairs are unsolved', () => {
-    const state = createState("R U R' L' U L B U2 B' R' U R F U F' U");
+    const state = createStateAfter(puzzle, "R U R' L' U L B U2 B' R' U R F U F' U");
 
     const { findStage } = solveState(state, 'cfop', { colourNeutral: false, crossColorCode: 'D' });
 
@@ -214,7 +211,7 @@ describe('Full CFOP', () => {
 
   it('rotates back before the last turn when a variant ends rotated', () => {
     const state = puzzle.applyMoves(
-      createState('U'),
+      createStateAfter(puzzle, 'U'),
       puzzle.parseMoves("R' F R' B2 R F' R' B2 R2"),
     );
 

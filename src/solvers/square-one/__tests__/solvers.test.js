@@ -1,3 +1,4 @@
+import { createStateAfter } from '../../../puzzles/__tests__/support/states';
 import { getPuzzle } from '../../../puzzles/catalog';
 import { createRandom } from '../../../puzzles/random';
 import {
@@ -15,10 +16,6 @@ import { buildShapeTables } from '../shapeTables';
 
 // `applyMoves` throws if a slice cuts a corner, so every replay below also checks for that.
 const puzzle = getPuzzle('sq1');
-
-function createState(text) {
-  return puzzle.applyMoves(puzzle.createSolvedState(), puzzle.parseMoves(text));
-}
 
 function createRandomState(seed) {
   return { puzzleId: 'sq1', sq1Order: formatOrder(createRandomLayers(createRandom(seed))) };
@@ -78,7 +75,7 @@ it.each([
   ['a flipped middle layer', '/ (6,0) / (6,0) / (6,0)', 3],
   ['a corner across the cut', '/ (3,0) / (1,0)', 2],
 ])('finds a shortest solution for %s', (_, scramble, sliceCount) => {
-  const state = createState(scramble);
+  const state = createStateAfter(puzzle, scramble);
 
   const { moves } = solveState(state);
 
@@ -94,13 +91,13 @@ it('solves two exchanged edges, which is odd parity', () => {
 });
 
 it('skips the first stage if the puzzle can stay a cube', () => {
-  expect(solveState(createState('(1,0) / (3,0) /')).stages[0].skipped).toBe(true);
+  expect(solveState(createStateAfter(puzzle, '(1,0) / (3,0) /')).stages[0].skipped).toBe(true);
 });
 
 it.each([1, 2, 3])('scrambles to the random state of seed %i', (seed) => {
   const scramble = createScramble({ puzzleId: 'sq1', seed });
 
-  expect(createState(scramble.join(' '))).toEqual(createRandomState(seed));
+  expect(createStateAfter(puzzle, scramble.join(' '))).toEqual(createRandomState(seed));
 });
 
 it('reaches the published 3,678 shapes, in both parities, within 7 slices', () => {
