@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../puzzles/text';
 import ListRow from '../ListRow';
-import { formatCount } from './formatCount';
 
 /** One choice in a list of sessions. `children` are buttons at its end. */
 export default function SessionRow({ name, solveCount, selected, onPress, children }) {

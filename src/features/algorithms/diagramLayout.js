@@ -1,3 +1,5 @@
+import { clampValue } from '../../puzzles/clampValue';
+
 /** Positions are `[x, y]` in sticker widths from the centre of the top face, with y down. */
 
 const FACE_RADIUS = 1.5;
@@ -64,7 +66,7 @@ export function layOutStickers(diagram, sideThickness) {
 
 /** Returns `{ from, to }` for each piece of a PLL `diagram` that is not at its solved position. */
 export function listPieceMoves(diagram) {
-  const clampToFace = (coordinate) => Math.max(-1, Math.min(1, coordinate));
+  const clampToFace = (coordinate) => clampValue(coordinate, -1, 1);
   const pieces = new Map();
   for (const { code, x, y } of parseDiagram(diagram)) {
     if (!SIDE_DIRECTIONS[code]) continue;

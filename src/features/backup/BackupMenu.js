@@ -3,7 +3,7 @@ import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
-import { formatCount } from '../../components/timing/formatCount';
+import { formatCount } from '../../puzzles/text';
 import { useAppStore } from '../../store/useAppStore';
 import ActionCard from './ActionCard';
 

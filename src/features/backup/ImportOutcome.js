@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import { formatCount } from '../../components/timing/formatCount';
+import { formatCount } from '../../puzzles/text';
 
 /** Every stage of `useImport` but the preview. */
 export default function ImportOutcome({ importing }) {

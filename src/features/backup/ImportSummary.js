@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Figure from '../../components/timing/Figure';
-import { formatNumber } from '../../components/timing/formatCount';
+import { formatNumber } from '../../puzzles/text';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 

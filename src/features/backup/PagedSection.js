@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Section from '../../components/Section';
-import { formatNumber } from '../../components/timing/formatCount';
+import { formatNumber } from '../../puzzles/text';
 
 const ADDED_ITEM_COUNT = 50;
 

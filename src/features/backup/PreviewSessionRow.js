@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import PuzzleIcon from '../../components/PuzzleIcon';
-import { formatCount, formatNumber } from '../../components/timing/formatCount';
 import { listPuzzles } from '../../puzzles/catalog';
+import { formatCount, formatNumber } from '../../puzzles/text';
 import { SPACING } from '../../theme/tokens';
 import { needsPuzzle } from './importPlan';
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../../puzzles/clampValue';
 import {
   addVectors,
   getDotProduct,
@@ -19,7 +20,7 @@ function measureViewDistance(a, b) {
 function clampToSegment([x, y], [startX, startY], [endX, endY]) {
   const [dx, dy] = [endX - startX, endY - startY];
   const fraction = ((x - startX) * dx + (y - startY) * dy) / (dx * dx + dy * dy);
-  const clampedFraction = Math.min(Math.max(fraction, 0), 1);
+  const clampedFraction = clampValue(fraction, 0, 1);
   return [startX + dx * clampedFraction, startY + dy * clampedFraction];
 }
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../../puzzles/clampValue';
 import { getLayerIndex } from '../../puzzles/geometry/axes';
 import {
   addVectors,
@@ -73,7 +74,7 @@ export function chooseTurn(turns, drag) {
 /** Returns how far `drag` has made `turn`, from -1 to 1. */
 export function getTurnFraction(turn, drag) {
   const fraction = measureAlongTurn(turn, drag) / SWIPE_TUNING.quarterTurnDistance;
-  return Math.min(Math.max(fraction, -1), 1);
+  return clampValue(fraction, -1, 1);
 }
 
 /** A flick completes a released turn or takes it back; otherwise its `fraction` decides. */

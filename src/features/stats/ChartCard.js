@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
-import { formatCount } from '../../components/timing/formatCount';
+import { formatCount } from '../../puzzles/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getAverageName } from '../../times/averages';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Section from '../../components/Section';
-import { formatCount, formatNumber } from '../../components/timing/formatCount';
+import { formatCount, formatNumber } from '../../puzzles/text';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { computeHistogram } from './histogram';

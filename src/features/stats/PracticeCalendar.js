@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import Svg, { Rect, Text as SvgText } from 'react-native-svg';
 import AppText from '../../components/AppText';
 import Section from '../../components/Section';
-import { formatCount } from '../../components/timing/formatCount';
+import { formatCount } from '../../puzzles/text';
 import { FONTS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getDayRange } from '../../times/streak';

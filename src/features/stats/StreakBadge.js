@@ -1,5 +1,5 @@
 import Badge from '../../components/Badge';
-import { formatCount } from '../../components/timing/formatCount';
+import { formatCount } from '../../puzzles/text';
 
 export default function StreakBadge({ dayCount }) {
   return (

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Figure from '../../components/timing/Figure';
-import { formatCount, formatNumber } from '../../components/timing/formatCount';
+import { formatCount, formatNumber } from '../../puzzles/text';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getAverageName } from '../../times/averages';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
-import { formatCount } from '../../components/timing/formatCount';
+import { formatCount } from '../../puzzles/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { formatEntry } from '../../times/results';
 import { COLUMN_COUNT } from './timeRows';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import { formatCount } from '../../components/timing/formatCount';
 import SelectionDialog from '../../components/timing/SelectionDialog';
+import { formatCount } from '../../puzzles/text';
 import { useAppStoreApi } from '../../store/useAppStore';
 import SessionList from './SessionList';
 import TextDialog from './TextDialog';

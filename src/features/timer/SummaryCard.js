@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import Figure from '../../components/timing/Figure';
-import { formatNumber } from '../../components/timing/formatCount';
 import ScrambleDiagram from '../../components/timing/ScrambleDiagram';
 import Touchable from '../../components/Touchable';
+import { formatNumber } from '../../puzzles/text';
 import { SPACING } from '../../theme/tokens';
 import { formatTime } from '../../times/results';
 

@@ -1,4 +1,5 @@
 import { getSignedResidue } from '../modular';
+import { formatCount } from '../text';
 import { CORNERS, DIAL_NAMES, HOUR_COUNT, PINS } from './dials';
 
 export const FLIP_MOVE = 'y2';
@@ -75,7 +76,7 @@ export function describeMove(move) {
   if (move === FLIP_MOVE) return 'Flip it over like a page, keeping 12 o’clock at the top';
   const { pins, hours, pinText } = parseTurn(move);
   const wheelName = DIAL_NAMES[getWheelCorner(pins).dialIndex];
-  const amount = Math.abs(hours) === 1 ? '1 hour' : `${Math.abs(hours)} hours`;
+  const amount = formatCount(Math.abs(hours), 'hour');
   const direction = hours < 0 ? 'anticlockwise' : 'clockwise';
   return `Raise ${pinText}. Turn the ${wheelName} wheel ${amount} ${direction}`;
 }

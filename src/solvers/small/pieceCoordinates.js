@@ -8,17 +8,17 @@ const ORIENTATION_BASE = 4;
 
 /** Returns the coordinate of the positions of the pieces `pieceIndices` of `kind`. */
 export function createPositionCoordinate(kind, pieceIndices, size) {
-  function encode(state) {
+  function encodePositions(state) {
     const { permutation } = state[kind];
     return pieceIndices.reduce((key, piece) => key * POSITION_BASE + permutation.indexOf(piece), 0);
   }
-  return { size, encode };
+  return { size, encode: encodePositions };
 }
 
 /** Returns the coordinate of the orientation in every position of `kind`. */
 export function createOrientationCoordinate(kind, size) {
-  function encode(state) {
+  function encodeOrientations(state) {
     return state[kind].orientation.reduce((key, value) => key * ORIENTATION_BASE + value, 0);
   }
-  return { size, encode };
+  return { size, encode: encodeOrientations };
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '../../../puzzles/clampValue';
 import { computeRecentMeanMs } from '../caseRecords';
 
 const MIN_WEIGHT = 0.25;
@@ -12,7 +13,7 @@ function computeWeights(cases, records) {
   const knownMeansMs = meansMs.filter(Boolean);
   const averageMs = sumValues(knownMeansMs) / knownMeansMs.length;
   return meansMs.map((meanMs) =>
-    meanMs ? Math.max(MIN_WEIGHT, Math.min(MAX_WEIGHT, (meanMs / averageMs) ** 2)) : UNTIMED_WEIGHT,
+    meanMs ? clampValue((meanMs / averageMs) ** 2, MIN_WEIGHT, MAX_WEIGHT) : UNTIMED_WEIGHT,
   );
 }
 

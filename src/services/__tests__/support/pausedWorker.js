@@ -16,8 +16,8 @@ export function createPausedWorker() {
   let pausedTask = null;
 
   function startTask(task, reportProgress) {
-    const run = async () => runTask(task, { reportProgress });
-    if (!LONG_TASK_TYPES.includes(task.type)) return { result: run() };
+    const executeTask = async () => runTask(task, { reportProgress });
+    if (!LONG_TASK_TYPES.includes(task.type)) return { result: executeTask() };
 
     const name = `${task.type} ${task.tableSetId ?? task.request.puzzleId}`;
     const result = new Promise((resolve) => {
@@ -26,7 +26,7 @@ export function createPausedWorker() {
         end(error) {
           pausedTask = null;
           log.push(error ? `${name}: ${error.message}` : name);
-          resolve(error ? Promise.reject(error) : run());
+          resolve(error ? Promise.reject(error) : executeTask());
         },
       };
     });

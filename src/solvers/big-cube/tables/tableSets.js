@@ -8,7 +8,7 @@ const NAME_SEPARATOR = '.';
  * functions `(job, earlierTables)` that each return a typed array or a coordinate. They run in order.
  */
 export function defineTableSet({ id, version, createBuilders }) {
-  function build(job) {
+  function buildTables(job) {
     const builders = Object.entries(createBuilders());
     const tables = {};
     builders.forEach(([name, buildTable], index) => {
@@ -18,7 +18,7 @@ export function defineTableSet({ id, version, createBuilders }) {
     });
     return Object.fromEntries(Object.entries(tables).flatMap(flattenTable));
   }
-  return { id: `big-cube-${id}`, version, build };
+  return { id: `big-cube-${id}`, version, build: buildTables };
 }
 
 function flattenTable([name, table]) {
