@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressElement } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createPickedFile } from '../../../__tests__/support/testFiles';
 import { createEntries, SESSION } from '../../../times/__tests__/support/entries';
@@ -14,7 +15,7 @@ const createFixtureFile = (name) => createPickedFile(name, readFixture(name));
 
 async function pressText(text) {
   const element = await findText(text);
-  await act(async () => fireEvent.press(element));
+  await pressElement(element);
 }
 
 async function openBackup(documents) {

@@ -1,14 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { getDefaultColorIds } from '../../../puzzles/palette';
 
 function renderLesson(lessonId, documents) {
   return renderApp({ route: 'Lesson', params: { lessonId }, documents });
-}
-
-async function pressButton(label) {
-  await act(async () => fireEvent.press(screen.getByLabelText(label)));
 }
 
 function createColorSettings(colorIds) {

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
 it('lists 15 patterns with their move counts', async () => {
@@ -10,7 +11,7 @@ it('lists 15 patterns with their move counts', async () => {
 it('opens a pattern in the player at its first move', async () => {
   await renderApp({ route: 'Patterns' });
 
-  await act(async () => fireEvent.press(screen.getByLabelText('Checkerboard, 6 moves')));
+  await pressButton('Checkerboard, 6 moves');
 
   expect(screen.getByLabelText('Step 1: U2')).toBeSelected();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { getPuzzle } from '../../../puzzles/catalog';
@@ -24,10 +25,6 @@ function createSolution(moves = MOVES, stages = []) {
 function renderPlayer(params, options) {
   const allParams = { solution: createSolution(), ...params };
   return renderApp({ route: 'Player', params: allParams, ...options });
-}
-
-async function pressButton(label) {
-  await act(async () => fireEvent.press(screen.getByLabelText(label)));
 }
 
 describe('before the first move', () => {

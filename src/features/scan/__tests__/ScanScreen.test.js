@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { LIGHTS } from '../../../../dev/cubePhotos';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createTestCamera } from '../../../__tests__/support/testCamera';
 import { createPhoto, createScanPhotos, createStickers } from './support/captures';
@@ -19,10 +20,6 @@ async function renderScan(cameraOverrides, route = 'Scan', params = undefined) {
   return services;
 }
 
-function press(label) {
-  return act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
-
 function changeAppState(appState) {
   const { calls } = AppState.addEventListener.mock;
   return act(async () =>
@@ -32,13 +29,13 @@ function changeAppState(appState) {
 
 function takePhoto(camera, photo) {
   camera.capturePixels.mockResolvedValueOnce(photo);
-  return press('Take photo');
+  return pressButton('Take photo');
 }
 
 async function scanPhotos(camera, photos) {
   for (const photo of photos) {
     await takePhoto(camera, photo);
-    await press('Looks right');
+    await pressButton('Looks right');
   }
 }
 
@@ -71,9 +68,9 @@ it('keeps a correction in the final classification', async () => {
   await takePhoto(camera, PHOTOS[0]);
   const [name, code] = STICKERS[FIRST_TOP_LEFT_INDEX] === 'B' ? ['red', 'R'] : ['blue', 'B'];
 
-  await press(/^Top left/);
-  await press(name);
-  await press('Looks right');
+  await pressButton(/^Top left/);
+  await pressButton(name);
+  await pressButton('Looks right');
   await scanPhotos(camera, PHOTOS.slice(1));
 
   expect(await readDraft(storage)).toEqual(STICKERS.with(FIRST_TOP_LEFT_INDEX, code));
@@ -83,7 +80,7 @@ it('rotates the face under review clockwise', async () => {
   const { camera } = await renderScan();
   await takePhoto(camera, createPhoto('BUUUUUUUU'));
 
-  await press('Rotate');
+  await pressButton('Rotate');
 
   expect(screen.getByLabelText('Top right, blue')).toBeOnTheScreen();
 });
@@ -92,8 +89,8 @@ it('retakes an earlier face from its thumbnail', async () => {
   const { camera } = await renderScan();
   await scanPhotos(camera, PHOTOS.slice(0, 2));
 
-  await press('White face, scanned');
-  await press('Retake');
+  await pressButton('White face, scanned');
+  await pressButton('Retake');
   await scanPhotos(camera, PHOTOS.slice(0, 1));
 
   expect(screen.getByText('Face 3 of 6')).toBeOnTheScreen();
@@ -105,7 +102,7 @@ it('names a face that is already scanned, and lets the user continue', async () 
 
   await takePhoto(camera, PHOTOS[0]);
   expect(screen.getByText('White face already scanned')).toBeOnTheScreen();
-  await press('Continue anyway');
+  await pressButton('Continue anyway');
 
   expect(screen.getByLabelText('Looks right')).toBeOnTheScreen();
 });
@@ -113,7 +110,7 @@ it('names a face that is already scanned, and lets the user continue', async () 
 it('switches the torch on', async () => {
   await renderScan();
 
-  await press('Turn torch on');
+  await pressButton('Turn torch on');
 
   expect(screen.getByTestId('camera')).toHaveProp('enableTorch', true);
 });
@@ -129,7 +126,7 @@ it('stops the camera in the background', async () => {
 it('resumes after access is allowed in the settings', async () => {
   const { camera } = await renderScan({ requestPermission: async () => false });
 
-  await press('Open settings');
+  await pressButton('Open settings');
   await changeAppState('active');
 
   expect(camera.openSettings).toHaveBeenCalled();
@@ -141,9 +138,9 @@ it('keeps the scanned faces after a failed capture', async () => {
   await scanPhotos(camera, PHOTOS.slice(0, 1));
   camera.capturePixels.mockRejectedValueOnce(new Error('ImageCaptureFailed'));
 
-  await press('Take photo');
+  await pressButton('Take photo');
   expect(screen.getByText('That photo did not work')).toBeOnTheScreen();
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByLabelText('White face, scanned')).toBeOnTheScreen();
 });
@@ -160,9 +157,9 @@ it('asks before it discards scanned faces', async () => {
   const { camera } = await renderScan();
   await scanPhotos(camera, PHOTOS.slice(0, 1));
 
-  await press('Back');
+  await pressButton('Back');
   expect(screen.getByText('Stop scanning?')).toBeOnTheScreen();
-  await press('Discard scan');
+  await pressButton('Discard scan');
 
   expect(screen.queryByText('Scan your cube')).toBeNull();
 });
@@ -171,17 +168,17 @@ it('carries scanned faces over to typing', async () => {
   const { camera, storage } = await renderScan();
   await scanPhotos(camera, PHOTOS.slice(0, 1));
 
-  await press('Type colours instead');
-  await press('Keep and type the rest');
+  await pressButton('Type colours instead');
+  await pressButton('Keep and type the rest');
 
   expect((await readDraft(storage)).slice(0, 10)).toEqual([...STICKERS.slice(0, 9), null]);
 });
 
 it('returns to the Input that opened it', async () => {
   await renderScan({}, 'Input', { puzzleId: '333' });
-  await press(/^Scan/);
+  await pressButton(/^Scan/);
 
-  await press('Type colours instead');
+  await pressButton('Type colours instead');
 
   expect(screen.getAllByText('Enter colours', { includeHiddenElements: true })).toHaveLength(1);
   expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();

@@ -1,14 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
-
-function pressAsync(element) {
-  return act(async () => fireEvent.press(element));
-}
-
-function pressButton(label) {
-  return pressAsync(screen.getByLabelText(label));
-}
 
 async function renderInput(puzzleId, draft) {
   await renderApp({

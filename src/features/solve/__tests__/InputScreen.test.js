@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { getPuzzle } from '../../../puzzles/catalog';
@@ -26,10 +27,6 @@ async function renderInput({ draft, settings } = {}) {
     nativeEvent: { layout: { width: 300, height: 300 } },
   });
   return services;
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByLabelText(name)));
 }
 
 function getSticker(index) {

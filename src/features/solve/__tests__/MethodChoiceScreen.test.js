@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressElement } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { getPuzzle } from '../../../puzzles/catalog';
@@ -18,8 +19,8 @@ async function renderMethodChoice() {
   return (method = 'fastest') => solver.jobs.filter(({ request }) => request.method === method);
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getAllByRole('button', { name })[0]));
+function pressFirstButton(name) {
+  return pressElement(screen.getAllByRole('button', { name })[0]);
 }
 
 it('shows the progress of the solve', async () => {
@@ -34,7 +35,7 @@ it('opens the counted solution in the player without solving again', async () =>
   const listJobs = await renderMethodChoice();
   await act(async () => listJobs()[0].resolve(RESULT));
 
-  await pressButton('Fastest, 2 moves');
+  await pressFirstButton('Fastest, 2 moves');
 
   expect(screen.getByRole('heading', { name: 'Fastest' })).toBeOnTheScreen();
   expect(listJobs()).toHaveLength(1);
@@ -44,7 +45,7 @@ it('solves again with Retry after a failure', async () => {
   const listJobs = await renderMethodChoice();
   await act(async () => listJobs()[0].reject(new Error('Out of memory')));
 
-  await pressButton('Retry');
+  await pressFirstButton('Retry');
   await act(async () => listJobs()[1].resolve(RESULT));
 
   expect(screen.getByRole('button', { name: 'Fastest, 2 moves' })).toBeOnTheScreen();
@@ -53,7 +54,7 @@ it('solves again with Retry after a failure', async () => {
 it('ignores a result that arrives after Cancel', async () => {
   const listJobs = await renderMethodChoice();
 
-  await pressButton('Cancel');
+  await pressFirstButton('Cancel');
   await act(async () => listJobs()[0].resolve(RESULT));
 
   expect(screen.getByText('Solve cancelled')).toBeOnTheScreen();
@@ -62,7 +63,7 @@ it('ignores a result that arrives after Cancel', async () => {
 it('cancels the solve on going back', async () => {
   const listJobs = await renderMethodChoice();
 
-  await pressButton('Back');
+  await pressFirstButton('Back');
 
   expect(listJobs()[0].cancel).toHaveBeenCalled();
 });
@@ -79,7 +80,7 @@ it('shows a result although another method has failed', async () => {
 it('solves only Full CFOP again when colour neutral is switched off', async () => {
   const listJobs = await renderMethodChoice();
 
-  await act(async () => fireEvent.press(screen.getByRole('switch', { name: 'Colour neutral' })));
+  await pressElement(screen.getByRole('switch', { name: 'Colour neutral' }));
 
   expect(listJobs('cfop').map(({ request }) => request.prefs.colourNeutral)).toEqual([true, false]);
   expect([...listJobs(), ...listJobs('beginner'), ...listJobs('cfop2')]).toHaveLength(3);
@@ -89,7 +90,7 @@ it('compares a finished solution without solving again', async () => {
   const listJobs = await renderMethodChoice();
   await act(async () => listJobs()[0].resolve(RESULT));
 
-  await pressButton('Compare');
+  await pressFirstButton('Compare');
 
   expect(screen.getByRole('button', { name: 'Fastest Total, 2 moves' })).toBeOnTheScreen();
   expect(listJobs()).toHaveLength(1);

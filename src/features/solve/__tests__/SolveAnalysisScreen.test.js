@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressElement } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { getPuzzle } from '../../../puzzles/catalog';
@@ -26,7 +27,7 @@ async function renderAnalysis() {
 }
 
 function pressControl(role, name) {
-  return act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  return pressElement(screen.getByRole(role, { name }));
 }
 
 it('flags a skip in the table', async () => {

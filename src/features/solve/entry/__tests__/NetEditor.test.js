@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../__tests__/support/pressing';
 import { renderApp } from '../../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../../__tests__/support/testSolver';
 
@@ -13,13 +14,9 @@ async function renderInput(puzzleId) {
   });
 }
 
-function pressControl(name) {
-  return act(async () => fireEvent.press(screen.getByLabelText(name)));
-}
-
 it('lets a screen reader give a Mirror tile its height', async () => {
   await renderInput('mirror-333');
-  await pressControl('height 6, 0 of 9');
+  await pressButton('height 6, 0 of 9');
 
   await act(async () => fireEvent(screen.getByLabelText('Tile 1 of 9, blank'), 'accessibilityTap'));
 
@@ -28,18 +25,18 @@ it('lets a screen reader give a Mirror tile its height', async () => {
 
 it('counts a filled Gear face as nine stickers', async () => {
   await renderInput('gear');
-  await pressControl('green, 1 of 9');
+  await pressButton('green, 1 of 9');
 
-  await pressControl('Fill face with green');
+  await pressButton('Fill face with green');
 
   expect(screen.getByLabelText('green, 9 of 9')).toBeOnTheScreen();
 });
 
 it('chooses a tilt on the step after the last Gear face', async () => {
   await renderInput('gear');
-  await pressControl('Previous face');
+  await pressButton('Previous face');
 
-  await pressControl('Top front gear, turned clockwise');
+  await pressButton('Top front gear, turned clockwise');
 
   expect(screen.getByLabelText('Top front gear, turned clockwise')).toBeChecked();
 });
