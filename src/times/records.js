@@ -5,6 +5,7 @@ import { selectSolves } from './timeEntry';
 
 const RECORD_SIZES = { ao5: 5, ao12: 12 };
 const RECENT_COUNT = 12;
+export const ENTRIES_PER_BATCH = 20000;
 const EMPTY_RECORDS = { count: 0, recent: [], best: { single: null, ao5: null, ao12: null } };
 
 function getLowest(previousMs, lowestMs) {
@@ -50,17 +51,19 @@ function listBeatenRecords(results, { best }) {
  * Returns `summarize(times, latestEntry?)`, which gives the Timer's figures for one session:
  * `{ count, bestMs, ao5Ms, ao12Ms }`, and in `puzzleRecords` and `sessionRecords` the names of the
  * records that `latestEntry` beat. It caches the records before `latestEntry`, so that recording
- * or editing that entry does not process the history again.
+ * or editing that entry does not process the history again. A call adds at most
+ * `ENTRIES_PER_BATCH` entries to that cache, and returns null if another call is needed.
  */
 export function createSessionSummarizer({ puzzleId, sessionId }) {
   const emptyCache = { times: [], length: 0, puzzle: EMPTY_RECORDS, session: EMPTY_RECORDS };
   let cache = emptyCache;
 
-  function updateCache(times, length) {
+  function updateCache(times, targetLength) {
     const isReusable =
-      cache.length <= length &&
+      cache.length <= targetLength &&
       countCommonEntries(cache.times, times, cache.length) === cache.length;
     const base = isReusable ? cache : emptyCache;
+    const length = Math.min(targetLength, base.length + ENTRIES_PER_BATCH);
     const solves = selectSolves(times.slice(base.length, length), { puzzleId });
     const sessionSolves = selectSolves(solves, { puzzleId, sessionId });
     const puzzle = extendRecords(base.puzzle, solves);
@@ -70,7 +73,9 @@ export function createSessionSummarizer({ puzzleId, sessionId }) {
   }
 
   return function summarize(times, latestEntry) {
-    updateCache(times, latestEntry ? times.lastIndexOf(latestEntry) : times.length);
+    const targetLength = latestEntry ? times.lastIndexOf(latestEntry) : times.length;
+    updateCache(times, targetLength);
+    if (cache.length < targetLength) return null;
     const laterSolves = selectSolves(times.slice(cache.length), { puzzleId, sessionId });
     const session = extendRecords(cache.session, laterSolves);
     const { ao5, ao12 } = getCurrentResults(session);

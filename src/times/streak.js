@@ -22,8 +22,8 @@ function hasTimerSolve(times, start, end) {
 export function computeStreak(times, today) {
   let end = findDayStart(times, addDays(today, 1));
   let dayCount = 0;
-  for (let age = 0; ; age++) {
-    const start = findDayStart(times, addDays(today, -age));
+  for (let age = 0, day = startOfDay(today); ; age++, day = startOfDay(day.getTime() - 1)) {
+    const start = countEntriesBefore(times, day.toISOString());
     if (hasTimerSolve(times, start, end)) dayCount++;
     else if (age > 0) return dayCount;
     end = start;

@@ -2,12 +2,13 @@ import { useMemo, useState } from 'react';
 import { getCurrentSession } from '../../store/times/sessions';
 import { useAppStore } from '../../store/useAppStore';
 import { createSessionSummarizer } from '../../times/records';
+import { useSessionSummary } from './useSessionSummary';
 
 // Before a puzzle's first solve it has no session, and this id matches no entry.
 const NO_SESSION_ID = 'none';
 
 /**
- * Returns the puzzle's current `session`, its `summary` (null while the history loads), the
+ * Returns the puzzle's current `session`, its `summary` (null until it is computed), the
  * `latestEntry` that this screen recorded in it, and `recordSolve({ ms, penalty, scramble })`.
  */
 export function useTimerSession(puzzleId) {
@@ -29,10 +30,7 @@ export function useTimerSession(puzzleId) {
     () => createSessionSummarizer({ puzzleId, sessionId }),
     [puzzleId, sessionId],
   );
-  const summary = useMemo(
-    () => (isHistoryLoaded ? summarize(times, latestEntry) : null),
-    [isHistoryLoaded, summarize, times, latestEntry],
-  );
+  const summary = useSessionSummary(summarize, isHistoryLoaded ? times : null, latestEntry);
 
   return {
     session,

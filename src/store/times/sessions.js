@@ -20,8 +20,13 @@ export function getCurrentSession({ sessions, timer }, puzzleId) {
 export function createMissingSessions(sessions, times) {
   const knownIds = new Set(sessions.map(({ id }) => id));
   const missingSessions = [];
-  times.forEach(({ source, sessionId, puzzleId, createdAt }) => {
-    if (source !== 'timer' || knownIds.has(sessionId)) return;
+  let previousId = null;
+  times.forEach((entry) => {
+    // Comparing two ids is cheaper than hashing one, and a session's entries come in runs.
+    if (entry.sessionId === previousId || entry.source !== 'timer') return;
+    const { sessionId, puzzleId, createdAt } = entry;
+    previousId = sessionId;
+    if (knownIds.has(sessionId)) return;
     knownIds.add(sessionId);
     missingSessions.push({ id: sessionId, puzzleId, name: RECOVERED_SESSION_NAME, createdAt });
   });
