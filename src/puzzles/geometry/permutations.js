@@ -26,14 +26,18 @@ export function getPermutationParity(values) {
 }
 
 /** Returns the permutation that `transformVector` causes, or null if a sticker has no image. */
-function createPermutation({ faces, facesByCode, stickers }, stickerIndices, transformVector) {
+function createPermutation({ faces, stickers }, stickerIndices, transformVector) {
   const permutation = stickers.map((_, index) => index);
+  const targetFacesByCode = {};
+  for (const { code, normal } of faces) {
+    const targetNormal = transformVector(normal);
+    targetFacesByCode[code] = faces.find((face) => areVectorsEqual(face.normal, targetNormal));
+  }
   for (const index of stickerIndices) {
-    const normal = transformVector(facesByCode[stickers[index].faceCode].normal);
     const center = transformVector(stickers[index].center);
-    const targetIndex = faces
-      .find((face) => areVectorsEqual(face.normal, normal))
-      ?.stickerIndices.find((candidate) => areVectorsEqual(stickers[candidate].center, center));
+    const targetIndex = targetFacesByCode[stickers[index].faceCode]?.stickerIndices.find(
+      (candidate) => areVectorsEqual(stickers[candidate].center, center),
+    );
     if (targetIndex === undefined) return null;
     permutation[targetIndex] = index;
   }
@@ -77,6 +81,18 @@ function createBasis({ facesByCode }, { normal }, neighborCode) {
   return [normal, edgeDirection, getCrossProduct(normal, edgeDirection)];
 }
 
+/** Returns the rotation of a vector that carries `sourceBasis` to `targetBasis`. */
+function createBasisChange(sourceBasis, targetBasis) {
+  const [xRow, yRow, zRow] = [0, 1, 2].map((row) =>
+    sourceBasis.map((axis, index) => scaleVector(axis, targetBasis[index][row])).reduce(addVectors),
+  );
+  return (vector) => [
+    getDotProduct(xRow, vector),
+    getDotProduct(yRow, vector),
+    getDotProduct(zRow, vector),
+  ];
+}
+
 /** Returns the sticker permutation of every whole-puzzle rotation, the identity first. */
 export function createRotations(geometry) {
   const bases = geometry.faces.flatMap((face) =>
@@ -86,11 +102,7 @@ export function createRotations(geometry) {
   const stickerIndices = geometry.stickers.map((_, index) => index);
   return bases
     .map((targetBasis) =>
-      createPermutation(geometry, stickerIndices, (vector) =>
-        targetBasis
-          .map((axis, index) => scaleVector(axis, getDotProduct(vector, sourceBasis[index])))
-          .reduce(addVectors),
-      ),
+      createPermutation(geometry, stickerIndices, createBasisChange(sourceBasis, targetBasis)),
     )
     .filter(Boolean);
 }

@@ -65,12 +65,15 @@ function filterHighest(items, getScore) {
  */
 export function listFirstPairOpenings(tables, holds, job) {
   for (let length = 0; ; length++) {
+    // The holds of a symmetric pattern repeat one search.
+    const solutionsByKey = {};
     const openings = holds.flatMap((hold) =>
-      hold.pairs.flatMap((pair, slot) =>
-        listCrossSolutions(tables, { halves: hold.halves, slot, pair }, length, job).map((moves) =>
-          createOpening(tables, hold, slot, moves),
-        ),
-      ),
+      hold.pairs.flatMap((pair, slot) => {
+        const start = { halves: hold.halves, slot, pair };
+        const key = JSON.stringify(start);
+        solutionsByKey[key] ??= listCrossSolutions(tables, start, length, job);
+        return solutionsByKey[key].map((moves) => createOpening(tables, hold, slot, moves));
+      }),
     );
     if (openings.length > 0) {
       const plainestOpenings = filterHighest(openings, ({ isXCross }) => (isXCross ? 0 : 1));

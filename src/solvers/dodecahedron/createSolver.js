@@ -5,7 +5,6 @@
  * meet-in-the-middle search finds the shortest finish among them. See docs/solvers/dodecahedra.md.
  */
 import { getPuzzle } from '../../puzzles/catalog';
-import { memoize } from '../../puzzles/memoize';
 import { findShortSolution } from '../search/shortSolution';
 import { getTables } from '../search/tableStore';
 import { joinStages } from '../solutionStages';
@@ -21,15 +20,24 @@ import { createStages } from './stages';
 /** The part of the build time that the block tables take. */
 const BLOCK_BUILD_SHARE = 0.25;
 
-const getSteps = memoize(({ puzzleId, faceCounts, finish }) => {
+const stepsByPuzzleId = new Map();
+
+function createSteps({ puzzleId, faceCounts, finish }, job) {
   const faceCodeLists = faceCounts.map((count) => FACE_ORDER.slice(0, count));
   return {
-    blockSteps: faceCodeLists
-      .slice(1)
-      .map((nextCodes, index) => createBlockStep(puzzleId, faceCodeLists[index], nextCodes)),
+    blockSteps: faceCodeLists.slice(1).map((nextCodes, index) => {
+      job.checkCancelled();
+      return createBlockStep(puzzleId, faceCodeLists[index], nextCodes);
+    }),
     finishStep: createFinishStep(puzzleId, { ...finish, faceCodes: faceCodeLists.at(-1) }),
   };
-});
+}
+
+function getSteps(plan, job) {
+  if (!stepsByPuzzleId.has(plan.puzzleId))
+    stepsByPuzzleId.set(plan.puzzleId, createSteps(plan, job));
+  return stepsByPuzzleId.get(plan.puzzleId);
+}
 
 /** Returns the subjob of one of `blockSteps`, which share the progress up to `endFraction`. */
 function createBlockJob(job, blockSteps, index, endFraction) {
@@ -38,7 +46,7 @@ function createBlockJob(job, blockSteps, index, endFraction) {
 }
 
 function buildTables(plan, job) {
-  const { blockSteps, finishStep } = getSteps(plan);
+  const { blockSteps, finishStep } = getSteps(plan, job);
   const blockTables = blockSteps.map((step, index) =>
     buildBlockTables(step, createBlockJob(job, blockSteps, index, BLOCK_BUILD_SHARE)),
   );
@@ -48,7 +56,7 @@ function buildTables(plan, job) {
 
 function searchChain(plan, tables, state, job) {
   const { beamOptions, finishShare } = plan;
-  const { blockSteps, finishStep } = getSteps(plan);
+  const { blockSteps, finishStep } = getSteps(plan, job);
   let candidates = listStartCandidates(state);
   blockSteps.forEach((step, index) => {
     const blockJob = createBlockJob(job, blockSteps, index, 1 - finishShare);

@@ -13,7 +13,7 @@ export const FACE_ORDER = ['U', 'R', 'F', 'L', 'BR', 'BL', 'DR', 'DL', 'DBR', 'D
 export const KILOMINX_PLAN = {
   puzzleId: 'kilominx',
   faceCounts: [12, 6, 3],
-  beamOptions: { width: 600, pathLimit: 600 },
+  beamOptions: { width: 160, pathLimit: 160 },
   finish: {
     pieceIndexGroups: [
       [0, 1, 2],

@@ -3,7 +3,7 @@ const MAX_SHORT_LENGTH = 3;
 
 /**
  * Returns a shortest sequence of at most `MAX_SHORT_LENGTH` moves from `puzzle.moveGroups` after which
- * every face of `state` has one colour, or null if there is none. `puzzle` is a plane-cut puzzle.
+ * every face of `state` has one colour, or null if there is none. Every move of `puzzle` turns about a face.
  */
 export function findShortSolution(puzzle, { stickers }, job) {
   const moves = puzzle.moveGroups.flatMap((names, groupIndex) =>
@@ -32,6 +32,8 @@ export function findShortSolution(puzzle, { stickers }, job) {
   function extendPath(remainingCount, previousGroupIndex) {
     if (remainingCount === 0) return faces.every(isFaceSolved);
     job.checkCancelled();
+    // The last move cannot change the colors of the face that it turns about.
+    if (remainingCount === 1 && !faces.some(isFaceSolved)) return false;
     for (let index = 0; index < moves.length; index++) {
       const move = moves[index];
       if (move.groupIndex === previousGroupIndex) continue;

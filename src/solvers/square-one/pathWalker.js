@@ -14,7 +14,7 @@ const HALF_BITS = HALF_SLOT_COUNT * SLOT_BITS;
 const HALF_MASK = (1 << HALF_BITS) - 1;
 const MIDDLE_KEY = 0x2545f491;
 const KEY_SEED = 1;
-const NODES_PER_POLL = 4096;
+const NODES_PER_POLL = 512;
 
 /** Returns the key of each pair, indexed by `piece << 4 | nextPiece`. */
 export function buildPairKeys() {

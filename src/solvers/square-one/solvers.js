@@ -10,7 +10,7 @@ import { solveLayers } from './solveLayers';
 import { SQUARE_ONE_TABLE_SET } from './tables';
 
 // A budget in nodes, unlike one in time, gives the same solution on every device.
-const SOLVE_NODE_BUDGET = 100000;
+const SOLVE_NODE_BUDGET = 10000;
 const SCRAMBLE_NODE_BUDGET = 5000;
 
 /** Returns the number of moves after which both layers stay square. */
