@@ -1,9 +1,9 @@
 import { getPuzzle } from '../../src/puzzles/catalog';
+import { waitForAnimation } from '../support/animation';
 import { openApp, openInput, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { waitForPlayer } from '../support/player';
 
-const ANIMATION_MS = 700;
 const SCRAMBLES = {
   clock: 'UR0+ DR4+ DL3- UL1+ U5+ R5+ D3+ L4- ALL5- y2 U3+ R1+ D1+ L3+ ALL2+',
   sq1: '(0,5) / (3,3) / (-3,6) / (4,-2) / (-3,0) / (0,-3) / (-4,0) / (-3,-3) / (-2,-3) / (4,0) /',
@@ -40,14 +40,14 @@ test('square-1 editor', async ({ page, captureScreen }) => {
   await openApp(page);
   await openInput(page, 'Square-1');
   await page.getByTestId('middle-flipped').tap();
-  await page.waitForTimeout(ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('sq1-middle');
   await tapButton(page, 'My colours are different');
   await captureScreen('sq1-colors');
   await tapButton(page, 'Close');
   await tapButton(page, 'Next layer');
   await tapEach(page, 'piece', ['DLF', 'DBL', 'DR', 'UB', 'ULB']);
-  await page.waitForTimeout(ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('sq1-top');
   await tapEach(page, 'piece', ['UFL', 'UF', 'URF']);
   await captureScreen('sq1-overfull');
@@ -58,7 +58,7 @@ test('square-1 editor', async ({ page, captureScreen }) => {
 test('square-1 editor, filled, with letters', async ({ page, captureScreen }) => {
   await openScrambledDraft(page, 'sq1', { showLetters: true });
   await tapButton(page, 'Previous layer');
-  await page.waitForTimeout(ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('sq1-bottom');
 });
 
@@ -71,7 +71,7 @@ for (const [puzzleId, stageName, moveName] of [
     await tapButton(page, 'Solve');
     await waitForPlayer(page);
     await tapButton(page, new RegExp(`^${stageName}\\b.+`));
-    await page.waitForTimeout(ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(`${puzzleId}-player-${moveName}`);
   });
 }

@@ -1,9 +1,9 @@
 import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
+import { waitForAnimation } from '../support/animation';
 import { openApp, openInput, tapButton } from '../support/app';
 import { openDraft } from '../support/entry';
 import { test } from '../support/fixtures';
 
-const VIEW_ANIMATION_MS = 700;
 const cube = getPuzzle('333');
 const SCRAMBLED_STATE = cube.applyMoves(
   cube.createSolvedState(),
@@ -16,13 +16,13 @@ function replaceStickers(state, codesByIndex) {
 
 async function showDraft(page, draft, settings) {
   await openDraft(page, draft, settings);
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
 }
 
 test('empty', async ({ page, captureScreen }) => {
   await openApp(page);
   await openInput(page, cube.name);
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('entry-empty');
   await tapButton(page, 'Solve');
   await captureScreen('entry-incomplete');
@@ -31,7 +31,7 @@ test('empty', async ({ page, captureScreen }) => {
 test('filled', async ({ page, captureScreen }) => {
   await showDraft(page, { state: SCRAMBLED_STATE });
   await tapButton(page, 'Next face');
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('entry-filled');
 });
 
@@ -41,7 +41,7 @@ test('error', async ({ page, captureScreen }) => {
   await tapButton(page, 'Solve');
   await captureScreen('entry-fix');
   await tapButton(page, 'Check my entry');
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('entry-error');
 });
 

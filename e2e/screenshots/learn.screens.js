@@ -1,10 +1,9 @@
+import { waitForAnimation } from '../support/animation';
 import { openApp, tapButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { openLearn } from '../support/learn';
 import { playToSolved, waitForPlayer } from '../support/player';
 import { openMethodChoice } from '../support/solving';
-
-const VIEW_ANIMATION_MS = 600;
 
 /** `[lesson number, step number]` by screenshot name. */
 const LESSON_STEPS = {
@@ -38,7 +37,7 @@ test('lessons', async ({ page, captureScreen }) => {
   for (const [name, [lessonNumber, stepNumber]] of Object.entries(LESSON_STEPS)) {
     await tapButton(page, new RegExp(`^${lessonNumber}\\. `));
     for (let number = 1; number < stepNumber; number++) await tapButton(page, 'Next step');
-    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(name);
     await tapButton(page, 'Back');
   }
@@ -62,6 +61,6 @@ test('beginner solution', async ({ page, captureScreen }) => {
   await tapButton(page, /^Beginner, \d+ moves$/);
   await waitForPlayer(page);
   await tapButton(page, /^Corner 2/);
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('player-beginner');
 });

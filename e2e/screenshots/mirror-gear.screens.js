@@ -1,10 +1,10 @@
 import { createStateAfter } from '../../src/puzzles/__tests__/support/states';
 import { getPuzzle } from '../../src/puzzles/catalog';
+import { waitForAnimation } from '../support/animation';
 import { openApp, openInput, openTile, tapButton } from '../support/app';
 import { openDraft } from '../support/entry';
 import { test } from '../support/fixtures';
 
-const VIEW_ANIMATION_MS = 700;
 const SCRAMBLES = {
   'mirror-333': "R U F2 L D' B R2 U' F D2 L' B2",
   'mirror-222': "R U F2 R' U F' R2 U'",
@@ -19,10 +19,10 @@ function createScrambledState(puzzleId) {
 for (const puzzleId of Object.keys(SCRAMBLES)) {
   test(`${puzzleId} filled`, async ({ page, captureScreen }) => {
     await openDraft(page, { state: createScrambledState(puzzleId) });
-    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(`${puzzleId}-filled`);
     await tapButton(page, 'Enlarge the 3D picture');
-    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(`${puzzleId}-compare`);
   });
 }
@@ -31,7 +31,7 @@ test('icons', async ({ page, captureScreen }) => {
   await openApp(page);
   await openTile(page, 'Solve');
   await page.getByRole('button', { name: 'Gear Cube', exact: true }).scrollIntoViewIfNeeded();
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('shaped-icons');
 });
 
@@ -39,7 +39,7 @@ for (const puzzleId of ['mirror-333', 'mirror-222']) {
   test(`${puzzleId} height guide`, async ({ page, captureScreen }) => {
     await openApp(page);
     await openInput(page, getPuzzle(puzzleId).name);
-    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(`${puzzleId}-empty`);
     await tapButton(page, 'How to read a height');
     await captureScreen(`${puzzleId}-guide`);
@@ -52,13 +52,13 @@ test('mirror error', async ({ page, captureScreen }) => {
   await tapButton(page, 'Solve');
   await captureScreen('mirror-333-problem');
   await tapButton(page, 'Check my entry');
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('mirror-333-error');
 });
 
 test('gear tilts', async ({ page, captureScreen }) => {
   await openDraft(page, { state: createScrambledState('gear'), faceIndex: 6 });
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('gear-tilts');
   await page.getByTestId('tilt-1-0').tap();
   await tapButton(page, 'Solve');

@@ -1,4 +1,5 @@
 import LESSONS from '../../src/data/lessons.json';
+import { waitForAnimation } from '../support/animation';
 import { openApp, openTile, tapButton } from '../support/app';
 import { openDraft } from '../support/entry';
 import { test } from '../support/fixtures';
@@ -9,7 +10,6 @@ import { createSolution } from '../support/playerSolutions';
 import { getSolvedCard, openMethodChoice } from '../support/solving';
 import { enterTime, getScramble, openTimer } from '../support/timer';
 
-const VIEW_ANIMATION_MS = 700;
 const SAMPLE_URL = '/?sample=times';
 const SOLUTION = createSolution("R U2 B' D L2 F R' D2 B U' L F2 D' R2 U B2 L' F' U R2");
 
@@ -28,7 +28,7 @@ test('home with every tile filled', async ({ page, captureScreen }) => {
 
 test('entry', async ({ page, captureScreen }) => {
   await openDraft(page, { state: SOLUTION.state });
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('overview-entry');
 });
 
@@ -39,13 +39,13 @@ test('methods and player', async ({ page, captureScreen }) => {
   await getSolvedCard(page).tap();
   await waitForPlayer(page);
   await tapButton(page, /^Step 4:/);
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('overview-player');
 });
 
 test('free play', async ({ page, captureScreen }) => {
   await openFreePlay(page, { cube: { scramble: SOLUTION.moves } });
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('overview-free-play');
 });
 
@@ -53,7 +53,7 @@ test('lesson', async ({ page, captureScreen }) => {
   await openLearn(page, 4);
   await captureScreen('overview-learn');
   await tapButton(page, /^5\. /);
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('overview-lesson');
 });
 
@@ -64,6 +64,6 @@ test('timer and stats', async ({ page, captureScreen }) => {
   await captureScreen('overview-timer');
   await tapButton(page, 'Back');
   await openTile(page, 'Stats');
-  await page.waitForTimeout(VIEW_ANIMATION_MS);
+  await waitForAnimation(page);
   await captureScreen('overview-stats');
 });

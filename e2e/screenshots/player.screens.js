@@ -1,11 +1,11 @@
 import { getPuzzle } from '../../src/puzzles/catalog';
+import { captureAtRest } from '../support/animation';
 import { tapButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { playToSolved } from '../support/player';
 import { continueSolution, createSolution } from '../support/playerSolutions';
 
 const NOTATION = "R U2 B' D L2 F R' D2 B U' L F2 D' R2 U B2 L' F' U R2";
-const ANIMATION_TIMEOUT_MS = 800;
 
 /** Returns the sticker indices, in the state of `solution`, of the pieces in the given colours. */
 function findPieceStickers({ state }, pieceCodes) {
@@ -37,11 +37,6 @@ function createStagedSolution() {
     stickerIndices: findPieceStickers(solution, pieceCodes),
   }));
   return { ...solution, stages };
-}
-
-async function captureAtRest({ page, captureScreen }, name) {
-  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-  await captureScreen(name);
 }
 
 test('player', async ({ page, captureScreen }) => {

@@ -2,12 +2,12 @@ import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
 import { createRandom } from '../../src/puzzles/random';
 import { createRandomMoves } from '../../src/puzzles/randomMoves';
 import { solvePuzzle } from '../../src/solvers/solvePuzzle';
+import { waitForAnimation } from '../support/animation';
 import { openApp, openInput, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { playToSolved, waitForPlayer } from '../support/player';
 import { enterTime, getScramble, openTimer } from '../support/timer';
 
-const VIEW_ANIMATION_MS = 700;
 const SLOW_SETTINGS = { moveSeconds: 2 };
 const MID_TURN_MS = 650;
 /** `pauseAt` needs a time that has not passed when it runs. */
@@ -33,7 +33,7 @@ for (const { id, name } of listPuzzles()) {
   test(`${id} entry`, async ({ page, captureScreen }) => {
     await openApp(page);
     await openInput(page, name);
-    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(`puzzle-${id}-entry`);
   });
 
@@ -43,14 +43,14 @@ for (const { id, name } of listPuzzles()) {
     await openApp(page, { documents: { playback, settings: SLOW_SETTINGS } });
     await tapButton(page, /^Continue/);
     await waitForPlayer(page);
-    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(`puzzle-${id}-start`);
     await tapButton(page, 'How to read the moves');
     await captureScreen(`puzzle-${id}-notation`);
     await tapButton(page, 'Got it');
 
     await tapButton(page, /^Step 2:/);
-    await page.waitForTimeout(VIEW_ANIMATION_MS);
+    await waitForAnimation(page);
     await captureScreen(`puzzle-${id}-rest`);
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_MARGIN_MS);
     await tapButton(page, 'Play');
