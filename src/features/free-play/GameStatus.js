@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
-import { formatCount } from '../../components/timing/formatCount';
 import RunningDigits from '../../components/timing/RunningDigits';
 import TimeDigits from '../../components/timing/TimeDigits';
 import { useSafeHeight } from '../../components/useSafeHeight';
+import { formatCount } from '../../puzzles/text';
 import { formatTime } from '../../times/results';
 import { isRaceStarted } from './game';
 import { useBestTime } from './useBestTime';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createStorageWith, readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createEntries, SESSION } from '../../../times/__tests__/support/entries';
 
@@ -15,10 +16,6 @@ async function renderStats(results) {
   return services;
 }
 
-async function pressLabel(label) {
-  await act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
-
 it('does not claim to be empty while the history loads', async () => {
   const storage = { ...createStorageWith({}), getAllKeys: () => new Promise(() => {}) };
 
@@ -31,7 +28,7 @@ it('does not claim to be empty while the history loads', async () => {
 it('lists the solves of an average, with the dropped ones in parentheses', async () => {
   await renderStats([10, 'DNF', 12, 13, 14]);
 
-  await pressLabel('Best ao5: 13.00');
+  await pressButton('Best ao5: 13.00');
 
   expect(screen.getAllByText(/^\(.*\)$/).map(({ props }) => props.children)).toEqual([
     '(10.00)',
@@ -42,9 +39,9 @@ it('lists the solves of an average, with the dropped ones in parentheses', async
 it('limits the figures to the chosen session', async () => {
   await renderStats([10, { ms: 30000, sessionId: OTHER_SESSION.id }]);
   fireEvent.press(screen.getByText('3×3 · All sessions'));
-  await pressLabel('Session');
+  await pressButton('Session');
 
-  await pressLabel('One-handed');
+  await pressButton('One-handed');
 
   expect(screen.getByLabelText('Best single: 30.00')).toBeOnTheScreen();
 });
@@ -52,7 +49,7 @@ it('limits the figures to the chosen session', async () => {
 it('shows the other averages, the distribution and the calendar under Analysis', async () => {
   await renderStats([10, 11, 15]);
 
-  await pressLabel('Analysis');
+  await pressButton('Analysis');
 
   expect(screen.getByLabelText('Current mo3: 12.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('10–11: 1 solve')).toBeOnTheScreen();
@@ -62,7 +59,7 @@ it('shows the other averages, the distribution and the calendar under Analysis',
 it('lists a free-play result apart from the statistics', async () => {
   await renderStats([10, RACE]);
 
-  await pressLabel('Free play');
+  await pressButton('Free play');
 
   expect(screen.getByLabelText('5.00, 40 turns, best')).toBeOnTheScreen();
   expect(screen.getByLabelText('Best single: 10.00')).toBeOnTheScreen();
@@ -78,21 +75,21 @@ it('opens on the tab that the route names', async () => {
 
 it('saves a note when its dialog closes', async () => {
   const { storage } = await renderStats([10]);
-  await pressLabel('10.00, best');
+  await pressButton('10.00, best');
   fireEvent.changeText(screen.getByLabelText('Note'), 'OLL skip');
 
-  await pressLabel('Close');
+  await pressButton('Close');
 
   expect(readStoredData(storage, 'times')).toMatchObject([{ note: 'OLL skip' }]);
 });
 
 it('can undo deleting the only solve', async () => {
   await renderStats([10]);
-  await pressLabel('10.00, best');
-  await pressLabel('Delete solve');
+  await pressButton('10.00, best');
+  await pressButton('Delete solve');
   expect(screen.getByText('Do a solve to see stats')).toBeOnTheScreen();
 
-  await pressLabel('Undo');
+  await pressButton('Undo');
 
   expect(screen.getByLabelText('Solves: 1')).toBeOnTheScreen();
 });
@@ -103,7 +100,7 @@ it.each([
 ])('offers no solution for a scramble %s', async (_, scramble, expectedMessage) => {
   await renderStats([{ scramble }]);
 
-  await pressLabel('10.00, best');
+  await pressButton('10.00, best');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText('Show a solution')).toBeDisabled();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, BackHandler } from 'react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import {
   pressSurface,
@@ -38,13 +39,9 @@ async function renderTimer(results = [], settings = {}) {
   return services;
 }
 
-async function pressLabel(label) {
-  await act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
-
 async function saveText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await pressLabel('Save');
+  await pressButton('Save');
 }
 
 function expectStoredTimes(storage, expectedTimes) {
@@ -125,7 +122,7 @@ it('marks a new best until a penalty takes it away', async () => {
   timeSolve(9000);
   expect(screen.getByText('New best single')).toBeOnTheScreen();
 
-  await pressLabel('+2');
+  await pressButton('+2');
 
   expect(screen.queryByText('New best single')).not.toBeOnTheScreen();
 });
@@ -133,19 +130,19 @@ it('marks a new best until a penalty takes it away', async () => {
 it('brings a deleted solve back with its note', async () => {
   const { storage } = await renderTimer();
   timeSolve(9000);
-  await pressLabel('Add a note');
+  await pressButton('Add a note');
   await saveText('Note', 'PLL skip');
-  await pressLabel('Delete solve');
+  await pressButton('Delete solve');
   await expectStoredTimes(storage, []);
 
-  await pressLabel('Undo');
+  await pressButton('Undo');
 
   await expectStoredTimes(storage, [{ ms: 9000, note: 'PLL skip' }]);
 });
 
 it('explains a typed time that it cannot read', async () => {
   await renderTimer();
-  await pressLabel('Enter a time');
+  await pressButton('Enter a time');
 
   await saveText('Time', '1:75');
 
@@ -193,13 +190,13 @@ describe('sessions', () => {
   async function openSessions() {
     const services = await renderTimer([10]);
     fireEvent.press(screen.getByText('3×3'));
-    await pressLabel('Session');
+    await pressButton('Session');
     return services;
   }
 
   it('switches to a new session and keeps the scramble', async () => {
     await openSessions();
-    await pressLabel('New session');
+    await pressButton('New session');
 
     await saveText('Name', 'One-handed');
 
@@ -209,7 +206,7 @@ describe('sessions', () => {
 
   it('renames a session', async () => {
     const { storage } = await openSessions();
-    await pressLabel('Rename Main');
+    await pressButton('Rename Main');
 
     await saveText('Name', 'Warm-up');
 
@@ -218,9 +215,9 @@ describe('sessions', () => {
 
   it('deletes a session with its solves after asking', async () => {
     const { storage } = await openSessions();
-    await pressLabel('Delete Main');
+    await pressButton('Delete Main');
 
-    await pressLabel('Delete session');
+    await pressButton('Delete session');
 
     await expectStoredTimes(storage, []);
   });
