@@ -18,3 +18,14 @@ export function findIndices(items, predicate) {
 export function rotateItems(items, offset) {
   return [...items.slice(offset), ...items.slice(0, offset)];
 }
+
+/** Returns true if `items` and the distinct `expectedItems` differ at most in order. */
+export function haveSameItems(items, expectedItems) {
+  return (
+    items.length === expectedItems.length && expectedItems.every((item) => items.includes(item))
+  );
+}
+
+export function getSum(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}

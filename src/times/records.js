@@ -72,7 +72,7 @@ export function createSessionSummarizer({ puzzleId, sessionId }) {
     cache = { times, length, puzzle, session };
   }
 
-  return function summarize(times, latestEntry) {
+  return function summarizeTimes(times, latestEntry) {
     const targetLength = latestEntry ? times.lastIndexOf(latestEntry) : times.length;
     updateCache(times, targetLength);
     if (cache.length < targetLength) return null;

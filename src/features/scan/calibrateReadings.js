@@ -1,5 +1,6 @@
+import { getSum } from '../../puzzles/arrays';
 import { CENTER_STICKERS, FACE_CODES, STICKERS_PER_FACE } from '../../solvers/cube/cubeLayout';
-import { getColorPoint, getMedianColor, getSum } from './colorSpace';
+import { getColorPoint, getMedianColor } from './colorSpace';
 import { createFixedReading, readColor } from './readColor';
 
 const ROUND_COUNT = 3;

@@ -30,10 +30,6 @@ export function getDistance(a, b) {
   return Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 }
 
-export function getSum(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
 export function getMedian(values) {
   return Float64Array.from(values).sort()[values.length >> 1];
 }

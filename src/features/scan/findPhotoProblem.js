@@ -1,4 +1,5 @@
-import { getBrightness, getColorPoint, getDistance, getSum } from './colorSpace';
+import { getSum } from '../../puzzles/arrays';
+import { getBrightness, getColorPoint, getDistance } from './colorSpace';
 import { CENTER_CELL, QUARTER_TURN_COUNTS, rotateCells } from './faceGrid';
 
 const MIN_PEAK_BRIGHTNESS = 60;

@@ -1,5 +1,6 @@
+import { getSum } from '../../puzzles/arrays';
 import { parseHex } from '../../rendering/stickerColors';
-import { getColorPoint, getDistance, getSum } from './colorSpace';
+import { getColorPoint, getDistance } from './colorSpace';
 import { CENTER_CELL } from './faceGrid';
 import { readColor } from './readColor';
 

@@ -1,3 +1,4 @@
+import { findIndices } from '../arrays';
 import { extrudePolygon } from '../geometry/extrudePolygon';
 import {
   getCrossProduct,
@@ -78,14 +79,10 @@ function listParts({ sq1Order }) {
   return [...layerParts, ...middleParts];
 }
 
-function findPartIndices(parts, predicate) {
-  return parts.flatMap((part, index) => (predicate(part) ? index : []));
-}
-
 /** Returns the painting order for the default view: halves in a slice, otherwise single pieces. */
 function listPictureGroups(parts, move) {
   if (move === SLICE_MOVE) {
-    return [false, true].map((side) => findPartIndices(parts, ({ isRight }) => isRight === side));
+    return [false, true].map((side) => findIndices(parts, ({ isRight }) => isRight === side));
   }
   const getNearness = (index) =>
     getDotProduct(
@@ -93,7 +90,7 @@ function listPictureGroups(parts, move) {
       VIEWER_DIRECTION,
     );
   return ['bottom', 'middle', 'top'].flatMap((name) =>
-    findPartIndices(parts, ({ layerName }) => layerName === name)
+    findIndices(parts, ({ layerName }) => layerName === name)
       .sort((first, second) => getNearness(first) - getNearness(second))
       .map((index) => [index]),
   );
@@ -112,7 +109,7 @@ export function getShape(state, move) {
 export function getMotions(state, move) {
   const parts = listParts(state);
   if (move === SLICE_MOVE) {
-    const pieceIndices = findPartIndices(parts, ({ isRight }) => isRight);
+    const pieceIndices = findIndices(parts, ({ isRight }) => isRight);
     return [{ pieceIndices, rotations: [{ axis: SLICE_AXIS, angle: -Math.PI }] }];
   }
   const [topSteps, bottomSteps] = parseTurn(move);
@@ -122,7 +119,7 @@ export function getMotions(state, move) {
   ]
     .filter(({ angle }) => angle !== 0)
     .map(({ name, angle }) => ({
-      pieceIndices: findPartIndices(parts, ({ layerName }) => layerName === name),
+      pieceIndices: findIndices(parts, ({ layerName }) => layerName === name),
       rotations: [{ axis: UP, angle }],
       hasArrow: true,
     }));

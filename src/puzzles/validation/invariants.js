@@ -1,3 +1,4 @@
+import { getSum } from '../arrays';
 import { getPermutationParity } from '../geometry/permutations';
 import { getKindName } from '../text';
 import { mergeOrbits } from './pieceModel';
@@ -6,8 +7,7 @@ import { mergeOrbits } from './pieceModel';
 // parity are sums that identify no piece, so each highlights every piece of the orbits it covers.
 
 function hasOrientationError({ orientation, pieces }) {
-  const sum = orientation.reduce((total, value) => total + value, 0);
-  return sum % pieces[0].stickerIndices.length !== 0;
+  return getSum(orientation) % pieces[0].stickerIndices.length !== 0;
 }
 
 export function createTwistProblem({ stickerIndices }) {

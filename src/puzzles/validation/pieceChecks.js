@@ -1,4 +1,4 @@
-import { groupItems } from '../arrays';
+import { groupItems, haveSameItems } from '../arrays';
 import { getKindName, joinColors } from '../text';
 
 function getColors({ stickerIndices }, stickers) {
@@ -15,9 +15,7 @@ function describeImpossiblePiece(piece, stickers, solvedPieceColors) {
   const repeatedColor = colors.find((color, index) => colors.indexOf(color) !== index);
   if (repeatedColor) return `No ${kindName} has {${repeatedColor}} on it twice.`;
   if (colors.length === 1) return `A ${joinColors(colors)} ${kindName} cannot be in that position.`;
-  const hasSameColors = (other) =>
-    other.length === colors.length && colors.every((color) => other.includes(color));
-  return solvedPieceColors.some(hasSameColors)
+  return solvedPieceColors.some((other) => haveSameItems(other, colors))
     ? `The ${joinColors(colors)} ${kindName} cannot sit that way round.`
     : `No ${kindName} is ${joinColors(colors)}.`;
 }

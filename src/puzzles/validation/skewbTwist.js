@@ -1,4 +1,4 @@
-import { groupItems } from '../arrays';
+import { getSum, groupItems } from '../arrays';
 import { getPermutationParity } from '../geometry/permutations';
 import { EPSILON } from '../geometry/vector';
 import { createTwistProblem } from './invariants';
@@ -26,7 +26,7 @@ function getAxisShift({ pieces, permutation }) {
 }
 
 function hasLegalTwist(tetrad, otherTetrad) {
-  const twist = tetrad.orientation.reduce((sum, value) => sum + value, 0);
+  const twist = getSum(tetrad.orientation);
   return (twist + getTetradSign(tetrad) * getAxisShift(otherTetrad)) % AXIS_COUNT === 0;
 }
 

@@ -1,3 +1,4 @@
+import { haveSameItems } from '../../puzzles/arrays';
 import { joinColors } from '../../puzzles/text';
 import { listRotationsWithTopTurns, listTurns } from './moves';
 import {
@@ -21,9 +22,7 @@ function createSlotFields(slotNames, isCorrect) {
 }
 
 function matchSlots(...expectedNames) {
-  return (slotNames) =>
-    slotNames.length === expectedNames.length &&
-    expectedNames.every((name) => slotNames.includes(name));
+  return (slotNames) => haveSameItems(slotNames, expectedNames);
 }
 
 /** Returns, by top corner slot, the slot in which the corner that it holds belongs. */

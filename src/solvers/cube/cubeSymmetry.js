@@ -1,3 +1,4 @@
+import { haveSameItems } from '../../puzzles/arrays';
 import { memoize } from '../../puzzles/memoize';
 import {
   CENTER_STICKERS,
@@ -28,9 +29,7 @@ export function mapFaces(text, symmetry) {
 /** Returns the index in `pieceNames` of the slot to which `symmetry` sends the slot `pieceName`. */
 export function findMappedSlot(pieceName, pieceNames, symmetry) {
   const faceCodes = [...mapFaces(pieceName, symmetry)];
-  return pieceNames.findIndex(
-    (name) => name.length === faceCodes.length && faceCodes.every((code) => name.includes(code)),
-  );
+  return pieceNames.findIndex((name) => haveSameItems(name, faceCodes));
 }
 
 /** A reflection reverses the clockwise order of the faces around a corner. */

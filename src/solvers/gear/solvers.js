@@ -69,7 +69,7 @@ const search = createCoordinateSearch({
   maxLength: MAX_LENGTH,
 });
 
-function solve({ state }, job) {
+function solveGearCube({ state }, job) {
   const positions = getPuzzle('gear').locateStickers(state);
   const moves = search.findMoves(
     createSearchState((index) => positions[index]),
@@ -93,7 +93,7 @@ export const gearSolver = {
   puzzleId: 'gear',
   method: 'generic',
   tableSets: [search.tableSet],
-  solve,
+  solve: solveGearCube,
   createScramble,
 };
 

@@ -47,7 +47,7 @@ export function createPosition(layers, { pairKeys }) {
 /**
  * Returns a depth-first walk over moves, where a move is a turn followed by a slice.
  *
- * `walk(position, depth, rules)` visits the paths of `depth` moves. After each move it calls
+ * `walkPaths(position, depth, rules)` visits the paths of `depth` moves. After each move it calls
  * `rules.onMove(hash, shape, remainingCount)` unless the shape is more than
  * `rules.maxDistances[remainingCount]` from a goal shape, and goes deeper if that returns true.
  * `getTurns(count)` returns the first `count` turns of the current path as `[top, bottom]`.
@@ -66,7 +66,7 @@ export function createPathWalker(tables, job) {
     );
   }
 
-  function walk(position, remainingCount, rules, pathLength = 0) {
+  function walkPaths(position, remainingCount, rules, pathLength = 0) {
     const { shape, hash, topLeft, topRight, bottomRight, bottomLeft } = position;
     const { maxDistances, onMove } = rules;
     const maxDistance = maxDistances[remainingCount - 1];
@@ -110,12 +110,12 @@ export function createPathWalker(tables, job) {
         bottomRight: topSecond,
         bottomLeft: bottomSecond,
       };
-      walk(nextPosition, remainingCount - 1, rules, pathLength + 1);
+      walkPaths(nextPosition, remainingCount - 1, rules, pathLength + 1);
     }
   }
 
   return {
-    walk,
+    walkPaths,
     getNodeCount: () => nodeCount,
     getTurns: (count) => path.slice(0, count).map((turn) => [turn >> 4, turn & 15]),
   };

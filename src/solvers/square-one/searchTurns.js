@@ -21,7 +21,7 @@ export function searchTurns(layers, { completeMoves, nodeBudget }, tables, job) 
   const { perimeter, distances } = tables;
   const perimeterMask = PERIMETER_MASK;
   const position = createPosition(layers, tables);
-  const { walk, getTurns, getNodeCount } = createPathWalker(tables, job);
+  const { walkPaths, getTurns, getNodeCount } = createPathWalker(tables, job);
   let bestMoves = completeMoves([]);
   let maxLength = bestMoves ? -1 : Infinity;
 
@@ -50,7 +50,7 @@ export function searchTurns(layers, { completeMoves, nodeBudget }, tables, job) 
     const maxDistances = Array.from({ length: pathLength }, (_, remainingCount) =>
       Math.max(0, remainingCount - PERIMETER_DEPTH),
     );
-    walk(position, pathLength, { maxDistances, onMove });
+    walkPaths(position, pathLength, { maxDistances, onMove });
   }
 
   for (let length = distances[position.shape]; length <= maxLength && !isOverBudget(); length++) {

@@ -15,7 +15,7 @@ function buildPerimeter(tables, job) {
   const solvedPosition = createPosition(parseOrder(SOLVED_ORDER), tables);
   perimeter[solvedPosition.hash & PERIMETER_MASK] = 0;
 
-  createPathWalker(tables, job).walk(solvedPosition, PERIMETER_DEPTH, {
+  createPathWalker(tables, job).walkPaths(solvedPosition, PERIMETER_DEPTH, {
     maxDistances: new Array(PERIMETER_DEPTH).fill(0),
     onMove(hash, shape, remainingCount) {
       const index = hash & PERIMETER_MASK;

@@ -1,3 +1,4 @@
+import { getSum } from '../../../puzzles/arrays';
 import { clampValue } from '../../../puzzles/clampValue';
 import { computeRecentMeanMs } from '../caseRecords';
 
@@ -5,13 +6,11 @@ const MIN_WEIGHT = 0.25;
 const MAX_WEIGHT = 4;
 const UNTIMED_WEIGHT = 2;
 
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
-
 /** Returns per case the square of its recent mean over the average of those means, clamped. */
 function computeWeights(cases, records) {
   const meansMs = cases.map(({ id }) => (records[id] ? computeRecentMeanMs(records[id]) : null));
   const knownMeansMs = meansMs.filter(Boolean);
-  const averageMs = sumValues(knownMeansMs) / knownMeansMs.length;
+  const averageMs = getSum(knownMeansMs) / knownMeansMs.length;
   return meansMs.map((meanMs) =>
     meanMs ? clampValue((meanMs / averageMs) ** 2, MIN_WEIGHT, MAX_WEIGHT) : UNTIMED_WEIGHT,
   );
@@ -20,7 +19,7 @@ function computeWeights(cases, records) {
 /** Returns one of `cases` at random, with a higher probability for slow and untimed ones. */
 export function chooseCase(cases, records, random) {
   const weights = computeWeights(cases, records);
-  let remainingWeight = random() * sumValues(weights);
+  let remainingWeight = random() * getSum(weights);
   for (const [index, weight] of weights.entries()) {
     remainingWeight -= weight;
     if (remainingWeight < 0) return cases[index];
