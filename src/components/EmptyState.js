@@ -8,7 +8,7 @@ import Icon from './Icon';
 export default function EmptyState({ picture, icon, title, message, actions, children }) {
   const { colors } = useTheme();
   return (
-    <ScrollView contentContainerStyle={styles.container}>
+    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
       <View style={styles.content}>
         {picture ?? (
           <View style={[styles.iconCircle, { backgroundColor: colors.primaryContainer }]}>

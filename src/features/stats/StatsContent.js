@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import DialogWindow from '../../components/DialogWindow';
 import Notice from '../../components/Notice';
 import SegmentedControl from '../../components/SegmentedControl';
 import { openSolution } from '../../components/solving/openSolution';
@@ -106,22 +107,25 @@ export default function StatsContent({
         header={header}
         onOpen={showEntry}
       />
-      {openEntry && (
-        <TimeDialog
-          entry={openEntry}
-          today={today}
-          onDelete={deleteEntry}
-          onShowSolution={showSolution}
-          onClose={() => setOpenEntryId(null)}
-        />
-      )}
-      {average && !openEntry && (
-        <AverageDialog
-          kind={openAverage.kind}
-          entries={solves.slice(average.startIndex, average.startIndex + openAverage.size)}
-          onOpenEntry={showEntry}
-          onClose={() => setOpenAverage(null)}
-        />
+      {(openEntry || average) && (
+        <DialogWindow>
+          {openEntry ? (
+            <TimeDialog
+              entry={openEntry}
+              today={today}
+              onDelete={deleteEntry}
+              onShowSolution={showSolution}
+              onClose={() => setOpenEntryId(null)}
+            />
+          ) : (
+            <AverageDialog
+              kind={openAverage.kind}
+              entries={solves.slice(average.startIndex, average.startIndex + openAverage.size)}
+              onOpenEntry={showEntry}
+              onClose={() => setOpenAverage(null)}
+            />
+          )}
+        </DialogWindow>
       )}
     </>
   );

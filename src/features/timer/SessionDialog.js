@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import DialogWindow from '../../components/DialogWindow';
 import SelectionDialog from '../../components/timing/SelectionDialog';
 import { formatCount } from '../../puzzles/text';
 import { useAppStoreApi } from '../../store/useAppStore';
@@ -28,50 +29,54 @@ export default function SessionDialog({ puzzleId, sessionId, onSelectPuzzle, onC
     return isTaken ? 'This puzzle already has a session with that name.' : null;
   }
 
-  if (step === 'name') {
+  function renderStep() {
+    if (step === 'name') {
+      return (
+        <TextDialog
+          title={session ? 'Rename session' : 'New session'}
+          label="Name"
+          initialText={session?.name}
+          maxLength={MAX_NAME_LENGTH}
+          getError={getNameError}
+          onSave={(name) =>
+            session ? renameSession(session.id, name) : switchSession(createSession(puzzleId, name))
+          }
+          onClose={showSessions}
+        />
+      );
+    }
+    if (step === 'delete') {
+      return (
+        <ConfirmDialog
+          title={`Delete ${session.name}?`}
+          message={`This removes the session and its ${formatCount(session.solveCount, 'solve')}. It cannot be undone.`}
+          confirmLabel="Delete session"
+          onConfirm={() => {
+            deleteSession(session.id);
+            showSessions();
+          }}
+          onCancel={showSessions}
+        />
+      );
+    }
     return (
-      <TextDialog
-        title={session ? 'Rename session' : 'New session'}
-        label="Name"
-        initialText={session?.name}
-        maxLength={MAX_NAME_LENGTH}
-        getError={getNameError}
-        onSave={(name) =>
-          session ? renameSession(session.id, name) : switchSession(createSession(puzzleId, name))
-        }
-        onClose={showSessions}
-      />
-    );
-  }
-  if (step === 'delete') {
-    return (
-      <ConfirmDialog
-        title={`Delete ${session.name}?`}
-        message={`This removes the session and its ${formatCount(session.solveCount, 'solve')}. It cannot be undone.`}
-        confirmLabel="Delete session"
-        onConfirm={() => {
-          deleteSession(session.id);
-          showSessions();
-        }}
-        onCancel={showSessions}
-      />
-    );
-  }
-  return (
-    <SelectionDialog
-      puzzleId={puzzleId}
-      initialTab={step}
-      onSelectPuzzle={onSelectPuzzle}
-      onClose={onClose}
-    >
-      <SessionList
+      <SelectionDialog
         puzzleId={puzzleId}
-        selectedId={sessionId}
-        onSelect={switchSession}
-        onRename={(item) => setView({ step: 'name', session: item })}
-        onDelete={(item) => setView({ step: 'delete', session: item })}
-        onCreate={() => setView({ step: 'name' })}
-      />
-    </SelectionDialog>
-  );
+        initialTab={step}
+        onSelectPuzzle={onSelectPuzzle}
+        onClose={onClose}
+      >
+        <SessionList
+          puzzleId={puzzleId}
+          selectedId={sessionId}
+          onSelect={switchSession}
+          onRename={(item) => setView({ step: 'name', session: item })}
+          onDelete={(item) => setView({ step: 'delete', session: item })}
+          onCreate={() => setView({ step: 'name' })}
+        />
+      </SelectionDialog>
+    );
+  }
+
+  return <DialogWindow>{renderStep()}</DialogWindow>;
 }
