@@ -109,7 +109,7 @@ describe.each([
     });
     const state = createScrambledState(puzzle, 6);
 
-    expect(isSolution(state, narrowSolver.solveState({ state }, createJob()).moves)).toBe(true);
+    expect(isSolution(state, narrowSolver.solve({ state }, createJob()).moves)).toBe(true);
   });
 
   it.each([0.1, 0.4])('stops a search that is cancelled at progress %d', (cancelFraction) => {
