@@ -13,9 +13,10 @@ export default function TaskProgress({ title, fraction, onCancel }) {
       picture={<ActivityIndicator aria-hidden size="large" color={colors.primary} />}
       title={title}
       message="If you cancel, your data stays as it was."
-      actions={<Button variant="secondary" label="Cancel" onPress={onCancel} />}
     >
       <ProgressBar label={title} fraction={fraction} style={styles.progressBar} />
+      {/* Not in `actions`, where the second tap of a double tap on Import would press it. */}
+      <Button compact variant="text" label="Cancel" onPress={onCancel} />
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
@@ -19,7 +19,7 @@ it('offers the last-used puzzle first', async () => {
 it('offers the scan when the last-used puzzle cannot be scanned', async () => {
   await renderApp({ route: 'PuzzlePicker', documents: { entry: { lastPuzzleId: 'skewb' } } });
 
-  fireEvent.press(screen.getByText('Scan a 3×3'));
+  await act(async () => fireEvent.press(screen.getByText('Scan a 3×3')));
 
   expect(await screen.findByText('Scan your cube')).toBeOnTheScreen();
 });
