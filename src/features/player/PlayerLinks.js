@@ -28,7 +28,7 @@ export default function PlayerLinks({ playback, solution, isExample, offersRever
   function editExpectedState() {
     setIsMismatchOpen(false);
     saveDraft({ state: states[moveIndex] });
-    clearPlayback();
+    clearPlayback(solution.id);
     navigation.popTo('Input', { puzzleId: puzzle.id }, { merge: true });
   }
 

@@ -9,6 +9,6 @@ export function useSavedPosition(solution, moveIndex, isEnabled) {
   useEffect(() => {
     if (!isEnabled || solution.moves.length === 0) return;
     if (moveIndex < solution.moves.length) savePlayback(solution, moveIndex);
-    else clearPlayback();
+    else clearPlayback(solution.id);
   }, [solution, moveIndex, isEnabled, savePlayback, clearPlayback]);
 }

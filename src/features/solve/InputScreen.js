@@ -52,7 +52,7 @@ export default function InputScreen({ navigation, route }) {
       setOpenDialog('solved');
     } else {
       updateDraft({ isSubmitted: true, notice: null });
-      openSolution(navigation, state, method);
+      openSolution(navigation, { source: 'typed', ...state }, method);
     }
   }
 

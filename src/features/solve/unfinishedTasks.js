@@ -1,4 +1,5 @@
 import { getPuzzle } from '../../puzzles/catalog';
+import { isUnfinishedDraft } from '../../store/documents/entry';
 
 function describePlayback({ solution, moveIndex }) {
   const puzzle = getPuzzle(solution.puzzleId);
@@ -15,19 +16,11 @@ function describeDraft({ state: { puzzleId } }) {
   return { label: `${getPuzzle(puzzleId).name} entry`, route: 'Input', params: { puzzleId } };
 }
 
-function isUnfinished({ state, isSubmitted }) {
-  const blankState = getPuzzle(state.puzzleId).createEntryState();
-  const hasEdits = Object.entries(blankState).some(
-    ([field, blankValue]) => JSON.stringify(state[field]) !== JSON.stringify(blankValue),
-  );
-  return hasEdits && !isSubmitted;
-}
-
 /** Returns `[{ label, route, params }]` for the solution and the entry that can be continued. */
 export function listUnfinishedTasks({ entry, playback }) {
   const draft = entry.drafts[entry.lastPuzzleId];
   return [
     ...(playback ? [describePlayback(playback)] : []),
-    ...(draft && isUnfinished(draft) ? [describeDraft(draft)] : []),
+    ...(draft && isUnfinishedDraft(draft) ? [describeDraft(draft)] : []),
   ];
 }

@@ -1,4 +1,4 @@
-import { listPuzzles } from '../../puzzles/catalog';
+import { getPuzzle, listPuzzles } from '../../puzzles/catalog';
 import { DIAL_COUNT } from '../../puzzles/clock/dials';
 import { hasOnlyKnownPieces } from '../../puzzles/square-one/layers';
 import { isPlainObject, parseMap } from '../storedFormat';
@@ -16,6 +16,14 @@ const STATE_CHECKS = {
  */
 export function createDraft(state) {
   return { state, faceIndex: 0, flaggedIndices: [], notice: null, isSubmitted: false };
+}
+
+export function isUnfinishedDraft({ state, isSubmitted }) {
+  const blankState = getPuzzle(state.puzzleId).createEntryState();
+  const hasEdits = Object.entries(blankState).some(
+    ([field, blankValue]) => JSON.stringify(state[field]) !== JSON.stringify(blankValue),
+  );
+  return hasEdits && !isSubmitted;
 }
 
 function completeDraft(draft) {

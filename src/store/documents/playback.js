@@ -18,6 +18,13 @@ function isValidPlayback(playback) {
   return Number.isInteger(moveIndex) && moveIndex >= 0 && moveIndex < solution.moves.length;
 }
 
+/** A solution from Free play or Stats must not replace one that the user has started to follow. */
+function canReplacePlayback(playback, solution) {
+  const isStarted = playback !== null && playback.moveIndex > 0;
+  const isEntered = ['typed', 'scan'].includes(solution.state.source);
+  return !isStarted || isEntered || playback.solution.id === solution.id;
+}
+
 /** `{ solution, moveIndex }` of the unfinished solution, or null. */
 export const playbackDocument = {
   key: 'playback',
@@ -32,7 +39,11 @@ export const playbackDocument = {
   merge: (current, imported) => current ?? imported,
 
   createActions: (updateValue) => ({
-    savePlayback: (solution, moveIndex) => updateValue(() => ({ solution, moveIndex })),
-    clearPlayback: () => updateValue(() => null),
+    savePlayback: (solution, moveIndex) =>
+      updateValue((playback) =>
+        canReplacePlayback(playback, solution) ? { solution, moveIndex } : playback,
+      ),
+    clearPlayback: (solutionId) =>
+      updateValue((playback) => (playback?.solution.id === solutionId ? null : playback)),
   }),
 };

@@ -177,6 +177,27 @@ describe('stored data', () => {
     await waitFor(() => expect(readStoredData(storage, 'playback')).toBeNull());
   });
 
+  it('keeps a started solution while another from Free play is played to its end', async () => {
+    const playback = { solution: { ...createSolution(), id: 'started' }, moveIndex: 2 };
+    const solution = createSolution(['R']);
+    solution.state.source = 'freeplay';
+    const { storage } = await renderPlayer({ solution }, { documents: { playback } });
+
+    await pressButton('Next move');
+
+    await screen.findByText('Solved');
+    expect(readStoredData(storage, 'playback')).toEqual(playback);
+  });
+
+  it('warns that a correction replaces an unfinished entry', async () => {
+    const entry = { drafts: { 333: { state: createSolution().state } } };
+    await renderPlayer({}, { documents: { entry } });
+
+    await pressButton('My cube looks different');
+
+    expect(screen.getByText(/replaces your unfinished 3×3 entry/)).toBeOnTheScreen();
+  });
+
   it('holds no position for an example', async () => {
     const { storage } = await renderPlayer({ isExample: true });
     await pressButton('Step 2: U2');
