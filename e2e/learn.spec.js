@@ -68,4 +68,6 @@ test('"Help with my cube" starts at the stage reached and links to its lesson', 
 
   await expect(page.getByText('Flip the yellow edges to make a cross')).toBeVisible();
   await playToSolved(page);
+  await tapButton(page, 'Done');
+  await expect(page.getByRole('heading', { name: 'Learn', exact: true })).toBeVisible();
 });

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import { closeSolution } from '../../components/solving/closeSolution';
 import { RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
@@ -43,7 +44,7 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
         <Button
           compact
           label="Done"
-          onPress={() => (isExample ? navigation.goBack() : navigation.popToTop())}
+          onPress={() => (isExample ? navigation.goBack() : closeSolution(navigation))}
         />
       </Card>
     );
