@@ -2,7 +2,7 @@ import { addVectors, subtractVectors } from '../puzzles/geometry/vector';
 import { applyRotation, composeRotations, createRotation } from './quaternions';
 
 export const IDENTITY_TRANSFORM = { rotation: [0, 0, 0, 1], translation: [0, 0, 0] };
-export const ORIGIN = [0, 0, 0];
+const ORIGIN = [0, 0, 0];
 
 /** Returns the rigid transform of a motion's pieces at `fraction` of the move. */
 export function getMotionTransform(motion, fraction) {

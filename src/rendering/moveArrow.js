@@ -1,3 +1,4 @@
+import { clampValue } from '../puzzles/clampValue';
 import {
   addVectors,
   EPSILON,
@@ -97,7 +98,7 @@ export function getArrowArcs(layers, { radius, orientation }) {
     arrowOffset ?? subtractVectors(toViewer, scaleVector(axis, getDotProduct(toViewer, axis))),
   );
   const forward = scaleVector(getCrossProduct(axis, front), Math.sign(angle));
-  const sweep = Math.min(MAX_SWEEP, Math.max(MIN_SWEEP, Math.abs(angle) * SWEEP_TO_ANGLE_RATIO));
+  const sweep = clampValue(Math.abs(angle) * SWEEP_TO_ANGLE_RATIO, MIN_SWEEP, MAX_SWEEP);
 
   const directions = Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
     const arcAngle = sweep * (index / ARC_SEGMENT_COUNT - 0.5);

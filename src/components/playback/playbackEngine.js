@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { clampValue } from '../../puzzles/clampValue';
 import { createFrameStore } from '../../rendering/frameStore';
 import { getMainRotation, listArrowMotions } from '../../rendering/motions';
 import { easeTurn, getTurnDurationMs } from '../../rendering/turnTiming';
@@ -7,10 +8,6 @@ import { easeTurn, getTurnDurationMs } from '../../rendering/turnTiming';
 const QUARTER_TURN_SHARE = 0.6;
 // Separates a move of several half turns, which exceeds one move's time, from the next.
 const MIN_PAUSE_SHARE = 0.12;
-
-function clamp(value, min, max) {
-  return Math.min(Math.max(value, min), max);
-}
 
 /**
  * Plays a timeline. The puzzle and the move list both derive from one number, `position` (2.5 is
@@ -22,7 +19,7 @@ function clamp(value, min, max) {
  */
 export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTurnEnd }) {
   const { puzzle, moves, states } = timeline;
-  let targetIndex = clamp(startIndex, 0, moves.length);
+  let targetIndex = clampValue(startIndex, 0, moves.length);
   let position = targetIndex;
   let frameRequestId = null;
   let timeoutId = null;
@@ -81,7 +78,7 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
     if (index < 0 || index > moves.length) return;
     cancelAnimationFrame(frameRequestId);
     targetIndex = index;
-    const startPosition = clamp(position, index - 1, index + 1);
+    const startPosition = clampValue(position, index - 1, index + 1);
     if (startPosition === index) return finishTurn(0);
 
     const turnMs = getTurnMs(startPosition < index ? index - 1 : index);
@@ -106,7 +103,7 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
   function seek(index) {
     pause();
     cancelAnimationFrame(frameRequestId);
-    targetIndex = clamp(index, 0, moves.length);
+    targetIndex = clampValue(index, 0, moves.length);
     setPosition(targetIndex);
   }
 

@@ -1,17 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PuzzleDiagram from '../PuzzleDiagram';
+import { useLayoutSize } from '../useLayoutSize';
 
 /** Draws a scrambled `state` across the available width. A null `state` leaves the space empty. */
 export default function ScrambleDiagram({ puzzle, state, height }) {
-  const [width, setWidth] = useState(0);
+  const [{ width }, handleLayout] = useLayoutSize({ width: 0 });
   return (
     <View
       accessible
       role="img"
       aria-label="The scrambled puzzle"
       style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={handleLayout}
     >
       {state && width > 0 && (
         <View style={styles.drawing}>

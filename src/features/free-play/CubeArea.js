@@ -1,22 +1,18 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import PuzzleView from '../../rendering/PuzzleView';
 import { SPACING } from '../../theme/tokens';
 import { useCubeGesture } from './useCubeGesture';
 
 /** The 3D cube and the area that takes its touches. */
 function CubeArea({ game, viewController }) {
-  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
+  const [{ width, height }, handleLayout] = useLayoutSize({ width: 0, height: 0 });
   const gesture = useCubeGesture({ game, viewController, width, height });
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        testID="cube-area"
-        collapsable={false}
-        style={styles.area}
-        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
-      >
+      <View testID="cube-area" collapsable={false} style={styles.area} onLayout={handleLayout}>
         <PuzzleView
           puzzle={game.puzzle}
           frameStore={game.frameStore}

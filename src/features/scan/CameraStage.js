@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { useServices } from '../../services/ServicesContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -14,14 +14,12 @@ import { GRID_FRACTION } from './faceGrid';
 export default function CameraStage({ viewProps, isStarting, isTorchOn, children }) {
   const { camera } = useServices();
   const { colors } = useTheme();
-  const [side, setSide] = useState(0);
+  const [{ width, height }, handleLayout] = useLayoutSize({ width: 0, height: 0 });
+  const side = Math.min(width, height);
   const gridSide = side * GRID_FRACTION;
 
   return (
-    <View
-      style={styles.area}
-      onLayout={({ nativeEvent: { layout } }) => setSide(Math.min(layout.width, layout.height))}
-    >
+    <View style={styles.area} onLayout={handleLayout}>
       <View style={[styles.square, { width: side, height: side, backgroundColor: colors.surface }]}>
         {viewProps && (
           <camera.View

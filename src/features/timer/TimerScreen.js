@@ -9,6 +9,7 @@ import TimeDigits from '../../components/timing/TimeDigits';
 import { useHoldTimer } from '../../components/timing/useHoldTimer';
 import { useUndoableDelete } from '../../components/timing/useUndoableDelete';
 import TopBar from '../../components/TopBar';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { useSafeHeight } from '../../components/useSafeHeight';
 import { getPuzzle } from '../../puzzles/catalog';
 import { DEFAULT_SESSION_NAME } from '../../store/times/sessions';
@@ -46,7 +47,7 @@ export default function TimerScreen({ navigation, route }) {
   const { deleteEntry, dismissUndo, undoNotice } = useUndoableDelete();
   const [dialogName, setDialogName] = useState(null);
   const [wasTooLong, setWasTooLong] = useState(false);
-  const [areaSize, setAreaSize] = useState(windowSize);
+  const [areaSize, handleLayout] = useLayoutSize(windowSize);
   const timer = useHoldTimer({
     disabled: !scramble.moves && !scramble.hasFailed,
     hasInspection,
@@ -113,7 +114,7 @@ export default function TimerScreen({ navigation, route }) {
     <>
       <HoldSurface timer={timer}>
         <Screen header={header} footer={footer} contentStyle={!isCompact && styles.regularContent}>
-          <View style={styles.area} onLayout={({ nativeEvent }) => setAreaSize(nativeEvent.layout)}>
+          <View style={styles.area} onLayout={handleLayout}>
             <ScrambleText
               scramble={scramble}
               width={areaSize.width}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useLayoutSize } from './useLayoutSize';
+import { useLayoutSize } from '../../../components/useLayoutSize';
 
 /** Fills the free height, and centres `renderContent(size)` in the largest square that fits. */
 export default function SquareArea({ renderContent }) {

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useLayoutSize } from '../../../../components/useLayoutSize';
 import { usePalette } from '../../../../theme/usePalette';
-import { useLayoutSize } from '../useLayoutSize';
 import FaceDrawing from './FaceDrawing';
 import { createFaceLayout } from './faceLayout';
 import StickerLabel from './StickerLabel';

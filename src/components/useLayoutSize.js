@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-/** Returns a view's `{ width, height }`, null until it is measured, and its `onLayout` handler. */
-export function useLayoutSize() {
-  const [size, setSize] = useState(null);
+/** Returns a view's `{ width, height }`, or `initialSize` until measured, and its `onLayout`. */
+export function useLayoutSize(initialSize = null) {
+  const [size, setSize] = useState(initialSize);
 
   function handleLayout({ nativeEvent: { layout } }) {
     const { width, height } = layout;
