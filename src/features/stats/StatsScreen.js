@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -17,6 +17,9 @@ import SessionFilter, { ALL_SESSIONS_NAME } from './SessionFilter';
 import StatsContent from './StatsContent';
 import { useFocusedTimes } from './useFocusedTimes';
 import { useToday } from './useToday';
+
+// From this many entries, the screen shows its spinner before it computes the statistics.
+const LONG_HISTORY_COUNT = 20000;
 
 export default function StatsScreen({ navigation, route }) {
   const { colors } = useTheme();
@@ -39,7 +42,11 @@ export default function StatsScreen({ navigation, route }) {
   const streak = useMemo(() => computeStreak(times, today), [times, today]);
   const { deleteEntry, undoNotice } = useUndoableDelete();
   const [isSelecting, setIsSelecting] = useState(false);
-  const hasContent = isHistoryLoaded && solves.length + races.length > 0;
+  const isReady = useDeferredValue(
+    isHistoryLoaded,
+    isHistoryLoaded && times.length < LONG_HISTORY_COUNT,
+  );
+  const hasContent = isReady && solves.length + races.length > 0;
 
   function openTimer() {
     if (session) selectSession(session);
@@ -67,14 +74,14 @@ export default function StatsScreen({ navigation, route }) {
       footer={undoNotice && <Notice {...undoNotice} />}
       contentStyle={hasContent && styles.listContent}
     >
-      {!isHistoryLoaded && (
+      {!isReady && (
         <EmptyState
           picture={<ActivityIndicator aria-hidden size="large" color={colors.primary} />}
           title="Opening your times"
           message="A long history takes a few seconds."
         />
       )}
-      {isHistoryLoaded && !hasContent && (
+      {isReady && !hasContent && (
         <EmptyStats puzzle={puzzle} streak={streak} onOpenTimer={openTimer} />
       )}
       {hasContent && (
