@@ -33,7 +33,7 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
     return (
       <Card style={[cardStyle, { backgroundColor: colors.successContainer }]}>
         <Icon name="check-circle" size={40} color="success" />
-        <View aria-live="polite" style={styles.texts}>
+        <View collapsable={false} aria-live="polite" style={styles.texts}>
           <AppText role="heading" variant="title" color="success">
             {title}
           </AppText>
@@ -66,7 +66,7 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
           {move}
         </AppText>
       </View>
-      <View aria-live={isPlaying ? 'off' : 'polite'} style={styles.texts}>
+      <View collapsable={false} aria-live={isPlaying ? 'off' : 'polite'} style={styles.texts}>
         <AppText variant="label" style={layout.hasLongLabels && styles.longLabel}>
           {labels[moveIndex]}
         </AppText>

@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useWindowDimensions } from 'react-native';
 import MoveList from '../../components/playback/MoveList';
 import PlaybackCard from '../../components/playback/PlaybackCard';
 import StageChips from '../../components/playback/StageChips';
 import { usePlayback } from '../../components/playback/usePlayback';
 import Screen from '../../components/Screen';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import { getPuzzle } from '../../puzzles/catalog';
 import InstructionCard from './InstructionCard';
 import PlayerHeader from './PlayerHeader';
@@ -32,7 +32,7 @@ export default function SolutionPlayer({
   const puzzle = getPuzzle(state.puzzleId);
   const playback = usePlayback({ puzzle, state, moves, stages, startIndex });
   const { timeline, moveIndex, isPlaying, isTurning } = playback;
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isShortScreen = useSafeHeight() < MIN_FULL_LAYOUT_HEIGHT;
   useSavedPosition(solution, moveIndex, !isExample);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 

@@ -1,9 +1,10 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeHeight } from '../../../components/useSafeHeight';
 
 const MIN_REGULAR_HEIGHT = 740;
 
-/** Returns true when the window is too short for full-size controls around the editor. */
+/** Returns true when the safe area is too short for full-size controls around the editor. */
 export function useIsCompact() {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_REGULAR_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  return useSafeHeight() / fontScale < MIN_REGULAR_HEIGHT;
 }
