@@ -3,6 +3,8 @@ import { findBestAverage } from './bestAverage';
 import { getResultMs, roundAverageMs } from './results';
 
 export const AVERAGE_SIZES = [3, 5, 12, 50, 100];
+/** From this many entries, screens show a loading state before they compute statistics. */
+export const LONG_HISTORY_COUNT = 20000;
 
 function roundAverage({ ms, startIndex }) {
   return { ms: roundAverageMs(ms), startIndex };

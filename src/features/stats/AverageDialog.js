@@ -6,7 +6,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { computeAverageMs, getAverageName, getDroppedIndices } from '../../times/averages';
 import { formatEntry, formatTime } from '../../times/results';
-import { AVERAGE_KINDS } from './AverageTable';
+import { AVERAGE_KINDS } from './AverageRow';
 
 /** The solves of one average, with the dropped ones in parentheses. */
 export default function AverageDialog({ kind, entries, onOpenEntry, onClose }) {

@@ -10,6 +10,7 @@ import TopBar from '../../components/TopBar';
 import { getPuzzle } from '../../puzzles/catalog';
 import { useAppStore } from '../../store/useAppStore';
 import { useTheme } from '../../theme/useTheme';
+import { LONG_HISTORY_COUNT } from '../../times/statistics';
 import { computeStreak } from '../../times/streak';
 import { selectFreePlayResults, selectSolves } from '../../times/timeEntry';
 import EmptyStats from './EmptyStats';
@@ -17,9 +18,6 @@ import SessionFilter, { ALL_SESSIONS_NAME } from './SessionFilter';
 import StatsContent from './StatsContent';
 import { useFocusedTimes } from './useFocusedTimes';
 import { useToday } from './useToday';
-
-// From this many entries, the screen shows its spinner before it computes the statistics.
-const LONG_HISTORY_COUNT = 20000;
 
 export default function StatsScreen({ navigation, route }) {
   const { colors } = useTheme();
