@@ -54,6 +54,6 @@ test('sample history', async ({ page, captureScreen }) => {
   await scrollToText(page, 'Practice');
   await captureScreen('stats-practice');
   await page.getByRole('radio', { name: 'Free play' }).tap();
-  await scrollToText(page, 'Free play');
+  await scrollToText(page, 'Analysis');
   await captureScreen('stats-free-play');
 });
