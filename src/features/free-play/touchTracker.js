@@ -28,6 +28,8 @@ export function createTouchTracker({ game, viewController, width, height }) {
 
   function startTouch(point, touchCount) {
     cancelTouch();
+    // A touch can arrive before the view is measured, and a view of zero size has no projection.
+    if (width === 0 || height === 0) return;
     const orientation = viewController.getOrientation();
     const projection = createProjection({ width, height, radius, orientation });
     const stickerIndex =

@@ -5,11 +5,11 @@ import { createTestGame, getRightLayerPoint, VIEW_SIZE } from './support/games';
 const AT_REST = [0, 0];
 const START_POINT = getRightLayerPoint();
 
-async function createTestTracker() {
+async function createTestTracker(viewSize = VIEW_SIZE) {
   const context = await createTestGame();
   const viewController = createViewController(context.game.puzzle);
   const rotateBy = jest.spyOn(viewController, 'rotateBy');
-  const tracker = createTouchTracker({ game: context.game, viewController, ...VIEW_SIZE });
+  const tracker = createTouchTracker({ game: context.game, viewController, ...viewSize });
   const moveBy = (dx, dy) => tracker.moveTouch([START_POINT[0] + dx, START_POINT[1] + dy]);
 
   function dragUp(distance) {
@@ -24,6 +24,14 @@ it('ignores the first few points of a touch', async () => {
   const { game, dragUp } = await createTestTracker();
 
   dragUp(4);
+
+  expect(game.frameStore.getState().move).toBeNull();
+});
+
+it('ignores a touch before the view is measured', async () => {
+  const { game, dragUp } = await createTestTracker({ width: 0, height: 0 });
+
+  dragUp(59);
 
   expect(game.frameStore.getState().move).toBeNull();
 });
