@@ -114,7 +114,7 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
     if (position >= targetIndex) turnTo(targetIndex + 1);
   }
 
-  function step(moveCount) {
+  function stepBy(moveCount) {
     pause();
     turnTo(targetIndex + moveCount);
   }
@@ -131,8 +131,8 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
     pause,
     seek,
     toggleHighlighting,
-    stepForward: () => step(1),
-    stepBack: () => step(-1),
+    stepForward: () => stepBy(1),
+    stepBack: () => stepBy(-1),
     /** Pauses and completes the running turn at once, which leaves nothing scheduled. */
     stop: () => seek(targetIndex),
     setMotionReduced(isReduced) {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressElement } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
 it('remembers the chosen puzzle', async () => {
@@ -19,7 +20,7 @@ it('offers the last-used puzzle first', async () => {
 it('offers the scan when the last-used puzzle cannot be scanned', async () => {
   await renderApp({ route: 'PuzzlePicker', documents: { entry: { lastPuzzleId: 'skewb' } } });
 
-  await act(async () => fireEvent.press(screen.getByText('Scan a 3×3')));
+  await pressElement(screen.getByText('Scan a 3×3'));
 
   expect(await screen.findByText('Scan your cube')).toBeOnTheScreen();
 });
