@@ -2,6 +2,17 @@ import { listPuzzles } from '../../src/puzzles/catalog';
 import { openApp, openTile, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
 
+/** Runs in the page: makes `toFixed` throw for `failingValue`, and with it the screen that shows it. */
+function failFormattingOf(failingValue) {
+  const { toFixed } = Number.prototype;
+  Object.assign(Number.prototype, {
+    toFixed(digitCount) {
+      if (Number(this) === failingValue) throw new Error('Simulated render failure');
+      return toFixed.call(this, digitCount);
+    },
+  });
+}
+
 test('home and picker', async ({ page, captureScreen }) => {
   await openApp(page);
   await captureScreen('home-empty');
@@ -21,9 +32,9 @@ test('damaged data', async ({ page, captureScreen }) => {
 });
 
 test('render error', async ({ page, captureScreen }) => {
-  await openApp(page);
-  // Settings formats its slider values with toFixed.
-  await page.evaluate('delete Number.prototype.toFixed');
+  const moveSeconds = 1.25;
+  await openApp(page, { documents: { settings: { moveSeconds } } });
+  await page.evaluate(failFormattingOf, moveSeconds);
   await tapButton(page, 'Settings');
   await page.getByText('Something went wrong').waitFor();
   await captureScreen('render-error');

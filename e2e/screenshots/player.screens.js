@@ -55,6 +55,14 @@ test('player', async ({ page, captureScreen }) => {
   await captureAtRest(fixtures, 'player-solved');
 });
 
+test('speed dialog of a short screen', async ({ page, captureScreen }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await continueSolution(page, createSolution(NOTATION));
+  await tapButton(page, 'OK');
+  await tapButton(page, /Speed$/);
+  await captureScreen('player-speed');
+});
+
 test('player with stages', async ({ page, captureScreen }) => {
   await continueSolution(page, createStagedSolution(), 7);
   await tapButton(page, 'Step 9: R');

@@ -56,6 +56,7 @@ for (const { id, name } of listPuzzles()) {
     await tapButton(page, 'Play');
     await page.clock.runFor(MID_TURN_MS);
     await captureScreen(`puzzle-${id}-turning`);
+    await tapButton(page, 'Pause');
     await page.clock.resume();
 
     await playToSolved(page);

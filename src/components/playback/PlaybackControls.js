@@ -1,20 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import AppText from '../AppText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
-import { getMoveNumber } from './timeline';
+import MoveCounter from './MoveCounter';
 
-/** Reset, step back, play or pause, step forward, and the number of the current move. */
-export default function PlaybackControls({ playback }) {
+/** Reset, step back, play or pause, step forward, and `children` or the move counter. */
+export default function PlaybackControls({ playback, children }) {
   const { colors } = useTheme();
   const { timeline, moveIndex, isPlaying, isTurning } = playback;
   const isAtStart = moveIndex === 0 && !isTurning;
   const isAtEnd = moveIndex === timeline.moves.length;
-  const moveCount = timeline.moveCounts.at(-1);
-  const moveNumber = getMoveNumber(timeline, moveIndex);
   const stepButtonStyle = [styles.stepButton, { backgroundColor: colors.surfaceVariant }];
 
   return (
@@ -49,13 +46,7 @@ export default function PlaybackControls({ playback }) {
         style={stepButtonStyle}
         onPress={playback.stepForward}
       />
-      <AppText
-        variant="caption"
-        align="center"
-        style={[styles.counter, moveCount >= 100 && styles.wideCounter]}
-      >
-        {moveCount > 0 && `${moveNumber} / ${moveCount}`}
-      </AppText>
+      {children ?? <MoveCounter playback={playback} />}
     </View>
   );
 }
@@ -75,6 +66,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  counter: { width: 54, flexShrink: 0, fontVariant: ['tabular-nums'] },
-  wideCounter: { width: 68 },
 });

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useViewController } from '../../rendering/viewController';
@@ -12,8 +12,19 @@ import { createTimeline } from './timeline';
  * Plays `moves` from `state` at the speed in Settings; see timeline.js for the other options.
  * Returns the engine's commands and status, plus `timeline` and `viewController`. An option with a
  * new identity restarts playback, so pass constant or memoized values.
+ *
+ * With `startsWithHold`, `isShowingHold` is true before the first turn, until `confirmHold`. The view
+ * does not reveal the move meanwhile, so it matches the way to hold the puzzle.
  */
-export function usePlayback({ puzzle, state, moves, stages, highlightedIndices, startIndex }) {
+export function usePlayback({
+  puzzle,
+  state,
+  moves,
+  stages,
+  highlightedIndices,
+  startIndex,
+  startsWithHold = false,
+}) {
   const appStore = useAppStoreApi();
   const playTick = useHaptics();
   const viewController = useViewController(puzzle);
@@ -33,7 +44,14 @@ export function usePlayback({ puzzle, state, moves, stages, highlightedIndices, 
     [timeline, startIndex, appStore, playTick],
   );
   const status = useStore(engine.statusStore);
-  const { moveIndex } = status;
+  const { moveIndex, isPlaying, isTurning } = status;
+
+  const [isHoldConfirmed, setIsHoldConfirmed] = useState(false);
+  const isBeforeFirstTurn =
+    [0, startIndex].includes(moveIndex) && moveIndex < moves.length && !isPlaying && !isTurning;
+  if (isHoldConfirmed && !isBeforeFirstTurn) setIsHoldConfirmed(false);
+  const isShowingHold = startsWithHold && isBeforeFirstTurn && !isHoldConfirmed;
+  const confirmHold = () => setIsHoldConfirmed(true);
 
   useFocusEffect(
     useCallback(() => {
@@ -48,8 +66,9 @@ export function usePlayback({ puzzle, state, moves, stages, highlightedIndices, 
 
   useEffect(() => {
     const move = timeline.moves[moveIndex];
-    if (puzzle.revealsMoves && move) viewController.revealMove(timeline.states[moveIndex], move);
-  }, [puzzle, timeline, moveIndex, viewController]);
+    if (!puzzle.revealsMoves || !move) return;
+    viewController.revealMove(timeline.states[moveIndex], isShowingHold ? null : move);
+  }, [puzzle, timeline, moveIndex, isShowingHold, viewController]);
 
-  return { ...engine, ...status, timeline, viewController };
+  return { ...engine, ...status, timeline, viewController, isShowingHold, confirmHold };
 }

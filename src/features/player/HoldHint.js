@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import PuzzlePicture from '../../components/PuzzlePicture';
 import { RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
 
-/** Shows how to hold the puzzle in `state`, as a picture and a sentence. */
-export default function HoldHint({ puzzle, state, style, onLayout }) {
+/** Shows how to hold the puzzle in `state`, as a sentence and, unless `narrow`, a picture. */
+export default function HoldHint({ puzzle, state, narrow, style, onLayout, onConfirm }) {
   const { colors } = useTheme();
   const palette = usePalette(puzzle);
   return (
@@ -14,13 +15,14 @@ export default function HoldHint({ puzzle, state, style, onLayout }) {
       style={[styles.hint, { backgroundColor: colors.primaryContainer }, style]}
       onLayout={onLayout}
     >
-      <PuzzlePicture puzzle={puzzle} state={state} size={44} />
+      {!narrow && <PuzzlePicture puzzle={puzzle} state={state} size={44} />}
       <View style={styles.texts}>
         <AppText variant="label" color="primary">
           Hold it like this
         </AppText>
         <AppText variant="caption">{puzzle.describeHold(state, palette)}</AppText>
       </View>
+      <Button compact label="OK" variant={narrow ? 'primary' : 'text'} onPress={onConfirm} />
     </View>
   );
 }

@@ -9,11 +9,15 @@ import { closeSolution } from '../../components/solving/closeSolution';
 import { RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
+import HoldHint from './HoldHint';
 import { CARD_PADDING, computeInstructionLayout, getNotationFontSize } from './instructionLayout';
 import { describeEnd, listMoveLabels } from './playerText';
 
-/** The current move in notation and in words, or the result after the last move. */
-export default function InstructionCard({ playback, endLabel, isExample }) {
+/**
+ * The current move in notation and in words, or the result after the last move. `showsHold`
+ * replaces the move with the way to hold the puzzle.
+ */
+export default function InstructionCard({ playback, endLabel, isExample, showsHold }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -27,6 +31,18 @@ export default function InstructionCard({ playback, endLabel, isExample }) {
   const labels = useMemo(() => listMoveLabels(timeline, palette), [timeline, palette]);
   const layout = computeInstructionLayout({ moves, sentences, labels, windowWidth, fontScale });
   const cardStyle = [styles.card, { minHeight: layout.minHeight }];
+
+  if (showsHold) {
+    return (
+      <HoldHint
+        narrow
+        puzzle={puzzle}
+        state={states[moveIndex]}
+        style={{ minHeight: layout.minHeight, paddingHorizontal: SPACING.gap }}
+        onConfirm={playback.confirmHold}
+      />
+    );
+  }
 
   if (moveIndex === moves.length) {
     const { title, message } = describeEnd(timeline, endLabel);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
 /** A small text button. `narrow` shows `shortLabel` on two lines, to fit beside the puzzle. */
 export default function PlayerLink({
@@ -16,7 +16,13 @@ export default function PlayerLink({
   return (
     <Touchable aria-label={label} style={[styles.link, narrow && styles.narrow]} onPress={onPress}>
       {!narrow && <Icon name={icon} size={18} color="primary" />}
-      <AppText variant="caption" color="primary" align={align} style={styles.label}>
+      <AppText
+        variant="caption"
+        color="primary"
+        align={align}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={styles.label}
+      >
         {narrow ? shortLabel : label}
       </AppText>
     </Touchable>

@@ -46,6 +46,7 @@ export default function PuzzleArea({ playback, showsHold }) {
           puzzle={puzzle}
           state={timeline.states[moveIndex]}
           style={styles.hint}
+          onConfirm={playback.confirmHold}
           onLayout={({ nativeEvent: { layout } }) => setHintBottom(layout.y + layout.height)}
         />
       )}

@@ -4,7 +4,7 @@ import PlaybackCard from '../../components/playback/PlaybackCard';
 import StageChips from '../../components/playback/StageChips';
 import { usePlayback } from '../../components/playback/usePlayback';
 import Screen from '../../components/Screen';
-import { useSafeHeight } from '../../components/useSafeHeight';
+import { useScaledHeight } from '../../components/useScaledHeight';
 import { getPuzzle } from '../../puzzles/catalog';
 import InstructionCard from './InstructionCard';
 import PlayerHeader from './PlayerHeader';
@@ -14,6 +14,8 @@ import PuzzleArea from './PuzzleArea';
 import { useSavedPosition } from './useSavedPosition';
 
 const MIN_FULL_LAYOUT_HEIGHT = 740;
+// Below this height, the speed slider and the hold hint get no rows of their own.
+const MIN_SHORT_LAYOUT_HEIGHT = 580;
 
 /**
  * `startIndex` is the first move to show. `endLabel` replaces "Solved", and `offersReverse` adds
@@ -30,9 +32,11 @@ export default function SolutionPlayer({
 }) {
   const { state, moves, stages } = solution;
   const puzzle = getPuzzle(state.puzzleId);
-  const playback = usePlayback({ puzzle, state, moves, stages, startIndex });
-  const { timeline, moveIndex, isPlaying, isTurning } = playback;
-  const isShortScreen = useSafeHeight() < MIN_FULL_LAYOUT_HEIGHT;
+  const playback = usePlayback({ puzzle, state, moves, stages, startIndex, startsWithHold: true });
+  const { timeline, moveIndex, isShowingHold } = playback;
+  const height = useScaledHeight();
+  const isShortScreen = height < MIN_FULL_LAYOUT_HEIGHT;
+  const isVeryShortScreen = height < MIN_SHORT_LAYOUT_HEIGHT;
   useSavedPosition(solution, moveIndex, !isExample);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -44,12 +48,10 @@ export default function SolutionPlayer({
       onOpenHelp={playback.pause}
     />
   );
-  const isBeforeFirstTurn =
-    [0, startIndex].includes(moveIndex) && moveIndex < moves.length && !isPlaying && !isTurning;
   const puzzleSection = (
     <>
       {timeline.stages.length > 1 && <StageChips playback={playback} />}
-      <PuzzleArea playback={playback} showsHold={isBeforeFirstTurn} />
+      <PuzzleArea playback={playback} showsHold={isShowingHold && !isVeryShortScreen} />
       <PlayerLinks
         playback={playback}
         solution={solution}
@@ -69,8 +71,13 @@ export default function SolutionPlayer({
       ) : (
         puzzleSection
       )}
-      <InstructionCard playback={playback} endLabel={endLabel} isExample={isExample} />
-      {moves.length > 0 && <PlaybackCard playback={playback} />}
+      <InstructionCard
+        playback={playback}
+        endLabel={endLabel}
+        isExample={isExample}
+        showsHold={isShowingHold && isVeryShortScreen}
+      />
+      {moves.length > 0 && <PlaybackCard playback={playback} singleRow={isVeryShortScreen} />}
     </Screen>
   );
 }

@@ -135,4 +135,4 @@ export default function InputScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ solveButton: { flex: 1 } });
+const styles = StyleSheet.create({ solveButton: { flexGrow: 1 } });

@@ -35,6 +35,13 @@ describe('before the first move', () => {
     expect(screen.getByText(sentence)).toBeOnTheScreen();
   });
 
+  it('hides the way to hold the cube once it is confirmed', async () => {
+    await renderPlayer();
+    await pressButton('OK');
+
+    expect(screen.queryByText('Hold it like this')).toBeNull();
+  });
+
   it('highlights and describes the first move', async () => {
     await renderPlayer();
 

@@ -1,16 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
-import { useIsCompact } from './useIsCompact';
+import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from '../../../theme/tokens';
+import { useIsCompact, useIsVeryCompact } from './useIsCompact';
 
 /** How to hold the puzzle for a step of an editor, over a hint on what to do. */
-export default function StepGuide({ hold, hint }) {
+export default function StepGuide({ hold, hint, style }) {
   const isCompact = useIsCompact();
+  const maxFontScale = useIsVeryCompact() ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE;
   return (
-    <View accessible aria-live="polite" style={styles.guide}>
-      <AppText variant={isCompact ? 'caption' : 'strong'}>{hold}</AppText>
-      <AppText variant="secondary">{hint}</AppText>
+    <View accessible aria-live="polite" style={[styles.guide, style]}>
+      <AppText variant={isCompact ? 'caption' : 'strong'} maxFontSizeMultiplier={maxFontScale}>
+        {hold}
+      </AppText>
+      <AppText variant="secondary" maxFontSizeMultiplier={maxFontScale}>
+        {hint}
+      </AppText>
     </View>
   );
 }
 
+// Three lines are reserved, so that the editor below keeps its size when the text changes.
 const styles = StyleSheet.create({ guide: { minHeight: 54, justifyContent: 'center' } });

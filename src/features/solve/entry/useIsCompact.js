@@ -1,10 +1,14 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeHeight } from '../../../components/useSafeHeight';
+import { useScaledHeight } from '../../../components/useScaledHeight';
 
 const MIN_REGULAR_HEIGHT = 740;
+const MIN_COMPACT_HEIGHT = 520;
 
 /** Returns true when the safe area is too short for full-size controls around the editor. */
 export function useIsCompact() {
-  const { fontScale } = useWindowDimensions();
-  return useSafeHeight() / fontScale < MIN_REGULAR_HEIGHT;
+  return useScaledHeight() < MIN_REGULAR_HEIGHT;
+}
+
+/** Returns true when even compact controls leave little height, as with large text on a small phone. */
+export function useIsVeryCompact() {
+  return useScaledHeight() < MIN_COMPACT_HEIGHT;
 }

@@ -111,7 +111,7 @@ export default function ClockEditor({
           label="Other side"
           icon="flip-horizontal"
           variant="secondary"
-          style={styles.fill}
+          style={styles.wideButton}
           onPress={() => onSelectFace(1 - sideIndex)}
         />
         {solveButton}
@@ -130,4 +130,5 @@ const styles = StyleSheet.create({
     padding: SPACING.smallGap,
   },
   fill: { flex: 1 },
+  wideButton: { flexGrow: 1, flexShrink: 1 },
 });

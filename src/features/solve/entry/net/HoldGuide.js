@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../../../components/AppText';
+import { StyleSheet } from 'react-native';
 import { usePalette } from '../../../../theme/usePalette';
-import { useIsCompact } from '../useIsCompact';
+import StepGuide from '../StepGuide';
 import { describeTurn } from './describeTurn';
 
 function getPaintingHint({ hasHeights, hasTilts }) {
@@ -13,25 +12,19 @@ function getPaintingHint({ hasHeights, hasTilts }) {
 /** Says how to hold the puzzle for `faceCode`, and how to get there from the face shown before. */
 export default function HoldGuide({ puzzle, state, faceCode }) {
   const palette = usePalette(puzzle);
-  const isCompact = useIsCompact();
   const [turn, setTurn] = useState({ fromCode: null, toCode: faceCode });
   if (turn.toCode !== faceCode) setTurn({ fromCode: turn.toCode, toCode: faceCode });
 
+  const hint = turn.fromCode
+    ? describeTurn(puzzle.geometry, turn.fromCode, turn.toCode)
+    : getPaintingHint(puzzle);
   return (
-    <View accessible aria-live="polite" style={styles.guide}>
-      <AppText variant={isCompact ? 'caption' : 'strong'}>
-        {puzzle.describeHold(state, palette, faceCode)}
-      </AppText>
-      <AppText variant="secondary">
-        {turn.fromCode
-          ? describeTurn(puzzle.geometry, turn.fromCode, turn.toCode)
-          : getPaintingHint(puzzle)}
-      </AppText>
-    </View>
+    <StepGuide
+      hold={puzzle.describeHold(state, palette, faceCode)}
+      hint={hint}
+      style={styles.guide}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  // Three lines are reserved, so that the face below keeps its size when the text changes.
-  guide: { flex: 1, minHeight: 54, justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ guide: { flex: 1 } });

@@ -5,7 +5,7 @@ import IconButton from '../../../../components/IconButton';
 import { useHaptics } from '../../../../components/useHaptics';
 import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact, useIsVeryCompact } from '../useIsCompact';
 import ColorPalette from './ColorPalette';
 import FaceEditor from './FaceEditor';
 import { getFace, getStepCount, isTiltStep } from './faces';
@@ -36,11 +36,12 @@ export default function NetEditor({
 }) {
   const { entryOrder } = puzzle.geometry;
   const isCompact = useIsCompact();
+  const isVeryCompact = useIsVeryCompact();
   const palette = usePalette(puzzle);
   const playTick = useHaptics();
   const [colorCode, setColorCode] = useState(Object.keys(palette)[0]);
   const [isOverviewVisible, setIsOverviewVisible] = useState(
-    !isCompact || puzzle.stickerCount <= MAX_COMPACT_STICKER_COUNT,
+    !isCompact || (!isVeryCompact && puzzle.stickerCount <= MAX_COMPACT_STICKER_COUNT),
   );
   // The stickers under the current touch. They are drawn at once and stored when it ends.
   const [strokeIndices, setStrokeIndices] = useState([]);
@@ -149,5 +150,5 @@ export default function NetEditor({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap },
   previousButton: { gap: 0 },
-  nextButton: { flex: 1 },
+  nextButton: { flexGrow: 1, flexShrink: 1 },
 });

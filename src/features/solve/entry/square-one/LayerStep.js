@@ -55,7 +55,7 @@ export default function LayerStep({ puzzle, state, step, markedIndices, notice, 
       ) : (
         notice
       )}
-      <StepGuide hold={hold} hint={HINT} />
+      {refusedState !== state && <StepGuide hold={hold} hint={HINT} />}
       {layerName === 'bottom' && frontLabel}
       <SquareArea
         renderContent={(size) => (

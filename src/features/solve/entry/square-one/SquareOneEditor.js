@@ -49,5 +49,5 @@ export default function SquareOneEditor({ faceIndex, solveButton, onSelectFace, 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACING.smallGap },
   iconButton: { gap: 0 },
-  wideButton: { flex: 1 },
+  wideButton: { flexGrow: 1, flexShrink: 1 },
 });
