@@ -1,11 +1,5 @@
 import { getPermutationParity } from '../../puzzles/geometry/permutations';
-import {
-  createRandomOrbit,
-  createSolvedOrbit,
-  invertOrbit,
-  isSolvedOrbit,
-  multiplyOrbits,
-} from '../search/orbit';
+import { createRandomOrbit, createSolvedOrbit, invertOrbit, multiplyOrbits } from '../search/orbit';
 import { CORNER_MODULUS, CORNER_NAMES, EDGE_MODULUS, EDGE_NAMES } from './cubeLayout';
 
 /**
@@ -32,10 +26,6 @@ export function invertCube({ corners, edges }) {
     corners: invertOrbit(corners, CORNER_MODULUS),
     edges: invertOrbit(edges, EDGE_MODULUS),
   };
-}
-
-export function isSolvedCube({ corners, edges }) {
-  return isSolvedOrbit(corners) && isSolvedOrbit(edges);
 }
 
 function isValidOrbit({ permutation, orientation }, modulus) {

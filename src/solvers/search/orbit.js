@@ -48,7 +48,3 @@ export function invertOrbit({ permutation, orientation }, modulus) {
     orientation: slots.map((slot) => (modulus - orientation[slot]) % modulus),
   };
 }
-
-export function isSolvedOrbit({ permutation, orientation }) {
-  return permutation.every((piece, slot) => piece === slot && orientation[slot] === 0);
-}

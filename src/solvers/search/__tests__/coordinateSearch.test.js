@@ -3,7 +3,7 @@ import { FACE_TURNS, getMoveCube } from '../../cube/cubeMoves';
 import { createRange, rankOrientation, rankPermutation } from '../coordinates';
 import { createCoordinateSearch } from '../coordinateSearch';
 import { CancellationError, createJob } from '../job';
-import { createRandomOrbit, createSolvedOrbit, isSolvedOrbit, multiplyOrbits } from '../orbit';
+import { createRandomOrbit, createSolvedOrbit, multiplyOrbits } from '../orbit';
 import { getTables } from '../tableStore';
 
 const job = createJob();
@@ -48,7 +48,9 @@ it('solves random 2x2 states within the published maximum of 11 moves', () => {
 
   expect(states.length).toBeGreaterThan(4);
   for (const state of states) {
-    expect(isSolvedOrbit(applyMoves(state, pocketSearch.findMoves(state, job)))).toBe(true);
+    expect(applyMoves(state, pocketSearch.findMoves(state, job))).toEqual(
+      createSolvedOrbit(state.permutation.length),
+    );
   }
 });
 

@@ -1,6 +1,7 @@
 import { createRandom, getRandomItem } from '../../../puzzles/random';
-import { createRandomCube, createSolvedCube, isSolvedCube } from '../../cube/cube';
-import { applyFaceMoves, FACE_MOVES } from '../../cube/cubeMoves';
+import { applyFaceMoves, isSolvedCube } from '../../cube/__tests__/support/cubes';
+import { createRandomCube, createSolvedCube } from '../../cube/cube';
+import { FACE_MOVES } from '../../cube/cubeMoves';
 import { CancellationError, createJob } from '../../search/job';
 import { getTables } from '../../search/tableStore';
 import { EXTENDED_PERIMETER_TABLE_SET } from '../phase2Tables';

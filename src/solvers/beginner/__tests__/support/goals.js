@@ -1,6 +1,7 @@
 import { getPuzzle } from '../../../../puzzles/catalog';
 import { createRandom } from '../../../../puzzles/random';
-import { createRandomCube, isSolvedCube } from '../../../cube/cube';
+import { isSolvedCube } from '../../../cube/__tests__/support/cubes';
+import { createRandomCube } from '../../../cube/cube';
 import { CORNER_NAMES, EDGE_NAMES } from '../../../cube/cubeLayout';
 import { createCubeFromStickers, getCubeStickers } from '../../../cube/cubeStickers';
 
