@@ -23,7 +23,9 @@ export default function TimeRow({ entries, bestEntry, onOpen }) {
         <View style={styles.result}>
           {isBest && <Icon name="trophy" size={14} color="success" />}
           <AppText
+            adjustsFontSizeToFit
             variant="strong"
+            numberOfLines={1}
             color={(isDnf && 'error') || (isBest && 'success') || 'text'}
             style={styles.time}
           >
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: 4,
   },
-  result: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  time: { fontVariant: ['tabular-nums'] },
+  result: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  time: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });
