@@ -21,10 +21,7 @@ const STEPS = [
   { screenName: 'Patterns', buttonName: 'Patterns' },
   { screenName: 'Player', buttonName: /^Superflip/ },
   ...Array(3).fill(RETURN_STEP),
-  ...['Timer', 'Stats'].flatMap((title) => [
-    { screenName: title, tileTitle: title },
-    RETURN_STEP,
-  ]),
+  ...['Timer', 'Stats'].flatMap((title) => [{ screenName: title, tileTitle: title }, RETURN_STEP]),
   { screenName: 'Settings', buttonName: 'Settings' },
   { screenName: 'Backup', buttonName: /^Backup and import/ },
   ...Array(2).fill(RETURN_STEP),
