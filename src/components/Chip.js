@@ -13,6 +13,11 @@ export default function Chip({ label, icon, tone = 'neutral', selected = false, 
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: 4,
+  },
   pill: { paddingVertical: 6, paddingHorizontal: 12, justifyContent: 'center' },
 });

@@ -27,7 +27,7 @@ export default function PuzzlePickerScreen({ navigation }) {
   return (
     <Screen scrollable header={<TopBar title="Choose a puzzle" />}>
       <FeaturedPuzzleCard
-        label={lastPuzzleId ? 'Last used' : 'The classic cube'}
+        label={lastPuzzleId ? 'Last used' : 'Classic'}
         puzzle={featuredPuzzle}
         onPress={() => openInput(featuredPuzzle.id)}
       >
