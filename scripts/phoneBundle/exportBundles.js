@@ -1,5 +1,6 @@
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
@@ -11,6 +12,7 @@ function exportBundles(platforms) {
     'export',
     ...platforms.flatMap((platform) => ['--platform', platform]),
     ...['--output-dir', OUTPUT_DIRECTORY, '--no-bytecode', '--no-minify'],
+    ...['--max-workers', String(os.availableParallelism())],
   ];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
     cwd: PROJECT_DIRECTORY,
