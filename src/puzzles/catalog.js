@@ -2,7 +2,7 @@ import { CUBE_ENTRIES } from './entries/cubes';
 import { DODECAHEDRON_ENTRIES } from './entries/dodecahedra';
 import { SMALL_PUZZLE_ENTRIES } from './entries/smallPuzzles';
 import { SPECIAL_PUZZLE_ENTRIES } from './entries/specialPuzzles';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoizeFunction';
 
 const DISPLAY_ORDER = [
   ...['222', '333', '444', '555', '666', '777'],
@@ -31,7 +31,7 @@ export function listPuzzles() {
 }
 
 /** Returns the model of `puzzleId`, built on first use. */
-export const getPuzzle = memoize((puzzleId) => {
+export const getPuzzle = memoizeFunction((puzzleId) => {
   const entry = ENTRIES.find(({ definition }) => definition.id === puzzleId);
   if (!entry) throw new RangeError(`puzzleId "${puzzleId}" is not in the catalog`);
   return entry.create(entry.definition);

@@ -3,7 +3,7 @@ import { describeHold } from './describeHold';
 import { createGeometry } from './geometry/createGeometry';
 import { createShape } from './geometry/createShape';
 import { applyPermutation, createRotations, resolveTurn } from './geometry/permutations';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoizeFunction';
 import { createPalette, formatColorText } from './palette';
 import { createValidator } from './validation/createValidator';
 import { findFix } from './validation/findFix';
@@ -28,7 +28,7 @@ export function createStateMethods(puzzleId, { faces, facesByCode, stickers }) {
 }
 
 function createMoveMethods(puzzleId, geometry, notation) {
-  const resolveMove = memoize((move) => {
+  const resolveMove = memoizeFunction((move) => {
     const turn = notation.parseMove(move);
     const resolvedTurn = turn && resolveTurn(geometry, turn);
     if (!resolvedTurn?.permutation) {
@@ -60,13 +60,13 @@ function createMoveMethods(puzzleId, geometry, notation) {
 
 function createValidationMethods(colorSchemeId, geometry, moveMethods, invariants) {
   const { moveGroups, getMovePermutation } = moveMethods;
-  const getPieceModel = memoize(() =>
+  const getPieceModel = memoizeFunction(() =>
     createPieceModel(
       geometry,
       moveGroups.map(([move]) => getMovePermutation(move)),
     ),
   );
-  const getValidator = memoize(() => createValidator(getPieceModel(), invariants));
+  const getValidator = memoizeFunction(() => createValidator(getPieceModel(), invariants));
 
   return {
     getPieceModel,
@@ -96,7 +96,7 @@ function createValidationMethods(colorSchemeId, geometry, moveMethods, invariant
 export function createPuzzle(definition, { createNotation, invariants }) {
   const geometry = createGeometry(definition.geometry);
   const moveMethods = createMoveMethods(definition.id, geometry, createNotation(geometry));
-  const getFixedShape = memoize(() => createShape(geometry, definition.geometry));
+  const getFixedShape = memoizeFunction(() => createShape(geometry, definition.geometry));
   return {
     ...definition,
     geometry,
@@ -105,7 +105,7 @@ export function createPuzzle(definition, { createNotation, invariants }) {
     ...moveMethods,
     ...createValidationMethods(definition.colorSchemeId, geometry, moveMethods, invariants),
     getShape: () => getFixedShape(),
-    getRotations: memoize(() => createRotations(geometry)),
+    getRotations: memoizeFunction(() => createRotations(geometry)),
     describeHold: (state, palette, faceCode) =>
       describeHold(geometry, state, palette, faceCode, { entryHold: definition.entryHold }),
   };

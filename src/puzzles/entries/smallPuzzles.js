@@ -8,7 +8,7 @@ import SKEWB from '../../data/puzzles/skewb.json';
 import { createPuzzle } from '../createPuzzle';
 import { describeCornerHold } from '../describeHold';
 import { createIvyShape } from '../geometry/ivyShape';
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 import {
   createCornerNotation,
   createDiamondNotation,
@@ -37,7 +37,7 @@ function createEntry(definition, createNotation, invariants, createOverrides = (
 /** A Diamond is entered one face at a time, but turned with a corner towards the user. */
 function createDiamondOverrides({ geometry, describeHold, getMotions }) {
   // The turning half includes parts of six other faces, so the arrow lies on the named one.
-  const getFaceMotions = memoize((move) => {
+  const getFaceMotions = memoizeFunction((move) => {
     const { center } = geometry.facesByCode[splitMove(move).block];
     const arrowRing = { center, radius: DIAMOND_ARROW_RATIO * geometry.radius };
     return getMotions(null, move).map((motion) => ({ ...motion, arrowRing }));
@@ -53,7 +53,7 @@ function createDiamondOverrides({ geometry, describeHold, getMotions }) {
 }
 
 function createIvyOverrides({ getShape }) {
-  const getIvyShape = memoize(() => createIvyShape(getShape()));
+  const getIvyShape = memoizeFunction(() => createIvyShape(getShape()));
   return { getShape: () => getIvyShape() };
 }
 

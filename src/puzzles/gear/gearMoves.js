@@ -1,7 +1,7 @@
 import { getLayerIndex } from '../geometry/axes';
 import { applyPermutation } from '../geometry/permutations';
 import { areVectorsEqual, rotateVector } from '../geometry/vector';
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 import {
   describeMove,
   invertMove,
@@ -68,9 +68,11 @@ function createPermutation(geometry, motions) {
 
 /** Returns the move methods of a puzzle. Permutations follow from the animated motions. */
 export function createGearMoveMethods(geometry) {
-  const getMoveMotions = memoize((move) => createMotions(geometry, parseMove(move)));
-  const getTurnPermutation = memoize((code) => createPermutation(geometry, getMoveMotions(code)));
-  const getMovePermutation = memoize((move) => {
+  const getMoveMotions = memoizeFunction((move) => createMotions(geometry, parseMove(move)));
+  const getTurnPermutation = memoizeFunction((code) =>
+    createPermutation(geometry, getMoveMotions(code)),
+  );
+  const getMovePermutation = memoizeFunction((move) => {
     const { faceCode, turnCount } = parseMove(move);
     const repeatCount = (turnCount + TURN_ORDER) % TURN_ORDER;
     return new Array(repeatCount).fill(getTurnPermutation(faceCode)).reduce(applyPermutation);
@@ -80,7 +82,7 @@ export function createGearMoveMethods(geometry) {
     moveGroups: TURN_FACE_CODES.map(listFaceMoves),
     getMovePermutation,
     /** Returns, for each sticker index, the index to which `move` carries it. */
-    getMoveTargets: memoize((move) => getMovePermutation(invertMove(move))),
+    getMoveTargets: memoizeFunction((move) => getMovePermutation(invertMove(move))),
     // The `tilts` of an entry describe the state before the moves, so they are dropped.
     applyMoves: ({ tilts, ...state }, moves) => ({
       ...state,

@@ -1,6 +1,6 @@
 import { createCone } from '../geometry/createShape';
 import { createRotationPose, posePiece } from '../geometry/pose';
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 import { readEntry } from './gearEntry';
 import { TOOTH_ANGLE } from './outlines';
 
@@ -51,17 +51,17 @@ function createPiece({ cells, stickers, facesByCode }, { cellIndices, center }) 
 /** Returns `getShape(state)`. There are 27 shapes, one for each combination of tilts. */
 export function createShapeGetter(geometry) {
   const { pieces, slices, radius } = geometry;
-  const getCore = memoize(createCore);
+  const getCore = memoizeFunction(createCore);
   const pieceGetters = pieces.map((piece) => {
-    const getFlatPiece = memoize(() => createPiece(geometry, piece));
-    return memoize((tilt) => {
+    const getFlatPiece = memoizeFunction(() => createPiece(geometry, piece));
+    return memoizeFunction((tilt) => {
       if (tilt === 0) return getFlatPiece();
       const pose = createRotationPose({ axis: piece.axle, angle: -tilt * TOOTH_ANGLE });
       return { ...posePiece(getFlatPiece(), pose), cellCenter: piece.center };
     });
   });
 
-  const getTiltedShape = memoize((tiltText) => {
+  const getTiltedShape = memoizeFunction((tiltText) => {
     const tilts = tiltText.split(',').map(Number);
     const getTilt = (piece) => tilts[slices.findIndex(({ gears }) => gears.includes(piece))] ?? 0;
     return {

@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 import { createPalette, formatColorText } from '../palette';
 import { findFix } from '../validation/findFix';
 import { createStickers, readEntry, TILTS, writeEntry } from './gearEntry';
@@ -43,7 +43,7 @@ function createKindProblem(geometry, kind, code, message) {
 
 /** Returns `{ validateState, suggestFix, locateStickers }`. `cube` is the 3x3 model of the cells. */
 export function createGearValidation(cube, geometry, getMoveTargets) {
-  const getTests = memoize(() => createReachabilityTests(geometry, getMoveTargets));
+  const getTests = memoizeFunction(() => createReachabilityTests(geometry, getMoveTargets));
   const locateStickers = createStickerLocator(cube.geometry, geometry);
   const toMainIndices = (cellIndices) => cellIndices.map((i) => geometry.cells[i].mainIndex);
 

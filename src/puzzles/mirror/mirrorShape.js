@@ -2,7 +2,7 @@ import HEIGHTS from '../../data/heights.json';
 import { rotateItems } from '../arrays';
 import { posePiece } from '../geometry/pose';
 import { addVectors, getCrossProduct, scaleVector } from '../geometry/vector';
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 
 const TILE_COLOR = '#eef3fb';
 const BLANK_TILE_COLOR = '#666c7a';
@@ -66,7 +66,7 @@ function createTemplate(codes, cutOffset) {
 export function createShapeGetter(geometry) {
   const cutOffset = getCutOffset(geometry);
   const getFace = (index) => geometry.facesByCode[geometry.stickers[index].faceCode];
-  const getTemplate = memoize((codeText) => createTemplate([...codeText], cutOffset));
+  const getTemplate = memoizeFunction((codeText) => createTemplate([...codeText], cutOffset));
 
   function createBlock({ stickerIndices }, codes) {
     // Starting at the lowest code gives a block the same template in every orientation.
@@ -83,7 +83,7 @@ export function createShapeGetter(geometry) {
   }
 
   const blockGetters = geometry.pieces.map((piece) =>
-    memoize((codeText) => createBlock(piece, [...codeText])),
+    memoizeFunction((codeText) => createBlock(piece, [...codeText])),
   );
 
   return ({ stickers }) => ({

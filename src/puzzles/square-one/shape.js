@@ -8,7 +8,7 @@ import {
   rotateVector,
   subtractVectors,
 } from '../geometry/vector';
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 import { HALF_SLOT_COUNT, LAYER_NAMES, listPlacements, parseOrder } from './layers';
 import { parseTurn, SLICE_MOVE } from './notation';
 import { CUT_ANGLE, getMiddleOutlines, getPieceOutline, SLOT_ANGLE } from './outlines';
@@ -45,7 +45,7 @@ function createPiece({ points, sideCodes }, { capCode, top, bottom, isInverted }
 }
 
 // Each piece is built once for each position, so the renderer can reuse its triangles.
-const getLayerPiece = memoize((key) => {
+const getLayerPiece = memoizeFunction((key) => {
   const [piece, layerName, slot] = key.split(' ');
   return createPiece(getPieceOutline(piece, Number(slot)), {
     capCode: piece[0],
@@ -55,7 +55,7 @@ const getLayerPiece = memoize((key) => {
   });
 });
 
-const getMiddlePieces = memoize((middle) =>
+const getMiddlePieces = memoizeFunction((middle) =>
   getMiddleOutlines(middle).map((outline) =>
     createPiece(outline, { top: MIDDLE_HALF_HEIGHT, bottom: -MIDDLE_HALF_HEIGHT }),
   ),

@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 
 // A sticker code names a color, not the face it belongs on. These functions return the solved
 // stickers that a state leads to, whatever its orientation and its maker's color arrangement.
@@ -33,7 +33,7 @@ export function inferSolvedFromPieces(pieceModel, stickers, maxMissingCount = 0)
   const { geometry, listPlacements, stickerOrbitCount } = pieceModel;
   const { faces, stickers: positions } = geometry;
   const pieces = geometry.pieces.filter(({ stickerIndices }) => stickerIndices.length > 1);
-  const getTrie = memoize((placements) => createColorTrie(placements, stickers));
+  const getTrie = memoizeFunction((placements) => createColorTrie(placements, stickers));
   const tries = pieces.map((piece) => getTrie(listPlacements(piece)));
   const pieceIndicesByFace = faces.map(({ stickerIndices }) =>
     stickerIndices

@@ -1,5 +1,5 @@
 import { groupItems } from '../arrays';
-import { memoize } from '../memoize';
+import { memoizeFunction } from '../memoizeFunction';
 
 /** Returns, for each sticker, the lowest index that `permutations` can move it to. */
 function getStickerOrbitIds(stickerCount, permutations) {
@@ -47,7 +47,7 @@ export function createPieceModel(geometry, permutations) {
   }
 
   const placementsByPattern = new Map();
-  const listPlacements = memoize((piece) => {
+  const listPlacements = memoizeFunction((piece) => {
     const targets = piece.stickerIndices;
     const slots = [...targets.keys()].sort((a, b) => targets[a] - targets[b]);
     const targetOrbitIds = slots.map((slot) => orbitIds[targets[slot]]);

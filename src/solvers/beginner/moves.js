@@ -1,12 +1,12 @@
 import ALGORITHMS from '../../data/beginnerAlgorithms.json';
 import { getPuzzle } from '../../puzzles/catalog';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 
 export function applyMoves(stickers, moves) {
   return getPuzzle('333').applyMoves({ stickers }, moves).stickers;
 }
 
-export const getAlgorithmMoves = memoize((algorithmId) =>
+export const getAlgorithmMoves = memoizeFunction((algorithmId) =>
   getPuzzle('333').parseMoves(ALGORITHMS[algorithmId]),
 );
 

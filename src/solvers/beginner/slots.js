@@ -1,5 +1,5 @@
 import { rotateItems } from '../../puzzles/arrays';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import {
   CENTER_STICKERS,
   CORNER_NAMES,
@@ -18,7 +18,7 @@ export const MIDDLE_EDGES = ['FR', 'BR', 'BL', 'FL'];
 export const TOP_EDGES = ['UF', 'UR', 'UB', 'UL'];
 export const TOP_CORNERS = ['URF', 'UBR', 'ULB', 'UFL'];
 
-const getSlots = memoize(() => {
+const getSlots = memoizeFunction(() => {
   const slotStickers = [
     ...EDGE_STICKERS,
     ...CORNER_STICKERS,
@@ -32,7 +32,7 @@ const getSlots = memoize(() => {
   );
 });
 
-export const getStickerIndices = memoize(
+export const getStickerIndices = memoizeFunction(
   (slotName) => getSlots().find(({ name }) => name === slotName).indices,
 );
 

@@ -5,7 +5,7 @@
  *
  * Without quarter turns of F and B, wings stay within two classes of twelve slots, high and low.
  */
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { FACE_CODES } from '../cube/cubeLayout';
 import { createRange } from '../search/coordinates';
 import { ALL_AXES, listBlockMoves, NO_AXES } from './blockMoves';
@@ -37,7 +37,7 @@ export function listMidgeTargets(moves) {
 }
 
 /** Returns, by column, the two sticker indices of the piece in each slot, the slot's own first. */
-const getEdgeStickers = memoize((size) => {
+const getEdgeStickers = memoizeFunction((size) => {
   const { pieces, stickers } = getCubePuzzle(size).geometry;
   const getPieceStickers = (index) => pieces[stickers[index].pieceIndex].stickerIndices;
   return createRange(size).map((column) =>
@@ -49,7 +49,7 @@ const getEdgeStickers = memoize((size) => {
 });
 
 /** Returns the slot of the edge between two faces, indexed by `ownFace * 6 + otherFace`. */
-const getSlotsByFaces = memoize((size) => {
+const getSlotsByFaces = memoizeFunction((size) => {
   const slots = [];
   getEdgeStickers(size)[WING_COLUMN].forEach((stickerIndices, slot) => {
     const [ownFace, otherFace] = stickerIndices.map((index) => getStickerFace(size, index));
@@ -85,7 +85,7 @@ function listReachableWingSlots(moves) {
  * - `lastEdgeSlots`, the other eight, and `lastEdgeIndices[slot]`, the index among those of a slot
  *   or its partner, which is -1 on the equator
  */
-export const getEdgeSlots = memoize(() => {
+export const getEdgeSlots = memoizeFunction(() => {
   const midgeStickers = getEdgeStickers(REFERENCE_SIZE)[MIDGE_COLUMN];
   const partnerSlots = midgeStickers.map(([, otherIndex]) =>
     midgeStickers.findIndex(([ownIndex]) => ownIndex === otherIndex),

@@ -1,5 +1,5 @@
 /** A mask is a 24-bit integer with one bit for each slot of an orbit (see slots.js). */
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { FACE_CODES } from '../cube/cubeLayout';
 import { SLOT_COUNT, SLOTS_PER_FACE } from './slots';
 
@@ -57,7 +57,7 @@ export function moveMask({ low, middle, high }, mask, moveIndex) {
 }
 
 /** Returns the number of set bits for each half of a mask, `mask & 0xfff` or `mask >> 12`. */
-export const getBitCounts = memoize(() => {
+export const getBitCounts = memoizeFunction(() => {
   const bitCounts = new Uint8Array(HALF_MASK_COUNT);
   for (let half = 1; half < HALF_MASK_COUNT; half++) {
     bitCounts[half] = bitCounts[half >> 1] + (half & 1);
@@ -74,7 +74,7 @@ export function getRanking(exampleMask) {
   return getRankingByBitCount(bitCounts[exampleMask & 0xfff] + bitCounts[exampleMask >> 12]);
 }
 
-const getRankingByBitCount = memoize((bitCount) => {
+const getRankingByBitCount = memoizeFunction((bitCount) => {
   const bitCounts = getBitCounts();
   const halfCountsByBitCount = new Int32Array(HALF_SLOT_COUNT + 1);
   const lowRanks = Int32Array.from(bitCounts, (lowCount) => halfCountsByBitCount[lowCount]++);

@@ -7,7 +7,7 @@ import {
   listCases,
   TOP_TURNS,
 } from '../../puzzles/lastLayerCases';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { findRotationToBottom, getFaceColor } from '../cube/cubeOrientation';
 
 function applyMoves(state, moves) {
@@ -15,7 +15,7 @@ function applyMoves(state, moves) {
 }
 
 /** Maps the patterns of the look's cases, from all four angles, to those cases. */
-const getCasesByPattern = memoize((look) => {
+const getCasesByPattern = memoizeFunction((look) => {
   const entries = listCases(look.set)
     .filter(look.includesCase)
     .flatMap((lastLayerCase) => {
@@ -25,7 +25,9 @@ const getCasesByPattern = memoize((look) => {
   return new Map(entries);
 });
 
-const getSolvedPattern = memoize((look) => look.readPattern(getPuzzle('333').createSolvedState()));
+const getSolvedPattern = memoizeFunction((look) =>
+  look.readPattern(getPuzzle('333').createSolvedState()),
+);
 
 /**
  * Returns `{ alignment, rotation, endState }` for `moves`: the top turn before them, and the

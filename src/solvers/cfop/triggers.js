@@ -5,7 +5,7 @@
  * A `solvedMask` has bit `slot` set for each slot that must not be opened.
  */
 import { getPuzzle } from '../../puzzles/catalog';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { FACE_MOVES } from '../cube/cubeMoves';
 import { UNREACHABLE_DISTANCE } from '../search/pruningTable';
 import { applyMoveIndices, COORDINATE_SIZE } from './coordinates';
@@ -38,7 +38,7 @@ function listTriggers([first, second]) {
 }
 
 /** Returns the move indices of the top turns and of the triggers of every unsolved slot. */
-const listSequences = memoize((solvedMask) =>
+const listSequences = memoizeFunction((solvedMask) =>
   [
     ...TOP_MOVES.map((move) => [move]),
     ...OPENING_MOVES.filter((_, slot) => !isSlotSolved(solvedMask, slot)).flatMap(listTriggers),

@@ -1,5 +1,5 @@
 import { getPuzzle } from '../../puzzles/catalog';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { listMoves } from '../search/moves';
 import { FACE_CODES } from './cubeLayout';
 import { createCubeFromStickers } from './cubeStickers';
@@ -16,7 +16,7 @@ export const FACE_TURNS = FACE_CODES.map((faceCode, faceIndex) => ({
 export const FACE_MOVES = listMoves(FACE_TURNS);
 
 /** Returns the cube that the face move `moveName` produces from the solved one. */
-export const getMoveCube = memoize((moveName) => {
+export const getMoveCube = memoizeFunction((moveName) => {
   if (!FACE_MOVES.some(({ name }) => name === moveName)) {
     throw new RangeError(`moveName must be a face move, received "${moveName}"`);
   }

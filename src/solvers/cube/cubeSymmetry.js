@@ -1,5 +1,5 @@
 import { haveSameItems } from '../../puzzles/arrays';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import {
   CENTER_STICKERS,
   CORNER_NAMES,
@@ -45,7 +45,7 @@ export function mapFaceMove(moveName, symmetry) {
   return moveName.endsWith("'") ? mappedName[0] : `${mappedName}'`;
 }
 
-const getStickerTargets = memoize((symmetry) => {
+const getStickerTargets = memoizeFunction((symmetry) => {
   const targets = [];
   PIECE_NAMES.forEach((name, slot) => {
     const targetSlot = findMappedSlot(name, PIECE_NAMES, symmetry);

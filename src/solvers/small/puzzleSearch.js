@@ -1,7 +1,7 @@
 import { getPuzzle } from '../../puzzles/catalog';
 import { applyPermutation } from '../../puzzles/geometry/permutations';
 import { areVectorsEqual, getCrossProduct } from '../../puzzles/geometry/vector';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { createCoordinateSearch } from '../search/coordinateSearch';
 import { multiplyPieceStates, readPieceState } from './pieceState';
 
@@ -51,7 +51,7 @@ export function createPuzzleSearch({ puzzleId, ...definition }, createModel = cr
     ...definition,
     id: `small-${puzzleId}`,
     version: TABLE_VERSION,
-    getModel: memoize(() => createModel(getPuzzle(puzzleId))),
+    getModel: memoizeFunction(() => createModel(getPuzzle(puzzleId))),
   });
 
   // The move groups leave some piece in its position, so only one solved state fits the stickers.

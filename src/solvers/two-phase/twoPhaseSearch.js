@@ -1,4 +1,4 @@
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { FACE_MOVES } from '../cube/cubeMoves';
 import { convertRootSolution, listStarts } from './searchRoots';
 
@@ -19,7 +19,7 @@ export function searchTwoPhases(
   { roots, maxLength, targetLength, maxPreMoveCount = MAX_PRE_MOVE_COUNT, shouldStop },
 ) {
   const startGetters = roots.map((root) =>
-    memoize((preMoveCount) => listStarts(root, preMoveCount)),
+    memoizeFunction((preMoveCount) => listStarts(root, preMoveCount)),
   );
   let bestMoves = null;
   let lengthLimit = maxLength;

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { listPuzzles } from '../../../puzzles/catalog';
-import { memoize } from '../../../puzzles/memoize';
+import { memoizeFunction } from '../../../puzzles/memoizeFunction';
 import { createFieldError } from '../importErrors';
 import { forEachBatch } from '../steps';
 import { parseDuration, parseInteger, parsePenalty } from './cellValues';
@@ -58,7 +58,7 @@ export function* writeTimesCsv({ sessions, times }, write) {
   yield* forEachBatch(times, (batch) => write(formatRows(batch.map(createRow))));
 }
 
-const findPuzzleIdByName = memoize((text) => {
+const findPuzzleIdByName = memoizeFunction((text) => {
   const normalizeName = (name) => name.toLowerCase().replace(/×/g, 'x');
   const puzzle = listPuzzles().find(({ name }) => normalizeName(name) === normalizeName(text));
   return puzzle?.id ?? findPuzzleId(text);

@@ -8,7 +8,7 @@
  * so two of them hold a marker bit that a change of parity moves from one to the other.
  */
 import { getPermutationParity } from '../../../puzzles/geometry/permutations';
-import { memoize } from '../../../puzzles/memoize';
+import { memoizeFunction } from '../../../puzzles/memoizeFunction';
 import { ALL_AXES, isSecondHalfTurn, listBlockMoves, NO_AXES } from '../blockMoves';
 import { readSolvedEdgeSlots } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, getRanking, moveMask, readMask } from '../masks';
@@ -60,7 +60,7 @@ function createRoundMaskMoves(round, orbit, moves, layer) {
 const CENTER_COLUMNS = { x: 1, t: 2 };
 
 /** Returns the table set with each round's costs for the centers of `kind`, "x" or "t". */
-export const getCenterTableSet = memoize((kind) => {
+export const getCenterTableSet = memoizeFunction((kind) => {
   function buildRoundCosts(round, job) {
     const orbit = createOrbit(REFERENCE_SIZE, 1, CENTER_COLUMNS[kind]);
     const moves = listBlockMoves([ALL_AXES, round.wideAxes]);

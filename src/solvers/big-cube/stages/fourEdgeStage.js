@@ -5,7 +5,7 @@
  * Each candidate offers its most promising sets of four edges as roots. A state is the indices of
  * those edges, in ascending order, then the front and right center indices.
  */
-import { memoize } from '../../../puzzles/memoize';
+import { memoizeFunction } from '../../../puzzles/memoizeFunction';
 import { createRange } from '../../search/coordinates';
 import { listMoveIndices } from '../blockMoves';
 import {
@@ -79,7 +79,7 @@ function createBuilders(hasMidges) {
   };
 }
 
-const getTableSet = memoize((hasMidges) =>
+const getTableSet = memoizeFunction((hasMidges) =>
   defineTableSet({
     id: `four-edges-${getPassName(hasMidges)}`,
     version: 1,
@@ -109,7 +109,7 @@ function sortEdges(state) {
 }
 
 /** Lists every set of four out of the twelve edges, each in ascending order. */
-const listEdgeSets = memoize(() => {
+const listEdgeSets = memoizeFunction(() => {
   const bitCounts = getBitCounts();
   return createRange(2 ** EDGE_COUNT)
     .filter((mask) => bitCounts[mask] === CHOSEN_EDGE_COUNT)

@@ -7,7 +7,7 @@
  * a 3x3. Midges already have it.
  */
 import { getPermutationParity } from '../../../puzzles/geometry/permutations';
-import { memoize } from '../../../puzzles/memoize';
+import { memoizeFunction } from '../../../puzzles/memoizeFunction';
 import { getEdgeSlots, listLastEdgeMoves, listMidgeTargets, listWingTargets } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, moveMask, readMask } from '../masks';
 import {
@@ -160,7 +160,7 @@ function createBuilders(hasMidges) {
   return builders;
 }
 
-const getTableSet = memoize((hasMidges) =>
+const getTableSet = memoizeFunction((hasMidges) =>
   defineTableSet({
     id: `last-edges-${getPassName(hasMidges)}`,
     version: 1,

@@ -7,7 +7,7 @@
  * each candidate offers its most promising labelings as roots. A state is the mask of the wings
  * labeled high, the center index and, with midges, the index of the midge sides labeled high.
  */
-import { memoize } from '../../../puzzles/memoize';
+import { memoizeFunction } from '../../../puzzles/memoizeFunction';
 import { createRange } from '../../search/coordinates';
 import { listMoveIndices } from '../blockMoves';
 import {
@@ -80,7 +80,7 @@ function createBuilders(hasMidges) {
   };
 }
 
-const getTableSet = memoize((hasMidges) =>
+const getTableSet = memoizeFunction((hasMidges) =>
   defineTableSet({
     id: `orient-${getPassName(hasMidges)}`,
     version: 1,
