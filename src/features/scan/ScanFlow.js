@@ -3,7 +3,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
 import { useHaptics } from '../../components/useHaptics';
-import { useSafeHeight } from '../../components/useSafeHeight';
+import { useIsCompact } from '../../components/useIsCompact';
 import { getPuzzle } from '../../puzzles/catalog';
 import { usePalette } from '../../theme/usePalette';
 import CameraProblem from './CameraProblem';
@@ -31,14 +31,11 @@ import { useCameraCapture } from './useCameraCapture';
 import { useCameraPermission } from './useCameraPermission';
 import { useScanExit } from './useScanExit';
 
-/** Below this safe height, smaller controls leave more room for the preview. */
-const MIN_REGULAR_HEIGHT = 780;
-
 /** Owns the scan session. It outlives a camera failure, so no scanned face is lost to one. */
 export default function ScanFlow({ method }) {
   const palette = usePalette(getPuzzle(SCAN_PUZZLE_ID));
   const playTick = useHaptics();
-  const isCompact = useSafeHeight() < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsCompact();
   const [session, setSession] = useState(createSession);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { faces, step, isReviewing } = session;

@@ -1,6 +1,6 @@
 import Notice from '../../../components/Notice';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { EDITORS } from './editors';
-import { useIsCompact } from './useIsCompact';
 
 function describeMarks(stickerCount) {
   return stickerCount === 1

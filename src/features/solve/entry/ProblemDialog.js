@@ -5,8 +5,8 @@ import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
 import Notice from '../../../components/Notice';
 import PuzzleDiagram from '../../../components/PuzzleDiagram';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { usePalette } from '../../../theme/usePalette';
-import { useIsCompact } from './useIsCompact';
 
 const DIAGRAM_SIZES = {
   regular: { width: 280, height: 200 },

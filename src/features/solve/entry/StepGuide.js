@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import { useIsCompact, useIsVeryCompact } from '../../../components/useIsCompact';
 import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from '../../../theme/tokens';
-import { useIsCompact, useIsVeryCompact } from './useIsCompact';
 
 /** How to hold the puzzle for a step of an editor, over a hint on what to do. */
 export default function StepGuide({ hold, hint, style }) {

@@ -5,12 +5,12 @@ import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import ClockSide from '../../../../components/diagrams/ClockSide';
 import { useHaptics } from '../../../../components/useHaptics';
+import { useIsCompact } from '../../../../components/useIsCompact';
 import { listSideIndices, setDial } from '../../../../puzzles/clock/dials';
 import { SPACING } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import SquareArea from '../SquareArea';
 import StepGuide from '../StepGuide';
-import { useIsCompact } from '../useIsCompact';
 import DialPicker from './DialPicker';
 import HourKeypad from './HourKeypad';
 

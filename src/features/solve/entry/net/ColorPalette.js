@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Card from '../../../../components/Card';
+import { useIsCompact } from '../../../../components/useIsCompact';
 import { usePalette } from '../../../../theme/usePalette';
-import { useIsCompact } from '../useIsCompact';
 import ColorButton from './ColorButton';
 import { countColor, getExpectedCount } from './painting';
 

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../../../components/Card';
 import IconButton from '../../../../components/IconButton';
 import PuzzleNet from '../../../../components/PuzzleNet';
+import { useIsCompact } from '../../../../components/useIsCompact';
 import { useLayoutSize } from '../../../../components/useLayoutSize';
 import { createFrameStore } from '../../../../rendering/frameStore';
 import PuzzleView from '../../../../rendering/PuzzleView';
 import { useViewController } from '../../../../rendering/viewController';
-import { useIsCompact } from '../useIsCompact';
 import ShapePreviewButton from './ShapePreviewButton';
 
 /**

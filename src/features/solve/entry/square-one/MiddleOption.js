@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../../../components/AppText';
 import Card from '../../../../components/Card';
 import PuzzlePicture from '../../../../components/PuzzlePicture';
+import { useIsCompact } from '../../../../components/useIsCompact';
 import { useTheme } from '../../../../theme/useTheme';
-import { useIsCompact } from '../useIsCompact';
 import { updateLayer } from './editLayer';
 
 const PICTURE_SIZES = { regular: 140, compact: 108 };

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Card from '../../../../components/Card';
+import { useIsCompact } from '../../../../components/useIsCompact';
 import { isCorner, PIECES } from '../../../../puzzles/square-one/layers';
-import { useIsCompact } from '../useIsCompact';
 import PieceButton from './PieceButton';
 
 const TRAY_PIECES = [...PIECES.filter(isCorner), ...PIECES.filter((piece) => !isCorner(piece))];

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/Button';
+import { useIsCompact } from '../../../../components/useIsCompact';
 import { SPACING } from '../../../../theme/tokens';
-import { useIsCompact } from '../useIsCompact';
 import LayerStep from './LayerStep';
 import MiddleStep from './MiddleStep';
 import SquareOneOverview from './SquareOneOverview';

@@ -3,11 +3,11 @@ import AppText from '../../../../../components/AppText';
 import Card from '../../../../../components/Card';
 import Icon from '../../../../../components/Icon';
 import Touchable from '../../../../../components/Touchable';
+import { useIsCompact } from '../../../../../components/useIsCompact';
 import { getPuzzleColors } from '../../../../../rendering/stickerColors';
 import { RADII } from '../../../../../theme/tokens';
 import { usePalette } from '../../../../../theme/usePalette';
 import { useTheme } from '../../../../../theme/useTheme';
-import { useIsCompact } from '../../useIsCompact';
 import GearPicture from './GearPicture';
 
 const OPTIONS = [

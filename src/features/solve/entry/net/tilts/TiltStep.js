@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../../../components/AppText';
 import { useHaptics } from '../../../../../components/useHaptics';
+import { useIsCompact } from '../../../../../components/useIsCompact';
 import { SPACING } from '../../../../../theme/tokens';
 import { usePalette } from '../../../../../theme/usePalette';
-import { useIsCompact } from '../../useIsCompact';
 import TiltRow from './TiltRow';
 
 /** The step after the faces: one tilt for each slice of gears. `children` follow the sentence. */

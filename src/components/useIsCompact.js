@@ -1,9 +1,9 @@
-import { useScaledHeight } from '../../../components/useScaledHeight';
+import { useScaledHeight } from './useScaledHeight';
 
 const MIN_REGULAR_HEIGHT = 740;
 const MIN_COMPACT_HEIGHT = 520;
 
-/** Returns true when the safe area is too short for full-size controls around the editor. */
+/** Returns true when the safe area is too short for full-size controls. */
 export function useIsCompact() {
   return useScaledHeight() < MIN_REGULAR_HEIGHT;
 }
