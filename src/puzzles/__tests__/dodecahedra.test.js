@@ -106,7 +106,7 @@ describe('describeMove', () => {
     const state = setStickers(megaminx.createSolvedState(), { [centerStickerIndex]: 'R' });
 
     expect(megaminx.describeMove("DBR2'", { state, palette })).toBe(
-      'Turn the face with the red centre two steps anticlockwise, as you look at it',
+      'Turn the face with the red centre two steps anticlockwise, as if facing it',
     );
   });
 

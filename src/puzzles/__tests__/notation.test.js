@@ -17,8 +17,8 @@ it.each([
   ['pyraminx', 'B', 'Turn the whole back corner so its right side goes to the left'],
   ['skewb', 'R', 'Turn the bottom back right corner so its right side goes to the back'],
   ['dino', "b'", 'Turn the bottom back left corner so its bottom side goes to the left'],
-  ['skewb-diamond', 'F', 'Turn the lower front face clockwise, as you look at it'],
-  ['megaminx', 'F2', 'Turn the front face two steps clockwise, as you look at it'],
+  ['skewb-diamond', 'F', 'Turn the lower front face clockwise, as if facing it'],
+  ['megaminx', 'F2', 'Turn the front face two steps clockwise, as if facing it'],
 ])('describes %s move %s', (id, move, sentence) => {
   expect(PLANE_CUT_PUZZLES[id].describeMove(move)).toBe(sentence);
 });

@@ -39,6 +39,6 @@ export function createClock(definition) {
     suggestFix: () => null,
     describeMove,
     notationGuide: NOTATION_GUIDE,
-    describeHold: () => '12 o’clock on top. Blue is the side facing you, and grey is the back',
+    describeHold: () => 'Face the side whose dials match the blue clock, 12 o’clock on top',
   };
 }

@@ -27,7 +27,7 @@ function createAxisNotation({ axes }, { blocks, intro }) {
     const { block, stepCount } = splitMove(move);
     const amount = Math.abs(stepCount) === 2 ? 'two steps ' : '';
     const direction = stepCount > 0 ? 'clockwise' : 'anticlockwise';
-    return `Turn ${blocks[block].name} ${amount}${direction}, as you look at it`;
+    return `Turn ${blocks[block].name} ${amount}${direction}, as if facing it`;
   }
 
   return {

@@ -74,7 +74,7 @@ function isClauseTrue(puzzle, shape, clause, motion) {
     const normal = rotateVector(getNormal(sourceName), axis, angle);
     return getDotProduct(normal, getNormal(targetName)) > 0.99;
   }
-  if (/as you look at it|as seen from/.test(clause)) {
+  if (/as if facing it|as seen from/.test(clause)) {
     const layerCenter = getMeanVector(listStickerCenters(shape, motion.pieceIndices));
     const isAnticlockwise = angle * getDotProduct(axis, layerCenter) > 0;
     return isAnticlockwise === clause.includes('anticlockwise');
