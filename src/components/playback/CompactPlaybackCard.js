@@ -9,7 +9,10 @@ import PlaybackControls from './PlaybackControls';
 const VISIBLE_DONE_MOVE_COUNT = 3;
 
 /** A scrolling row of moves above the playback controls, for a short example. */
-export default function CompactPlaybackCard({ playback, onPressMove = playback.seek }) {
+export default function CompactPlaybackCard({
+  playback,
+  onPressMove = playback.engine.seekToMove,
+}) {
   const { moves } = playback.timeline;
   const scrollViewRef = useRef(null);
   const cellWidth = computeCellWidth(moves, useWindowDimensions().fontScale);

@@ -16,7 +16,7 @@ const CARD_INSET = CARD_BORDER_WIDTH + CARD_PADDING;
  * over them to show every move, so the 3D view among them keeps its size and its GL context.
  */
 export default function MoveList({ playback, maxRowCount = 2, children }) {
-  const { timeline, moveIndex, pause, seek } = playback;
+  const { engine, timeline, moveIndex } = playback;
   const [isExpanded, setIsExpanded] = useState(false);
   const scrollViewRef = useRef(null);
   const { gridSize, onLayout } = useMoveGridSize(
@@ -27,14 +27,14 @@ export default function MoveList({ playback, maxRowCount = 2, children }) {
 
   const selectMove = useCallback(
     (index) => {
-      seek(index);
+      engine.seekToMove(index);
       setIsExpanded(false);
     },
-    [seek],
+    [engine],
   );
 
   function toggleExpansion() {
-    pause();
+    engine.pausePlayback();
     setIsExpanded(!isExpanded);
   }
 

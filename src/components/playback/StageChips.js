@@ -46,7 +46,7 @@ export default function StageChips({ playback }) {
           moveCount={moveCounts[stage.end] - moveCounts[stage.start]}
           status={getStageStatus(stage, playback.moveIndex)}
           onMeasure={saveChipOffset}
-          onSeek={playback.seek}
+          onSeek={playback.engine.seekToMove}
         />
       ))}
     </ScrollView>

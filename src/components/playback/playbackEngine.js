@@ -13,9 +13,9 @@ const MIN_PAUSE_SHARE = 0.12;
  * Plays a timeline. The puzzle and the move list both derive from one number, `position` (2.5 is
  * halfway through the third move), which runs towards the integer `targetIndex`.
  *
- * `frameStore` changes on every frame of a turn. `statusStore` changes only when React has
- * something to render: `{ moveIndex, isPlaying, isTurning, isHighlighting }`, where `moveIndex` is
- * the move that is turning or comes next, and `moves.length` at the end.
+ * `frameStore` changes on every frame of a turn. `statusStore` changes only on a command or at
+ * either end of a turn: `{ moveIndex, isPlaying, isTurning, isHighlighting }`, where `moveIndex`
+ * is the move that is turning or comes next, and `moves.length` at the end.
  */
 export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTurnEnd }) {
   const { puzzle, moves, states } = timeline;
@@ -68,13 +68,13 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
     setPosition(targetIndex);
     onTurnEnd();
     if (!statusStore.getState().isPlaying) return;
-    if (targetIndex === moves.length) return pause();
+    if (targetIndex === moves.length) return pausePlayback();
     const pauseMs = Math.max(getMoveMs() - turnMs, getMoveMs() * MIN_PAUSE_SHARE);
-    timeoutId = setTimeout(() => turnTo(targetIndex + 1), pauseMs);
+    timeoutId = setTimeout(() => animateToMove(targetIndex + 1), pauseMs);
   }
 
   /** Animates the last move on the way to `index`; a turn still running before it is completed. */
-  function turnTo(index) {
+  function animateToMove(index) {
     if (index < 0 || index > moves.length) return;
     cancelAnimationFrame(frameRequestId);
     targetIndex = index;
@@ -95,28 +95,28 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
   }
 
   /** Lets the running turn finish, so that the puzzle never rests between two states. */
-  function pause() {
+  function pausePlayback() {
     clearTimeout(timeoutId);
     if (statusStore.getState().isPlaying) statusStore.setState({ isPlaying: false });
   }
 
-  function seek(index) {
-    pause();
+  function seekToMove(index) {
+    pausePlayback();
     cancelAnimationFrame(frameRequestId);
     targetIndex = clampValue(index, 0, moves.length);
     setPosition(targetIndex);
   }
 
-  function play() {
+  function startPlayback() {
     if (moves.length === 0 || statusStore.getState().isPlaying) return;
-    if (position === moves.length) seek(0);
+    if (position === moves.length) seekToMove(0);
     statusStore.setState({ isPlaying: true });
-    if (position >= targetIndex) turnTo(targetIndex + 1);
+    if (position >= targetIndex) animateToMove(targetIndex + 1);
   }
 
-  function stepBy(moveCount) {
-    pause();
-    turnTo(targetIndex + moveCount);
+  function stepByMoves(moveCount) {
+    pausePlayback();
+    animateToMove(targetIndex + moveCount);
   }
 
   function toggleHighlighting() {
@@ -127,14 +127,14 @@ export function createPlaybackEngine({ timeline, startIndex = 0, getMoveMs, onTu
   return {
     frameStore,
     statusStore,
-    play,
-    pause,
-    seek,
+    startPlayback,
+    pausePlayback,
+    seekToMove,
     toggleHighlighting,
-    stepForward: () => stepBy(1),
-    stepBack: () => stepBy(-1),
+    stepForward: () => stepByMoves(1),
+    stepBack: () => stepByMoves(-1),
     /** Pauses and completes the running turn at once, which leaves nothing scheduled. */
-    stop: () => seek(targetIndex),
+    stopPlayback: () => seekToMove(targetIndex),
     setMotionReduced(isReduced) {
       isMotionReduced = isReduced;
     },

@@ -2,15 +2,27 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useViewController } from '../../rendering/viewController';
 import { useAppStoreApi } from '../../store/useAppStore';
 import { useHaptics } from '../useHaptics';
 import { createPlaybackEngine } from './playbackEngine';
 import { createTimeline } from './timeline';
 
+/** Omits `isTurning`, so that a move renders once and not also at the start of its turn. */
+function selectStatus({ moveIndex, isPlaying, isTurning, isHighlighting }, startIndex) {
+  return {
+    moveIndex,
+    isPlaying,
+    isHighlighting,
+    isAtStart: moveIndex === 0 && !isTurning,
+    isBeforeFirstTurn: [0, startIndex].includes(moveIndex) && !isPlaying && !isTurning,
+  };
+}
+
 /**
  * Plays `moves` from `state` at the speed in Settings; see timeline.js for the other options.
- * Returns the engine's commands and status, plus `timeline` and `viewController`. An option with a
+ * Returns `engine`, `timeline`, `viewController` and the fields of `selectStatus`. An option with a
  * new identity restarts playback, so pass constant or memoized values.
  *
  * With `startsWithHold`, `isShowingHold` is true before the first turn, until `confirmHold`. The view
@@ -43,23 +55,25 @@ export function usePlayback({
       }),
     [timeline, startIndex, appStore, playTick],
   );
-  const status = useStore(engine.statusStore);
-  const { moveIndex, isPlaying, isTurning } = status;
+  const status = useStore(
+    engine.statusStore,
+    useShallow((engineStatus) => selectStatus(engineStatus, startIndex)),
+  );
+  const { moveIndex, isBeforeFirstTurn } = status;
 
   const [isHoldConfirmed, setIsHoldConfirmed] = useState(false);
-  const isBeforeFirstTurn =
-    [0, startIndex].includes(moveIndex) && moveIndex < moves.length && !isPlaying && !isTurning;
   if (isHoldConfirmed && !isBeforeFirstTurn) setIsHoldConfirmed(false);
-  const isShowingHold = startsWithHold && isBeforeFirstTurn && !isHoldConfirmed;
+  const isShowingHold =
+    startsWithHold && isBeforeFirstTurn && moveIndex < moves.length && !isHoldConfirmed;
   const confirmHold = () => setIsHoldConfirmed(true);
 
   useFocusEffect(
     useCallback(() => {
       AccessibilityInfo.isReduceMotionEnabled().then(engine.setMotionReduced);
-      const subscription = AppState.addEventListener('change', engine.stop);
+      const subscription = AppState.addEventListener('change', engine.stopPlayback);
       return () => {
         subscription.remove();
-        engine.stop();
+        engine.stopPlayback();
       };
     }, [engine]),
   );
@@ -70,5 +84,5 @@ export function usePlayback({
     viewController.revealMove(timeline.states[moveIndex], isShowingHold ? null : move);
   }, [puzzle, timeline, moveIndex, isShowingHold, viewController]);
 
-  return { ...engine, ...status, timeline, viewController, isShowingHold, confirmHold };
+  return { ...status, engine, timeline, viewController, isShowingHold, confirmHold };
 }

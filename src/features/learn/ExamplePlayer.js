@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import CompactPlaybackCard from '../../components/playback/CompactPlaybackCard';
@@ -9,7 +10,7 @@ import PuzzleView from '../../rendering/PuzzleView';
 
 const MIN_CAPTION_SCREEN_HEIGHT = 640;
 
-function describeCurrentMove({ timeline, moveIndex, isPlaying, isTurning }) {
+function describeCurrentMove({ timeline, moveIndex, isPlaying }, isTurning) {
   const move = timeline.moves[moveIndex];
   if (!move) return 'Drag the cube to look around it';
   const sentence = timeline.puzzle.describeMove(move);
@@ -21,6 +22,7 @@ export default function ExamplePlayer({ puzzle, example, children }) {
   const { state, moves, highlightedIndices } = example;
   const playback = usePlayback({ puzzle, state, moves, highlightedIndices });
   const { viewController } = playback;
+  const isTurning = useStore(playback.engine.statusStore, (status) => status.isTurning);
   const showsCaption = useSafeHeight() >= MIN_CAPTION_SCREEN_HEIGHT;
 
   useEffect(() => {
@@ -28,8 +30,8 @@ export default function ExamplePlayer({ puzzle, example, children }) {
   }, [viewController, example]);
 
   function playMove(moveIndex) {
-    playback.seek(moveIndex);
-    playback.stepForward();
+    playback.engine.seekToMove(moveIndex);
+    playback.engine.stepForward();
   }
 
   return (
@@ -38,14 +40,14 @@ export default function ExamplePlayer({ puzzle, example, children }) {
         <PuzzleView
           rotatable
           puzzle={puzzle}
-          frameStore={playback.frameStore}
+          frameStore={playback.engine.frameStore}
           viewController={viewController}
           accessibilityLabel="The example in 3D. Drag to look around it."
           style={styles.puzzle}
         />
         {showsCaption && (
           <AppText variant="secondary" align="center" numberOfLines={1}>
-            {describeCurrentMove(playback)}
+            {describeCurrentMove(playback, isTurning)}
           </AppText>
         )}
         <IconButton

@@ -21,7 +21,7 @@ export default function PlayerLinks({ playback, solution, isExample, offersRever
   const lessonId = stages[findStageIndex(stages, moveIndex)]?.lessonId;
 
   function openMismatch() {
-    playback.stop();
+    playback.engine.stopPlayback();
     setIsMismatchOpen(true);
   }
 

@@ -35,7 +35,7 @@ export default function PuzzleArea({ playback, showsHold }) {
         <MemoizedPuzzleView
           rotatable
           puzzle={puzzle}
-          frameStore={playback.frameStore}
+          frameStore={playback.engine.frameStore}
           viewController={playback.viewController}
           accessibilityLabel={`${puzzle.name} in 3D. Drag to look around it.`}
           style={styles.fill}
@@ -57,7 +57,7 @@ export default function PuzzleArea({ playback, showsHold }) {
           label={isHighlighting ? 'Show all colours' : 'Highlight this stage'}
           color="mutedText"
           style={[styles.highlightButton, { top: targetInset }]}
-          onPress={playback.toggleHighlighting}
+          onPress={playback.engine.toggleHighlighting}
         />
       )}
     </View>

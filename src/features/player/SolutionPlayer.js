@@ -45,7 +45,7 @@ export default function SolutionPlayer({
       title={title ?? getPlayerTitle(puzzle, solution.method)}
       timeline={timeline}
       viewController={playback.viewController}
-      onOpenHelp={playback.pause}
+      onOpenHelp={playback.engine.pausePlayback}
     />
   );
   const puzzleSection = (

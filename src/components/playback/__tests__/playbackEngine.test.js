@@ -67,14 +67,13 @@ it('counts every one of several rapid steps', () => {
 it('keeps the frame and moveIndex in agreement under random commands', () => {
   const random = createRandom(1);
   const engine = createEngine();
-  const { play, pause, stop, stepBack, stepForward, seek } = engine;
   const commands = [
-    play,
-    pause,
-    stop,
-    stepBack,
-    stepForward,
-    () => seek(getRandomIndex(5, random)),
+    engine.startPlayback,
+    engine.pausePlayback,
+    engine.stopPlayback,
+    engine.stepBack,
+    engine.stepForward,
+    () => engine.seekToMove(getRandomIndex(5, random)),
   ];
 
   for (let count = 0; count < 500; count++) {
@@ -91,7 +90,7 @@ it('keeps the frame and moveIndex in agreement under random commands', () => {
 
 it('starts one move in each move period', () => {
   const engine = createEngine();
-  engine.play();
+  engine.startPlayback();
   jest.advanceTimersByTime(3 * MOVE_MS - 10);
 
   expect(engine.statusStore.getState()).toMatchObject({ moveIndex: 3, isTurning: false });
@@ -99,7 +98,7 @@ it('starts one move in each move period', () => {
 
 it('pauses without an arrow after the last move', () => {
   const engine = createEngine();
-  engine.play();
+  engine.startPlayback();
   jest.runAllTimers();
 
   expect(engine.statusStore.getState()).toMatchObject({ moveIndex: 4, isPlaying: false });
@@ -108,26 +107,26 @@ it('pauses without an arrow after the last move', () => {
 
 it('plays from the start when it is at the end', () => {
   const engine = createEngine({ startIndex: MOVES.length });
-  engine.play();
+  engine.startPlayback();
 
   expect(engine.statusStore.getState()).toMatchObject({ moveIndex: 0, isPlaying: true });
 });
 
 it('finishes only the running turn when paused', () => {
   const engine = createEngine();
-  engine.play();
+  engine.startPlayback();
   jest.advanceTimersByTime(100);
-  engine.pause();
+  engine.pausePlayback();
   jest.runAllTimers();
 
   expect(engine.statusStore.getState().moveIndex).toBe(1);
 });
 
-it('schedules nothing after stop', () => {
+it('schedules nothing after stopPlayback', () => {
   const engine = createEngine();
-  engine.play();
+  engine.startPlayback();
   jest.advanceTimersByTime(100);
-  engine.stop();
+  engine.stopPlayback();
 
   expect(jest.getTimerCount()).toBe(0);
 });
