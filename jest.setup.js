@@ -13,3 +13,5 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+// `fireEvent` ignores the cover, and its timeout would update state outside `act`.
+jest.mock('./src/components/DoubleTapCover', () => () => null);

@@ -76,16 +76,34 @@ test('a double tap on Import adds the times once', async ({ page }) => {
   await expectSolveCountAfterRestart(page, 3);
 });
 
-test('a double tap that opens "Delete all data?" does not confirm it', async ({ page }) => {
-  await openApp(page, { documents: HISTORY });
-  await tapButton(page, 'Settings');
-  await page.clock.pauseAt(Date.now() + 60000);
-  await tapButton(page, 'Delete all data');
+test.describe('the second tap of a double tap', () => {
+  test.use({ hasDoubleTapCovers: true });
 
-  await page.getByRole('button', { name: 'Delete everything' }).tap({ force: true });
+  /** Taps two buttons with no time between them. */
+  async function tapBothAtOnce(page, firstName, secondName) {
+    await page.getByRole('button', { name: firstName, exact: true }).tap({ trial: true });
+    await page.clock.pauseAt(Date.now() + 60000);
+    await tapButton(page, firstName);
+    await page.getByRole('button', { name: secondName, exact: true }).tap({ force: true });
+    await page.clock.resume();
+  }
 
-  await page.clock.resume();
-  await expectSolveCountAfterRestart(page, 5);
+  test('does not confirm "Delete all data?"', async ({ page }) => {
+    await openApp(page, { documents: HISTORY });
+    await tapButton(page, 'Settings');
+
+    await tapBothAtOnce(page, 'Delete all data', 'Delete everything');
+
+    await expectSolveCountAfterRestart(page, 5);
+  });
+
+  test('presses nothing on the screen that the first tap opened', async ({ page }) => {
+    await openApp(page);
+
+    await tapBothAtOnce(page, 'Settings', 'Back');
+
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  });
 });
 
 for (const taskType of ['buildTables', 'solve']) {

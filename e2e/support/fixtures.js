@@ -21,6 +21,13 @@ function deleteApisAbsentFromHermes() {
   delete ArrayBuffer.prototype.transfer;
 }
 
+/** Runs in the page, because a test taps a new screen sooner than a person does. */
+function hideDoubleTapCovers() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('[data-testid="double-tap-cover"] { display: none !important; }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 export const test = baseTest.extend({
   previewUrl: [
     async ({}, use) => {
@@ -36,6 +43,9 @@ export const test = baseTest.extend({
 
   /** The system font size to emulate, or null for the browser's own text layout. */
   fontScale: [null, { option: true }],
+
+  /** Whether a new screen or confirmation ignores its first taps, as it does for users. */
+  hasDoubleTapCovers: [false, { option: true }],
 
   baseURL: ({ previewUrl }, use) => use(previewUrl),
 
@@ -53,10 +63,11 @@ export const test = baseTest.extend({
   },
 
   /** Every test fails on an uncaught error or an outside request. */
-  page: async ({ page, outsideRequests, fontScale }, use) => {
+  page: async ({ page, outsideRequests, fontScale, hasDoubleTapCovers }, use) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     await page.addInitScript(deleteApisAbsentFromHermes);
+    if (!hasDoubleTapCovers) await page.addInitScript(hideDoubleTapCovers);
     if (fontScale) await emulateFontScale(page, fontScale);
     await use(page);
     expect(pageErrors).toEqual([]);

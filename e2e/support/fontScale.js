@@ -39,7 +39,7 @@ function scaleTexts(fontScale) {
     font-size: var(--font-size) !important;
     line-height: var(--line-height) !important;
   }`);
-  document.adoptedStyleSheets = [styleSheet];
+  document.adoptedStyleSheets.push(styleSheet);
 
   function listChangedTexts({ target, addedNodes }) {
     const addedTexts = [...addedNodes]
