@@ -48,7 +48,7 @@ function isBottomAligned(stickers) {
   return countCrossEdges(stickers) === Math.max(...edgeCounts);
 }
 
-/** The steps that solve the first two layers. solveBeginner.js describes their fields. */
+/** The steps that solve the first two layers. planStage.js describes their fields. */
 export const FIRST_LAYER_STEPS = [
   {
     name: 'Line up',

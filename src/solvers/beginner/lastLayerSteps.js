@@ -39,7 +39,7 @@ function countPositionedCorners(targets) {
   return TOP_CORNERS.filter((slotName) => targets[slotName] === slotName).length;
 }
 
-/** The steps that solve the last layer. solveBeginner.js describes their fields. */
+/** The steps that solve the last layer. planStage.js describes their fields. */
 export const LAST_LAYER_STEPS = [
   {
     ...createSlotFields(TOP_EDGES, isSlotOriented),

@@ -1,97 +1,95 @@
+/**
+ * The layer-by-layer procedure of the lessons: set the cube up until it shows a known case, apply
+ * that case's algorithm, and repeat. The lessons leave the order of a step's pieces open, so a beam
+ * search chooses it. See docs/solvers/beginner.md.
+ *
+ * A candidate is `{ plans, stickers, moveCount, pendingGroups }`: its stages so far, the cube after
+ * them, and the groups of pieces that the current step has yet to solve.
+ */
 import { getPuzzle } from '../../puzzles/catalog';
 import { findRotationToBottom } from '../cube/cubeOrientation';
+import { createJob } from '../search/job';
+import { selectBeam } from '../search/selectBeam';
 import { joinStages } from '../solutionStages';
 import { FIRST_LAYER_STEPS } from './firstLayerSteps';
 import { LAST_LAYER_STEPS } from './lastLayerSteps';
-import { applyMoves, getAlgorithmMoves } from './moves';
+import { applyMoves } from './moves';
+import { planStage } from './planStage';
 import { findLocation, getExpectedPiece, getStickerIndices } from './slots';
 
-/*
- * The layer-by-layer procedure of the lessons: set the cube up until it shows a known case, apply
- * that case's algorithm, and repeat. A step has:
- *
- * - `name`, `group`, `lessonId` and `describe(pieces)`, which label its stages
- * - `slotNames`, its pieces; with `isPerPiece`, each of them is a stage
- * - `inspect(stickers, pieces)`, whose result goes to `isDone` and to each case's `matches`
- * - `listSetups()`, the move sequences allowed before an algorithm, in order of preference
- * - `cases`, each `{ id, algorithmId?, matches }`
- * - `isAlignment`, if its stage is omitted rather than flagged when it has no moves
- */
+const BEAM_WIDTH = 6;
 
-function findCase(step, stickers, pieces) {
-  for (const setupMoves of step.listSetups()) {
-    const observation = step.inspect(applyMoves(stickers, setupMoves), pieces);
-    const match = step.cases.find(({ matches }) => matches(observation));
-    if (match) {
-      const algorithmMoves = match.algorithmId ? getAlgorithmMoves(match.algorithmId) : [];
-      return { caseId: match.id, moves: [...setupMoves, ...algorithmMoves] };
+/** Returns the pieces of each stage of `step`. */
+function listPieceGroups(step, stickers) {
+  const pieces = step.slotNames.map((slotName) => getExpectedPiece(stickers, slotName));
+  return step.isPerPiece ? pieces.map((piece) => [piece]) : [pieces];
+}
+
+/**
+ * Returns the groups that the lessons allow next: one that is already solved, so that the moves
+ * start at the stage reached; otherwise those in the top layer; otherwise all.
+ */
+function listNextGroups(step, { stickers, pendingGroups }) {
+  const solvedGroup = pendingGroups.find((pieces) => step.isDone(step.inspect(stickers, pieces)));
+  if (solvedGroup) return [solvedGroup];
+  const topGroups = pendingGroups.filter(([piece]) => findLocation(stickers, piece).includes('U'));
+  return topGroups.length > 0 ? topGroups : pendingGroups;
+}
+
+function listChildren(step, candidate, stageNumber) {
+  const { stickers, pendingGroups } = candidate;
+  const plans = listNextGroups(step, candidate).map((pieces) => planStage(step, stickers, pieces));
+  return plans.map((plan) => ({
+    plans: [...candidate.plans, { ...plan, step, stageNumber }],
+    stickers: plan.stickers,
+    moveCount: candidate.moveCount + getPuzzle('333').countMoves(plan.moves),
+    pendingGroups: pendingGroups.filter((pieces) => pieces !== plan.pieces),
+  }));
+}
+
+/** Returns the plans of the shortest solve found for `stickers`, which have the cross center down. */
+function searchPlans(stickers, job) {
+  let beam = [{ plans: [], stickers, moveCount: 0 }];
+  for (const step of [...FIRST_LAYER_STEPS, ...LAST_LAYER_STEPS]) {
+    beam = beam.map((candidate) => ({
+      ...candidate,
+      pendingGroups: listPieceGroups(step, candidate.stickers),
+    }));
+    for (let stageNumber = 1; beam[0].pendingGroups.length > 0; stageNumber++) {
+      job.checkCancelled();
+      const children = beam.flatMap((candidate) => listChildren(step, candidate, stageNumber));
+      beam = selectBeam(children, BEAM_WIDTH, ({ moveCount }) => moveCount);
     }
   }
-  throw new Error(`No case of step "${step.name}" matches stickers "${stickers.join('')}"`);
+  return beam[0].plans;
 }
 
-function planStage(step, startStickers, pieces) {
-  const plan = { pieces, moves: [], caseIds: [], stickers: startStickers };
-  while (!step.isDone(step.inspect(plan.stickers, pieces))) {
-    const { caseId, moves } = findCase(step, plan.stickers, pieces);
-    plan.caseIds.push(caseId);
-    plan.moves.push(...moves);
-    plan.stickers = applyMoves(plan.stickers, moves);
-  }
-  return plan;
+function createHoldStage(crossColorCode, moves) {
+  const detail = `{${crossColorCode}} centre to the bottom`;
+  return { name: 'Hold', detail, group: 'cross', lessonId: 'cross', caseIds: [], moves };
 }
 
-/** Returns one plan for each stage of `step`, always taking the piece with the fewest moves next. */
-function planStep(step, startStickers) {
-  const { countMoves } = getPuzzle('333');
-  const pieces = step.slotNames.map((slotName) => getExpectedPiece(startStickers, slotName));
-  let remainingGroups = step.isPerPiece ? pieces.map((piece) => [piece]) : [pieces];
-  const plans = [];
-  while (remainingGroups.length > 0) {
-    const stickers = plans.at(-1)?.stickers ?? startStickers;
-    const shortestPlan = remainingGroups
-      .map((group) => planStage(step, stickers, group))
-      .reduce((best, plan) => (countMoves(plan.moves) < countMoves(best.moves) ? plan : best));
-    plans.push(shortestPlan);
-    remainingGroups = remainingGroups.filter((group) => group !== shortestPlan.pieces);
-  }
-  return plans;
+function createPieceStage({ step, stageNumber, pieces, caseIds, moves }, startStickers) {
+  return {
+    name: step.isPerPiece ? `${step.name} ${stageNumber}` : step.name,
+    detail: step.describe(pieces),
+    group: step.group,
+    lessonId: step.lessonId,
+    caseIds,
+    stickerIndices: pieces.flatMap((piece) =>
+      getStickerIndices(findLocation(startStickers, piece)),
+    ),
+    moves,
+  };
 }
 
 /** Returns `{ moves, stages }`. A stage also has `caseIds`, the cases that it met, in order. */
-export function solveBeginner(state, crossColorCode) {
-  const stagePlans = [];
+export function solveBeginner(state, crossColorCode, job = createJob()) {
   const isSolved = getPuzzle('333').isSolved(state);
   const holdMoves = isSolved ? [] : findRotationToBottom(state, crossColorCode);
-  if (holdMoves.length > 0) {
-    const detail = `{${crossColorCode}} centre to the bottom`;
-    stagePlans.push({
-      name: 'Hold',
-      detail,
-      group: 'cross',
-      lessonId: 'cross',
-      caseIds: [],
-      moves: holdMoves,
-    });
-  }
-
-  let stickers = applyMoves(state.stickers, holdMoves);
-  for (const step of [...FIRST_LAYER_STEPS, ...LAST_LAYER_STEPS]) {
-    for (const [index, plan] of planStep(step, stickers).entries()) {
-      stickers = plan.stickers;
-      if (step.isAlignment && plan.moves.length === 0) continue;
-      stagePlans.push({
-        name: step.isPerPiece ? `${step.name} ${index + 1}` : step.name,
-        detail: step.describe(plan.pieces),
-        group: step.group,
-        lessonId: step.lessonId,
-        caseIds: plan.caseIds,
-        stickerIndices: plan.pieces.flatMap((piece) =>
-          getStickerIndices(findLocation(state.stickers, piece)),
-        ),
-        moves: plan.moves,
-      });
-    }
-  }
-  return joinStages(stagePlans);
+  const holdStages = holdMoves.length > 0 ? [createHoldStage(crossColorCode, holdMoves)] : [];
+  const pieceStages = searchPlans(applyMoves(state.stickers, holdMoves), job)
+    .filter(({ step, moves }) => !step.isAlignment || moves.length > 0)
+    .map((plan) => createPieceStage(plan, state.stickers));
+  return joinStages([...holdStages, ...pieceStages]);
 }

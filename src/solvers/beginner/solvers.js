@@ -5,6 +5,6 @@ export const solvers = [
     puzzleId: '333',
     method: 'beginner',
     tableSets: [],
-    solve: ({ state, prefs }) => solveBeginner(state, prefs.crossColorCode),
+    solve: ({ state, prefs }, job) => solveBeginner(state, prefs.crossColorCode, job),
   },
 ];

@@ -5,6 +5,7 @@
  * `{ slot, moves }` for each solved pair, `pairs` the four pair coordinates after all its moves, and
  * `length` the number of those moves. Moves are indices of FACE_MOVES.
  */
+import { selectBeam } from '../search/selectBeam';
 import { applyMoveIndices, getMoveNames, SLOT_PIECES } from './coordinates';
 import { getTriggerDistance, isSlotSolved, listPairSolutions } from './triggers';
 
@@ -62,29 +63,21 @@ function listChildren(tables, candidate) {
   );
 }
 
-function selectBeam(tables, candidates) {
-  const estimateLength = (candidate) =>
-    listOpenSlots(tables, candidate).reduce(
-      (sum, { distance }) => sum + LOOKAHEAD_WEIGHT * distance,
-      candidate.length,
-    );
-  // The index breaks ties, so that the result does not depend on the engine's sort.
-  return candidates
-    .map((candidate, index) => ({ candidate, index, score: estimateLength(candidate) }))
-    .sort((first, second) => first.score - second.score || first.index - second.index)
-    .slice(0, BEAM_WIDTH)
-    .map(({ candidate }) => candidate);
+function estimateLength(tables, candidate) {
+  return listOpenSlots(tables, candidate).reduce(
+    (sum, { distance }) => sum + LOOKAHEAD_WEIGHT * distance,
+    candidate.length,
+  );
 }
 
 /** Returns the best completions of `openings`, which all have the same number of solved pairs. */
 export function searchF2l(tables, openings, job) {
-  let beam = selectBeam(tables, openings);
+  const getScore = (candidate) => estimateLength(tables, candidate);
+  let beam = selectBeam(openings, BEAM_WIDTH, getScore);
   while (beam[0].steps.length < SLOT_PIECES.length) {
     job.checkCancelled();
-    beam = selectBeam(
-      tables,
-      beam.flatMap((candidate) => listChildren(tables, candidate)),
-    );
+    const children = beam.flatMap((candidate) => listChildren(tables, candidate));
+    beam = selectBeam(children, BEAM_WIDTH, getScore);
   }
   return beam;
 }
