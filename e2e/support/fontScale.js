@@ -14,6 +14,13 @@ function scaleTexts(fontScale) {
     return fiber?.memoizedProps;
   }
 
+  // `scrollWidth` is rounded, and an overflow of a fraction of a pixel already draws an ellipsis.
+  function isOverflowing(element) {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getBoundingClientRect().width > element.getBoundingClientRect().width;
+  }
+
   function scaleText(element) {
     const props = findTextProps(element);
     if (!props || props.allowFontScaling === false) return;
@@ -30,7 +37,7 @@ function scaleTexts(fontScale) {
     const minScale = scale * (props.minimumFontScale ?? DEFAULT_MINIMUM_FONT_SCALE);
     for (let fitScale = scale; fitScale >= minScale; fitScale *= SHRINK_FACTOR) {
       setScale('--font-size', fontSize, fitScale);
-      if (element.scrollWidth <= element.clientWidth) break;
+      if (!isOverflowing(element)) break;
     }
   }
 

@@ -1,5 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { RADII, SPACING, TONES, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import {
+  MAX_DENSE_FONT_SCALE,
+  MAX_FONT_SCALE,
+  RADII,
+  SPACING,
+  TONES,
+  TOUCH_TARGET_SIZE,
+} from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -12,7 +19,16 @@ const VARIANTS = {
   text: { foreground: 'primary' },
 };
 
-export default function Button({ label, icon, variant = 'primary', compact, style, ...props }) {
+/** `compact` lowers the button. `dense` keeps its label on one line when it shares a row. */
+export default function Button({
+  label,
+  icon,
+  variant = 'primary',
+  compact,
+  dense,
+  style,
+  ...props
+}) {
   const { colors } = useTheme();
   const { foreground, background } = VARIANTS[variant];
   return (
@@ -21,13 +37,20 @@ export default function Button({ label, icon, variant = 'primary', compact, styl
       style={[
         styles.button,
         compact && styles.compact,
+        dense && styles.dense,
         { backgroundColor: colors[background] },
         style,
       ]}
       {...props}
     >
       {icon && <Icon name={icon} size={20} color={foreground} />}
-      <AppText variant="strong" color={foreground} align="center" style={styles.label}>
+      <AppText
+        variant="strong"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={dense ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -46,5 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   compact: { minHeight: TOUCH_TARGET_SIZE },
+  dense: { paddingHorizontal: SPACING.smallGap },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -9,14 +9,19 @@ import Touchable from './Touchable';
 // Below this window width, only a short title fits beside two buttons at its full size.
 const NARROW_WINDOW_WIDTH = 360;
 const MAX_SHORT_TITLE_LENGTH = 11;
-// A text that still does not fit, as with a large system font, shrinks.
-const ONE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /** The compact header. `children` are its icon buttons; `onPressTitle` makes the title a menu. */
 export default function TopBar({ title, subtitle, onPressTitle, children }) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
-  const isTight = width < NARROW_WINDOW_WIDTH && title.length > MAX_SHORT_TITLE_LENGTH;
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const isTight = isNarrow && title.length > MAX_SHORT_TITLE_LENGTH;
+  // A text that does not fit shrinks. The lower limit keeps the subtitle from outgrowing the title.
+  const fittingProps = {
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: isNarrow ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE,
+  };
   const TitleContainer = onPressTitle ? Touchable : View;
   return (
     <View style={styles.bar}>
@@ -29,7 +34,7 @@ export default function TopBar({ title, subtitle, onPressTitle, children }) {
           <AppText
             role="heading"
             variant={isTight ? 'strong' : 'title'}
-            {...ONE_LINE_PROPS}
+            {...fittingProps}
             style={styles.title}
           >
             {title}
@@ -37,7 +42,7 @@ export default function TopBar({ title, subtitle, onPressTitle, children }) {
           {onPressTitle && <Icon name="chevron-down" size={20} color="mutedText" />}
         </View>
         {Boolean(subtitle) && (
-          <AppText variant="secondary" {...ONE_LINE_PROPS}>
+          <AppText variant="secondary" {...fittingProps}>
             {subtitle}
           </AppText>
         )}
