@@ -18,7 +18,7 @@ export default function PlayerLinks({ playback, solution, isExample, offersRever
   const [isMismatchOpen, setIsMismatchOpen] = useState(false);
   const { moveIndex } = playback;
   const { puzzle, moves, stages, states } = playback.timeline;
-  const lessonId = stages[findStageIndex(stages, moveIndex)]?.lessonId;
+  const { lessonId, caseIds } = stages[findStageIndex(stages, moveIndex)] ?? {};
 
   function openMismatch() {
     playback.engine.stopPlayback();
@@ -63,7 +63,7 @@ export default function PlayerLinks({ playback, solution, isExample, offersRever
           icon="school-outline"
           align="right"
           narrow={floating}
-          onPress={() => navigation.navigate('Lesson', { lessonId })}
+          onPress={() => navigation.navigate('Lesson', { lessonId, caseId: caseIds?.[0] })}
         />
       )}
       {isMismatchOpen && (

@@ -7,7 +7,8 @@ import {
   puzzle,
 } from '../../../solvers/beginner/__tests__/support/goals';
 import { solveBeginner } from '../../../solvers/beginner/solveBeginner';
-import { createExample, createHeldState, splitStepText, summarizeProgress } from '../lessons';
+import { createHeldState } from '../../../solvers/cube/cubeOrientation';
+import { createExample, splitStepText, summarizeProgress } from '../lessons';
 
 const HELD_STATE = createHeldState('U');
 const STEPS = LESSONS.flatMap((lesson) =>
