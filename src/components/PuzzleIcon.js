@@ -1,21 +1,21 @@
-import { memo, useDeferredValue, useMemo } from 'react';
-import { View } from 'react-native';
-import { getPuzzle } from '../puzzles/catalog';
-import PuzzlePicture from './PuzzlePicture';
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { getIcon, resolveIconColors } from '../rendering/icons';
+import { getPuzzleColors } from '../rendering/stickerColors';
+import { usePalette } from '../theme/usePalette';
+import { useTheme } from '../theme/useTheme';
 
-/**
- * The solved puzzle. The picture follows in a deferred render, in which React yields between
- * icons, so a grid of them does not block the thread while their geometry is built.
- */
+/** The solved puzzle in the user's colours. It builds no geometry, so it shows in the first frame. */
 function PuzzleIcon({ puzzleId, size }) {
-  const deferredPuzzleId = useDeferredValue(puzzleId, null);
-  const puzzle = deferredPuzzleId && getPuzzle(deferredPuzzleId);
-  const state = useMemo(() => puzzle?.createSolvedState(), [puzzle]);
-
+  const { isDark } = useTheme();
+  const icon = getIcon(puzzleId);
+  const paths = resolveIconColors(icon, usePalette(icon), getPuzzleColors(isDark));
   return (
-    <View style={{ width: size, height: size }}>
-      {puzzle && <PuzzlePicture decorative puzzle={puzzle} state={state} size={size} />}
-    </View>
+    <Svg width={size} height={size} viewBox={`0 0 ${icon.size} ${icon.size}`}>
+      {paths.map((attributes, index) => (
+        <Path key={index} {...attributes} />
+      ))}
+    </Svg>
   );
 }
 
