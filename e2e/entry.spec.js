@@ -63,6 +63,18 @@ test('an unfinished entry survives a restart', async ({ page }) => {
   await expect(getColorButton(page, 'red, 2 of 9')).toBeVisible();
 });
 
+test('a cleared entry can be restored after a restart', async ({ page }) => {
+  await paintSticker(page, FIRST_FACE_INDICES[0], 'R');
+  await tapButton(page, 'Clear');
+  await restartApp(page);
+  await openInput(page, '3×3');
+
+  await tapButton(page, 'Earlier entries');
+  await tapButton(page, 'Restore the latest entry');
+
+  await expect(getColorButton(page, 'red, 2 of 9')).toBeVisible();
+});
+
 test('a tap on the net enlarges that face', async ({ page }) => {
   const net = page.getByTestId('entry-net');
   const { width, height } = await net.boundingBox();

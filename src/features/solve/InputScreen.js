@@ -8,6 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/useAppStore';
 import { usePalette } from '../../theme/usePalette';
 import AlreadySolvedDialog from './entry/AlreadySolvedDialog';
+import EarlierEntriesDialog from './entry/EarlierEntriesDialog';
 import { EDITORS } from './entry/editors';
 import EntryHeader from './entry/EntryHeader';
 import EntryNotice from './entry/EntryNotice';
@@ -23,8 +24,8 @@ export default function InputScreen({ navigation, route }) {
   const palette = usePalette(puzzle);
   const { solver } = useServices();
   const setLastPuzzleId = useAppStore((store) => store.setLastPuzzleId);
-  const { draft, canUndo, canClear, editState, updateDraft, undoEdit, clearDraft } =
-    useDraft(puzzle);
+  const { draft, earlierStates, canUndo, canClear, ...draftActions } = useDraft(puzzle);
+  const { editState, replaceState, updateDraft, undoEdit } = draftActions;
   const { state, faceIndex, flaggedIndices } = draft;
   const [openDialog, setOpenDialog] = useState(null);
   // After Solve is refused, each edit is validated again until the entry is accepted.
@@ -52,7 +53,8 @@ export default function InputScreen({ navigation, route }) {
       setOpenDialog('solved');
     } else {
       updateDraft({ isSubmitted: true, notice: null });
-      openSolution(navigation, { source: 'typed', ...state }, method);
+      const source = state.source === 'scan' ? 'scan' : 'typed';
+      openSolution(navigation, { ...state, source }, method);
     }
   }
 
@@ -66,10 +68,14 @@ export default function InputScreen({ navigation, route }) {
     reviewStickers(fix.stickerIndices);
   }
 
-  function startNewEntry() {
+  function startEntry(startState) {
     setOpenDialog(null);
     setIsValidating(false);
-    clearDraft();
+    replaceState(startState);
+  }
+
+  function startNewEntry() {
+    startEntry(puzzle.createEntryState());
   }
 
   function openScan() {
@@ -87,6 +93,7 @@ export default function InputScreen({ navigation, route }) {
           canClear={canClear}
           onScan={puzzle.scannable ? openScan : undefined}
           onUndo={undoEdit}
+          onShowEarlier={earlierStates.length > 0 ? () => setOpenDialog('earlier') : undefined}
           onClear={startNewEntry}
         />
       }
@@ -121,6 +128,14 @@ export default function InputScreen({ navigation, route }) {
           problem={problem}
           onApplyFix={applyFix}
           onReview={reviewStickers}
+        />
+      )}
+      {openDialog === 'earlier' && (
+        <EarlierEntriesDialog
+          puzzle={puzzle}
+          states={earlierStates}
+          onRestore={startEntry}
+          onClose={() => setOpenDialog(null)}
         />
       )}
       {openDialog === 'solved' && (

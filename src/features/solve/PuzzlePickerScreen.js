@@ -14,15 +14,10 @@ const DEFAULT_PUZZLE_ID = '333';
 
 export default function PuzzlePickerScreen({ navigation }) {
   const lastPuzzleId = useAppStore((store) => store.entry.lastPuzzleId);
-  const setLastPuzzleId = useAppStore((store) => store.setLastPuzzleId);
   const puzzles = listPuzzles();
   const featuredPuzzle = puzzles.find(({ id }) => id === (lastPuzzleId ?? DEFAULT_PUZZLE_ID));
   const openScan = () => navigation.navigate('Scan');
-
-  function openInput(puzzleId) {
-    setLastPuzzleId(puzzleId);
-    navigation.navigate('Input', { puzzleId });
-  }
+  const openInput = (puzzleId) => navigation.navigate('Input', { puzzleId });
 
   return (
     <Screen scrollable header={<TopBar title="Choose a puzzle" />}>

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
-import { pressButton } from '../../../__tests__/support/pressing';
+import { pressButton, pressElement } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { getPuzzle } from '../../../puzzles/catalog';
@@ -96,6 +96,19 @@ describe('editing', () => {
     expect(screen.getByLabelText('red, 9 of 9')).toBeOnTheScreen();
   });
 
+  it('restores a cleared entry after leaving the screen', async () => {
+    await renderInput({ draft: { state: SCRAMBLED_STATE } });
+    await pressButton('Clear');
+    await pressButton('Back');
+    await pressElement(screen.getByText('Solve'));
+    await pressButton('Last used: 3×3');
+
+    await pressButton('Earlier entries');
+    await pressButton('Restore the latest entry');
+
+    expect(screen.getByLabelText('red, 9 of 9')).toBeOnTheScreen();
+  });
+
   it('shows letters when the setting is on', async () => {
     await renderInput({ draft: { state: SCRAMBLED_STATE }, settings: { showLetters: true } });
 
@@ -147,6 +160,15 @@ describe('Solve', () => {
     await pressButton('Solve');
 
     expect(solver.jobs[0].request.state.stickers).toEqual(SCRAMBLED_STATE.stickers);
+  });
+
+  it('marks a corrected free-play state as typed, so that its solution can be continued', async () => {
+    const state = { ...SCRAMBLED_STATE, source: 'freeplay' };
+    const { solver } = await renderInput({ draft: { state } });
+
+    await pressButton('Solve');
+
+    expect(solver.jobs[0].request.state.source).toBe('typed');
   });
 
   it('offers a new entry in place of a submitted one', async () => {

@@ -5,6 +5,7 @@ import { EDITORS } from './editors';
 
 const MIN_WIDTH_FOR_FULL_TITLE = 370;
 
+/** With nothing to undo, `onShowEarlier` takes the position of Undo. */
 export default function EntryHeader({
   puzzle,
   faceIndex,
@@ -12,6 +13,7 @@ export default function EntryHeader({
   canClear,
   onScan,
   onUndo,
+  onShowEarlier,
   onClear,
 }) {
   const { width, fontScale } = useWindowDimensions();
@@ -24,7 +26,11 @@ export default function EntryHeader({
   return (
     <TopBar {...titles}>
       {onScan && <IconButton icon="camera-outline" label="Scan with camera" onPress={onScan} />}
-      <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={onUndo} />
+      {!canUndo && onShowEarlier ? (
+        <IconButton icon="history" label="Earlier entries" onPress={onShowEarlier} />
+      ) : (
+        <IconButton icon="undo" label="Undo" disabled={!canUndo} onPress={onUndo} />
+      )}
       <IconButton icon="eraser" label="Clear" disabled={!canClear} onPress={onClear} />
     </TopBar>
   );

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { createDraft } from '../../../store/documents/entry';
+import { createDraft, hasEdits, isSameState } from '../../../store/documents/entry';
 import { useAppStore, useAppStoreApi } from '../../../store/useAppStore';
 
 /** The undo stack applies only to the state it led to: another screen may replace the draft. */
@@ -7,39 +7,33 @@ function getUndoStack(history, state) {
   return history.state === state ? history.undoStack : [];
 }
 
-function isSameState(state, otherState) {
-  return JSON.stringify(state) === JSON.stringify(otherState);
-}
-
 /** Returns the stored draft of `puzzle` and the actions that change it. */
 export function useDraft(puzzle) {
   const store = useAppStoreApi();
-  const emptyDraft = useMemo(
-    () => createDraft({ ...puzzle.createEntryState(), source: 'typed' }),
-    [puzzle],
-  );
+  const emptyDraft = useMemo(() => createDraft(puzzle.createEntryState()), [puzzle]);
   const draft = useAppStore(({ entry }) => entry.drafts[puzzle.id]) ?? emptyDraft;
+  const earlierStates = useAppStore(({ entry }) => entry.earlierStates[puzzle.id]) ?? [];
   const [history, setHistory] = useState({ state: null, undoStack: [] });
   const undoStack = getUndoStack(history, draft.state);
-  const { saveDraft, removeDraft } = store.getState();
+  const { saveDraft, saveDraftEdit } = store.getState();
 
   // Gesture callbacks can run twice between renders, so actions read the store, not `draft`.
   function readDraft() {
     return store.getState().entry.drafts[puzzle.id] ?? emptyDraft;
   }
 
-  function writeDraft(nextDraft) {
-    if (nextDraft === emptyDraft) removeDraft(puzzle.id);
-    else saveDraft(nextDraft);
-  }
-
-  function commitDraft(nextDraft) {
+  function pushUndoStep(nextState) {
     const previousDraft = readDraft();
     setHistory((previousHistory) => ({
-      state: nextDraft.state,
+      state: nextState,
       undoStack: [...getUndoStack(previousHistory, previousDraft.state), previousDraft],
     }));
-    writeDraft(nextDraft);
+  }
+
+  /** Starts a new entry at `state`, as one undo step. */
+  function replaceState(state) {
+    pushUndoStep(state);
+    saveDraft({ state });
   }
 
   /** Applies `computeState` as one undo step, and removes the flags of `editedIndices`. */
@@ -51,23 +45,25 @@ export function useDraft(puzzle) {
     );
     const hasSameFlags = flaggedIndices.length === previousDraft.flaggedIndices.length;
     if (hasSameFlags && isSameState(state, previousDraft.state)) return;
-    commitDraft({ ...previousDraft, state, flaggedIndices, isSubmitted: false });
+    pushUndoStep(state);
+    saveDraftEdit({ ...previousDraft, state, flaggedIndices, isSubmitted: false });
   }
 
   function undoEdit() {
     const previousDraft = undoStack.at(-1);
     setHistory({ state: previousDraft.state, undoStack: undoStack.slice(0, -1) });
-    writeDraft(previousDraft);
+    saveDraftEdit(previousDraft);
   }
 
   return {
     draft,
+    earlierStates: earlierStates.filter((state) => !isSameState(state, draft.state)),
     canUndo: undoStack.length > 0,
-    canClear: !isSameState(draft.state, emptyDraft.state),
+    canClear: hasEdits(draft.state),
     editState,
+    replaceState,
     undoEdit,
-    clearDraft: () => commitDraft(emptyDraft),
     /** Changes the draft's other fields, without an undo step. */
-    updateDraft: (changes) => writeDraft({ ...readDraft(), ...changes }),
+    updateDraft: (changes) => saveDraftEdit({ ...readDraft(), ...changes }),
   };
 }
