@@ -2,13 +2,17 @@ import Notice from '../../../components/Notice';
 import { useIsCompact } from '../../../components/useIsCompact';
 import { EDITORS } from './editors';
 
-function describeMarks(stickerCount) {
+function describeMarks(stickerCount, isCompact) {
+  if (isCompact) return `${stickerCount} to check`;
   return stickerCount === 1
     ? 'Check the highlighted sticker.'
     : `Check the ${stickerCount} highlighted stickers.`;
 }
 
-/** Shows the most urgent message about the draft, or nothing. */
+/**
+ * Shows the most urgent message about the draft, or nothing. On a short screen the texts fit one
+ * line, because the editor loses the height that the notice takes.
+ */
 export default function EntryNotice({
   puzzle,
   draft,
@@ -29,9 +33,7 @@ export default function EntryNotice({
   }
 
   if (problem) {
-    const summary = problem.isIncomplete
-      ? 'Fill in the highlighted blanks.'
-      : 'Check what is highlighted, or tap Solve for details.';
+    const summary = problem.isIncomplete ? 'Fill in the blanks.' : 'Check the highlights.';
     const message = isCompact ? summary : problem.messages[0];
     return <Notice tone="error" message={message} onDismiss={onStopValidating} />;
   }
@@ -41,7 +43,7 @@ export default function EntryNotice({
   if (isSubmitted) {
     return (
       <Notice
-        message="This is your last entry."
+        message={isCompact ? 'Last entry' : 'This is your last entry.'}
         actionLabel="New entry"
         onAction={onStartNewEntry}
       />
@@ -52,7 +54,7 @@ export default function EntryNotice({
     const action = flaggedIndices.some((index) => visibleIndices.includes(index))
       ? { actionLabel: 'Looks right', onAction: () => confirmFlags(visibleIndices) }
       : { actionLabel: 'Show', onAction: () => onShowStickers(flaggedIndices) };
-    const message = notice ?? describeMarks(flaggedIndices.length);
+    const message = notice ?? describeMarks(flaggedIndices.length, isCompact);
     return <Notice tone="warning" message={message} {...action} />;
   }
   if (notice) return <Notice message={notice} onDismiss={() => onUpdateDraft({ notice: null })} />;

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useIsCompact, useIsVeryCompact } from '../../../components/useIsCompact';
 import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from '../../../theme/tokens';
 
@@ -7,6 +8,7 @@ import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from '../../../theme/tokens';
 export default function StepGuide({ hold, hint, style }) {
   const isCompact = useIsCompact();
   const maxFontScale = useIsVeryCompact() ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE;
+  useAnnouncement(`${hold}. ${hint}`);
   return (
     <View accessible aria-live="polite" style={[styles.guide, style]}>
       <AppText variant={isCompact ? 'caption' : 'strong'} maxFontSizeMultiplier={maxFontScale}>

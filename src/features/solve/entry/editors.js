@@ -1,14 +1,9 @@
-import { listSideIndices } from '../../../puzzles/clock/dials';
 import ClockEditor from './clock/ClockEditor';
+import { STEPS as CLOCK_STEPS } from './clock/steps';
 import { describeFacePosition, findFaceIndex, getFace } from './net/faces';
 import NetEditor from './net/NetEditor';
 import SquareOneEditor from './square-one/SquareOneEditor';
 import { STEPS as SQUARE_ONE_STEPS } from './square-one/steps';
-
-const CLOCK_STEPS = ['Front', 'Back'].map((name, sideIndex) => ({
-  name,
-  indices: listSideIndices(sideIndex),
-}));
 
 /** Returns the step functions of an editor with fixed `steps`, each `{ name, indices }`. */
 function createStepFunctions(steps) {

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { pressButton } from '../../../../__tests__/support/pressing';
 import { renderApp } from '../../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../../__tests__/support/testSolver';
@@ -9,10 +11,31 @@ async function renderInput(puzzleId) {
     params: { puzzleId },
     services: { solver: createManualSolver() },
   });
-  fireEvent(screen.getByTestId('face-editor'), 'layout', {
-    nativeEvent: { layout: { width: 300, height: 300 } },
-  });
+  const layoutEvent = { nativeEvent: { layout: { width: 300, height: 300 } } };
+  await act(async () => fireEvent(screen.getByTestId('face-editor'), 'layout', layoutEvent));
 }
+
+/** Sends the gesture `states` of one touch on the first sticker of a 3×3. */
+function touchFirstSticker(states) {
+  const events = states.map((state) => ({ state, x: 70, y: 70 }));
+  return act(async () => fireGestureHandler(getByGestureTestId('paint-gesture'), events));
+}
+
+it('paints a sticker when the drag ends', async () => {
+  await renderInput('333');
+
+  await touchFirstSticker([State.BEGAN, State.ACTIVE, State.END]);
+
+  expect(screen.getByLabelText('Sticker 1 of 9, white')).toBeOnTheScreen();
+});
+
+it('paints nothing with a drag that the system cancels', async () => {
+  await renderInput('333');
+
+  await touchFirstSticker([State.BEGAN, State.ACTIVE, State.CANCELLED]);
+
+  expect(screen.getByLabelText('Sticker 1 of 9, blank')).toBeOnTheScreen();
+});
 
 it('lets a screen reader give a Mirror tile its height', async () => {
   await renderInput('mirror-333');

@@ -2,7 +2,7 @@ import { getPuzzle, listPuzzles } from '../../../../puzzles/catalog';
 import { containsPoint } from '../../../../rendering/polygons';
 import { createFaceLayout } from '../net/faceLayout';
 
-const SIZE = { width: 288, height: 190 };
+const SIZE = { width: 320, height: 190 };
 const TOLERANCE = 0.01;
 const VIEW_POLYGON = [
   [0, 0],
@@ -18,6 +18,14 @@ function createLayouts(puzzleId) {
   const { geometry } = getPuzzle(puzzleId);
   return geometry.faces.map((face) => ({ face, ...createFaceLayout(geometry, face, SIZE) }));
 }
+
+it('gives a 7×7 full-size touch targets on the narrowest phone', () => {
+  const { geometry } = getPuzzle('777');
+
+  const { stickers } = createFaceLayout(geometry, geometry.faces[0], { width: 320, height: 320 });
+
+  expect(stickers[0].squareSize).toBeCloseTo(44);
+});
 
 describe.each(NET_PUZZLE_IDS)('%s', (puzzleId) => {
   it('has the centre of each sticker inside that sticker', () => {

@@ -28,7 +28,6 @@ export default function DialPicker({
   }
 
   const turnGesture = Gesture.Pan()
-    .withTestId('dial-gesture')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)

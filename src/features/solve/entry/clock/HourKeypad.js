@@ -4,7 +4,7 @@ import Card from '../../../../components/Card';
 import Icon from '../../../../components/Icon';
 import Touchable from '../../../../components/Touchable';
 import { HOUR_COUNT } from '../../../../puzzles/clock/dials';
-import { RADII, TOUCH_TARGET_SIZE } from '../../../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, RADII, TOUCH_TARGET_SIZE } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 
 const HOURS = Array.from({ length: HOUR_COUNT }, (_, hour) => hour);
@@ -33,7 +33,7 @@ export default function HourKeypad({ selectedHour, onSelect }) {
             <AppText
               variant="title"
               color={isSelected ? 'onPrimary' : 'text'}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
             >
               {hour}
             </AppText>

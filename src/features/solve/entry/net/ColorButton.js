@@ -3,7 +3,7 @@ import AppText from '../../../../components/AppText';
 import Touchable from '../../../../components/Touchable';
 import { getGlyphColor } from '../../../../rendering/stickerColors';
 import { useAppStore } from '../../../../store/useAppStore';
-import { RADII } from '../../../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, RADII } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import HeightSymbol from './heights/HeightSymbol';
 
@@ -60,7 +60,7 @@ export default function ColorButton({
         variant="caption"
         color={getCountColorRole(count, expectedCount)}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
         style={[styles.count, isCompact && styles.compactCount]}
       >
         {count}/{expectedCount}

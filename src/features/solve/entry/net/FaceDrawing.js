@@ -3,15 +3,17 @@ import Svg, { G, Path } from 'react-native-svg';
 import { createLinePath, createStickerPath } from '../../../../rendering/polygons';
 import { getPuzzleColors } from '../../../../rendering/stickerColors';
 import { useTheme } from '../../../../theme/useTheme';
-import { BODY_MARGIN, NEIGHBOR_WIDTH } from './faceLayout';
 
 const BLANK_STICKER_COLOR = '#4a4e58';
-const BODY_CORNER_RATIO = 0.14;
-const MARK_COLOR = '#ffffff';
+// A narrower body needs sharper corners to stay behind the corner stickers.
+const BODY_CORNER_RATIO_PER_POINT = 0.028;
+const MARKED_STICKER_COLOR = '#ffffff';
+const MARK_FILL_RATIO = 0.75;
 
 /** Draws a layout from createFaceLayout in the colours of `codes`, one per sticker. */
 export default function FaceDrawing({ size, layout, codes, palette, markedIndices }) {
   const { colors, isDark } = useTheme();
+  const { bodyMargin, markWidth } = layout.frame;
 
   function getHex(stickerIndex) {
     return palette[codes[stickerIndex]]?.hex;
@@ -21,7 +23,11 @@ export default function FaceDrawing({ size, layout, codes, palette, markedIndice
     <View aria-hidden style={styles.drawing}>
       <Svg {...size} strokeLinejoin="round" strokeLinecap="round">
         <Path
-          d={createStickerPath(layout.outline, -BODY_MARGIN, BODY_CORNER_RATIO)}
+          d={createStickerPath(
+            layout.outline,
+            -bodyMargin,
+            bodyMargin * BODY_CORNER_RATIO_PER_POINT,
+          )}
           fill={getPuzzleColors(isDark).body}
           stroke={colors.border}
         />
@@ -30,7 +36,7 @@ export default function FaceDrawing({ size, layout, codes, palette, markedIndice
             key={index}
             d={path}
             fill={getHex(index) ?? BLANK_STICKER_COLOR}
-            stroke={markedIndices.includes(index) ? MARK_COLOR : 'none'}
+            stroke={markedIndices.includes(index) ? MARKED_STICKER_COLOR : 'none'}
             strokeWidth={2.5}
           />
         ))}
@@ -40,12 +46,12 @@ export default function FaceDrawing({ size, layout, codes, palette, markedIndice
               d={createLinePath(line)}
               stroke={colors.mutedText}
               strokeOpacity={getHex(index) ? 0.6 : 0}
-              strokeWidth={NEIGHBOR_WIDTH + 1}
+              strokeWidth={markWidth}
             />
             <Path
               d={createLinePath(line)}
               stroke={getHex(index) ?? colors.border}
-              strokeWidth={NEIGHBOR_WIDTH - 1}
+              strokeWidth={markWidth * MARK_FILL_RATIO}
             />
           </G>
         ))}

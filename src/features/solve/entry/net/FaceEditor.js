@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLayoutSize } from '../../../../components/useLayoutSize';
+import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
 import FaceDrawing from './FaceDrawing';
 import { createFaceLayout } from './faceLayout';
@@ -43,6 +44,11 @@ export default function FaceEditor({
       tracker.extendStroke(stickers, [x, y]);
       onStrokeChange(tracker.getIndices());
     })
+    .onEnd((_, isCompleted) => {
+      // Android's back swipe begins as a drag in the app, which the system then cancels.
+      if (!isCompleted) tracker.discardStroke();
+    })
+    // A tap never activates the gesture, so it reaches only this callback, as not completed.
     .onFinalize(({ x, y }, isCompleted) => {
       if (isCompleted) tracker.extendStroke(stickers, [x, y]);
       onPaint(tracker.endStroke());
@@ -76,4 +82,4 @@ export default function FaceEditor({
   );
 }
 
-const styles = StyleSheet.create({ editor: { flex: 1 } });
+const styles = StyleSheet.create({ editor: { flex: 1, marginHorizontal: -SPACING.screen } });

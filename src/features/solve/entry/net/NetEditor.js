@@ -1,18 +1,18 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../../components/Button';
 import IconButton from '../../../../components/IconButton';
 import { useHaptics } from '../../../../components/useHaptics';
 import { useIsCompact, useIsVeryCompact } from '../../../../components/useIsCompact';
 import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
+import StepButtons from '../StepButtons';
 import ColorPalette from './ColorPalette';
 import FaceEditor from './FaceEditor';
 import { getFace, getStepCount, isTiltStep } from './faces';
 import HeightGuideButton from './heights/HeightGuideButton';
 import HoldGuide from './HoldGuide';
 import NetOverview from './NetOverview';
-import { getFillIndices, listPaintableIndices, paintEntry } from './painting';
+import { getFillIndices, paintEntry } from './painting';
 import TiltStep from './tilts/TiltStep';
 
 // On a short screen, the stickers of a larger puzzle need the overview's height to be tappable.
@@ -61,16 +61,6 @@ export default function NetEditor({
     );
   }
 
-  function stepFace(offset) {
-    const stepCount = getStepCount(puzzle);
-    onSelectFace((faceIndex + offset + stepCount) % stepCount);
-  }
-
-  function fillFace() {
-    const stickerIndices = listPaintableIndices(puzzle.geometry, face.stickerIndices);
-    commitPaint(getFillIndices(state, { ...face, stickerIndices }));
-  }
-
   const showOverviewButton = !isOverviewVisible && (
     <IconButton
       icon="cube-unfolded"
@@ -107,7 +97,7 @@ export default function NetEditor({
               <IconButton
                 icon="format-color-fill"
                 label={`Fill face with ${palette[colorCode].name}`}
-                onPress={fillFace}
+                onPress={() => commitPaint(getFillIndices(puzzle.geometry, state, face))}
               />
             )}
           </View>
@@ -127,28 +117,19 @@ export default function NetEditor({
           />
         </>
       )}
-      <View style={styles.row}>
-        <Button
-          icon="arrow-left"
-          aria-label="Previous face"
-          variant="secondary"
-          style={styles.previousButton}
-          onPress={() => stepFace(-1)}
-        />
-        <Button
-          label={getNextLabel(puzzle, faceIndex)}
-          variant="secondary"
-          style={styles.nextButton}
-          onPress={() => stepFace(1)}
-        />
+      <StepButtons
+        stepIndex={faceIndex}
+        stepCount={getStepCount(puzzle)}
+        previousLabel="Previous face"
+        nextLabel={getNextLabel(puzzle, faceIndex)}
+        onSelectStep={onSelectFace}
+      >
         {solveButton}
-      </View>
+      </StepButtons>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap },
-  previousButton: { gap: 0 },
-  nextButton: { flexGrow: 1, flexShrink: 1 },
 });

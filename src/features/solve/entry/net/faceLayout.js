@@ -3,14 +3,15 @@ import {
   createFlatStickerPath,
   measurePolygon,
 } from '../../../../rendering/polygons';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../../theme/tokens';
 import { listPaintableIndices } from './painting';
 
-// All in points. The neighbour marks lie outside the body, which is wider than the face.
-export const BODY_MARGIN = 5;
-export const NEIGHBOR_WIDTH = 7;
-const NEIGHBOR_OFFSET = BODY_MARGIN + 4 + NEIGHBOR_WIDTH / 2;
-const FACE_MARGIN = NEIGHBOR_OFFSET + NEIGHBOR_WIDTH / 2 + 1;
+// All in points. Outwards from the face, a frame is the body's margin, a gap and the neighbour
+// marks. The view is as wide as the screen; `sidePadding` keeps the frame away from its sides.
+const REGULAR_FRAME = { bodyMargin: 5, gap: 4, markWidth: 8, sidePadding: SPACING.screen };
+const THIN_FRAME = { bodyMargin: 1, gap: 1, markWidth: 4, sidePadding: 0 };
 const MAX_FACE_SIZE = 420;
+const MARK_END_INSET = 7;
 const EDGE_TOLERANCE = 0.5;
 // The part of an edge, as fractions of its length, that shows the neighbour's centre colour.
 const CENTER_MARK_RANGE = [0.36, 0.64];
@@ -19,18 +20,39 @@ function interpolatePoint([startX, startY], [endX, endY], fraction) {
   return [startX + (endX - startX) * fraction, startY + (endY - startY) * fraction];
 }
 
-/** Returns a function that centres the points of `outline` in `size`, as large as they fit. */
-function createProjection(outline, size) {
-  const [xs, ys] = [0, 1].map((axis) => outline.map((point) => point[axis]));
+function measureBounds(polygon) {
+  const [xs, ys] = [0, 1].map((axis) => polygon.map((point) => point[axis]));
   const [minX, maxX, minY, maxY] = [xs, ys].flatMap((all) => [Math.min(...all), Math.max(...all)]);
-  const scale = Math.min(
-    Math.min(size.width - 2 * FACE_MARGIN, MAX_FACE_SIZE) / (maxX - minX),
-    Math.min(size.height - 2 * FACE_MARGIN, MAX_FACE_SIZE) / (maxY - minY),
+  return { width: maxX - minX, height: maxY - minY, x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+/** Returns the largest scale at which `bounds` and `frame` fit in `size`. */
+function getFittingScale(bounds, size, { bodyMargin, gap, markWidth, sidePadding }) {
+  const frameSize = 2 * (bodyMargin + gap + markWidth);
+  return Math.min(
+    Math.min(size.width - frameSize - 2 * sidePadding, MAX_FACE_SIZE) / bounds.width,
+    Math.min(size.height - frameSize, MAX_FACE_SIZE) / bounds.height,
   );
-  return ([x, y]) => [
-    size.width / 2 + (x - (minX + maxX) / 2) * scale,
-    size.height / 2 + (y - (minY + maxY) / 2) * scale,
-  ];
+}
+
+/**
+ * Centres `outline` in `size`, and returns its `frame` and `projectPoint`. The frame is thin if the
+ * regular one would leave one of `touchPolygons` smaller than a touch target.
+ */
+function fitFace(outline, touchPolygons, size) {
+  const bounds = measureBounds(outline);
+  const minInradius = Math.min(...touchPolygons.map((polygon) => measurePolygon(polygon).inradius));
+  const targetScale = TOUCH_TARGET_SIZE / (2 * minInradius);
+  const regularScale = getFittingScale(bounds, size, REGULAR_FRAME);
+  const thinScale = Math.min(getFittingScale(bounds, size, THIN_FRAME), targetScale);
+  const scale = Math.max(regularScale, thinScale);
+  return {
+    frame: thinScale > regularScale ? THIN_FRAME : REGULAR_FRAME,
+    projectPoint: ([x, y]) => [
+      size.width / 2 + (x - bounds.x) * scale,
+      size.height / 2 + (y - bounds.y) * scale,
+    ],
+  };
 }
 
 /** Returns half the side of the largest upright square around `point` that no edge crosses. */
@@ -71,7 +93,7 @@ function findEdgeRange(polygon, start, end) {
     .filter(([x, y]) => Math.abs(x * dy - y * dx) / length < EDGE_TOLERANCE)
     .map(([x, y]) => (x * dx + y * dy) / length ** 2);
   if (fractions.length < 2) return null;
-  const capFraction = NEIGHBOR_WIDTH / length;
+  const capFraction = MARK_END_INSET / length;
   return [Math.min(...fractions) + capFraction, Math.max(...fractions) - capFraction];
 }
 
@@ -90,13 +112,14 @@ function listNeighborStickers(geometry, neighbor, stickers, start, end) {
   });
 }
 
-function createNeighborMarks(geometry, face, outline, stickers) {
+function createNeighborMarks(geometry, face, { outline, stickers, frame }) {
+  const offset = frame.bodyMargin + frame.gap + frame.markWidth / 2;
   const windingSign = Math.sign(measurePolygon(outline).signedArea);
   return face.neighborCodes.flatMap((neighborCode, edgeIndex) => {
     const start = outline[edgeIndex];
     const end = outline[(edgeIndex + 1) % outline.length];
     const [dx, dy] = [end[0] - start[0], end[1] - start[1]];
-    const offsetScale = (windingSign * NEIGHBOR_OFFSET) / Math.hypot(dx, dy);
+    const offsetScale = (windingSign * offset) / Math.hypot(dx, dy);
     const neighbor = geometry.facesByCode[neighborCode];
     return listNeighborStickers(geometry, neighbor, stickers, start, end).map(
       ({ index, range }) => ({
@@ -110,13 +133,17 @@ function createNeighborMarks(geometry, face, outline, stickers) {
 }
 
 /**
- * Positions `face` in a view of `size`, in points. Returns its `outline`, its `drawnStickers` as
- * `{ index, path }`, the touch areas of its paintable `stickers` as
+ * Positions `face` in a view of `size`, in points. Returns its `outline`, its `frame`, its
+ * `drawnStickers` as `{ index, path }`, the touch areas of its paintable `stickers` as
  * `{ index, polygon, inradius, center, squareSize }` and its `neighborMarks` as `{ index, line }`.
  * The upright square of side `squareSize` around `center` overlaps no other sticker.
  */
 export function createFaceLayout(geometry, face, size) {
-  const projectPoint = createProjection(face.facePolygon, size);
+  const paintableIndices = listPaintableIndices(geometry, face.stickerIndices);
+  const touchPolygons = paintableIndices
+    .map((index) => geometry.stickers[index])
+    .map((sticker) => (sticker.touchArea ?? sticker).facePolygon);
+  const { frame, projectPoint } = fitFace(face.facePolygon, touchPolygons, size);
   const outline = face.facePolygon.map(projectPoint);
   const drawnStickers = face.stickerIndices.map((index) => ({
     index,
@@ -125,16 +152,16 @@ export function createFaceLayout(geometry, face, size) {
       geometry.stickers[index].facePolygon.map(projectPoint),
     ),
   }));
-  const stickers = listPaintableIndices(geometry, face.stickerIndices).map((index) => {
-    const sticker = geometry.stickers[index];
-    const polygon = (sticker.touchArea ?? sticker).facePolygon.map(projectPoint);
+  const stickers = paintableIndices.map((index, position) => {
+    const polygon = touchPolygons[position].map(projectPoint);
     const { inradius } = measurePolygon(polygon);
     return { index, polygon, inradius, ...findInnerSquare(polygon) };
   });
   return {
     outline,
+    frame,
     drawnStickers,
     stickers,
-    neighborMarks: createNeighborMarks(geometry, face, outline, stickers),
+    neighborMarks: createNeighborMarks(geometry, face, { outline, stickers, frame }),
   };
 }

@@ -18,10 +18,11 @@ export function listPaintableIndices(geometry, stickerIndices) {
 }
 
 /** Returns the blank stickers of `face`, or all but its fixed centre when none is blank. */
-export function getFillIndices(state, face) {
-  const blankIndices = face.stickerIndices.filter((index) => state.stickers[index] === null);
+export function getFillIndices(geometry, state, face) {
+  const indices = listPaintableIndices(geometry, face.stickerIndices);
+  const blankIndices = indices.filter((index) => state.stickers[index] === null);
   if (blankIndices.length > 0) return blankIndices;
-  return face.stickerIndices.filter((index) => index !== face.centerStickerIndex);
+  return indices.filter((index) => index !== face.centerStickerIndex);
 }
 
 export function countColor({ geometry }, state, colorCode) {

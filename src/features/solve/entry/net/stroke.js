@@ -43,6 +43,10 @@ export function createStrokeTracker() {
       lastPoint = point;
     },
 
+    discardStroke() {
+      indices = [];
+    },
+
     /** Returns the stroke's indices once, so that a repeated end event paints nothing. */
     endStroke() {
       const strokeIndices = indices;

@@ -10,7 +10,7 @@ import { addPiece, findFreeSlots, removePiece, updateLayer } from './editLayer';
 import LayerRing from './LayerRing';
 import PieceTray from './PieceTray';
 
-const HINT = 'Pick the piece that is at the +, going clockwise. Tap a placed piece to take it out.';
+const HINT = 'Pick the piece at the +, going clockwise. Tap a placed piece to take it out.';
 
 function describeOverflow(slots, layerName) {
   return slots.includes(null)

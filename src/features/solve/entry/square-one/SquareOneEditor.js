@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import Button from '../../../../components/Button';
 import { useIsCompact } from '../../../../components/useIsCompact';
-import { SPACING } from '../../../../theme/tokens';
+import StepButtons from '../StepButtons';
 import LayerStep from './LayerStep';
 import MiddleStep from './MiddleStep';
 import SquareOneOverview from './SquareOneOverview';
@@ -13,7 +11,6 @@ export default function SquareOneEditor({ faceIndex, solveButton, onSelectFace, 
   const isCompact = useIsCompact();
   const step = STEPS[faceIndex];
   const Step = step.layerName === 'middle' ? MiddleStep : LayerStep;
-  const selectStep = (offset) => onSelectFace((faceIndex + offset + STEPS.length) % STEPS.length);
 
   return (
     <>
@@ -26,28 +23,15 @@ export default function SquareOneEditor({ faceIndex, solveButton, onSelectFace, 
         />
       )}
       <Step key={step.name} step={step} {...stepProps} />
-      <View style={styles.buttons}>
-        <Button
-          aria-label="Previous layer"
-          icon="arrow-left"
-          variant="secondary"
-          style={styles.iconButton}
-          onPress={() => selectStep(-1)}
-        />
-        <Button
-          label="Next layer"
-          variant="secondary"
-          style={styles.wideButton}
-          onPress={() => selectStep(1)}
-        />
+      <StepButtons
+        stepIndex={faceIndex}
+        stepCount={STEPS.length}
+        previousLabel="Previous layer"
+        nextLabel="Next layer"
+        onSelectStep={onSelectFace}
+      >
         {solveButton}
-      </View>
+      </StepButtons>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.smallGap },
-  iconButton: { gap: 0 },
-  wideButton: { flexGrow: 1, flexShrink: 1 },
-});

@@ -14,7 +14,7 @@ export const STEPS = [
     layerName: 'top',
     indices: listSlotIndices(0),
     view: { yaw: YAW / 2, pitch: 0.75 },
-    hold: 'Look down on the top, front nearest to you',
+    hold: 'Look down on the top, front nearest you',
   },
   {
     name: 'Bottom',

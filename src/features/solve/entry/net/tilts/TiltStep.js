@@ -1,15 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import AppText from '../../../../../components/AppText';
 import { useHaptics } from '../../../../../components/useHaptics';
-import { useIsCompact } from '../../../../../components/useIsCompact';
 import { SPACING } from '../../../../../theme/tokens';
 import { usePalette } from '../../../../../theme/usePalette';
+import StepGuide from '../../StepGuide';
 import TiltRow from './TiltRow';
 
 /** The step after the faces: one tilt for each slice of gears. `children` follow the sentence. */
 export default function TiltStep({ puzzle, state, markedIndices, onEdit, children }) {
   const palette = usePalette(puzzle);
-  const isCompact = useIsCompact();
   const playTick = useHaptics();
   const { slices, stickers } = puzzle.geometry;
   const markedTeeth = markedIndices.filter((index) => stickers[index].isDerived);
@@ -22,14 +20,11 @@ export default function TiltStep({ puzzle, state, markedIndices, onEdit, childre
   return (
     <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
       <View style={styles.header}>
-        <View accessible aria-live="polite" style={styles.fill}>
-          <AppText variant={isCompact ? 'caption' : 'strong'}>
-            {puzzle.describeHold(state, palette)}
-          </AppText>
-          <AppText variant="secondary">
-            Look straight at each of these gears and pick its picture
-          </AppText>
-        </View>
+        <StepGuide
+          hold={puzzle.describeHold(state, palette)}
+          hint="Look straight at each of these gears and pick its picture"
+          style={styles.fill}
+        />
         {children}
       </View>
       {slices.map(({ sampleName, stickerIndices }, sliceIndex) => (
@@ -49,5 +44,5 @@ export default function TiltStep({ puzzle, state, markedIndices, onEdit, childre
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: 6 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap, minHeight: 54 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap },
 });
