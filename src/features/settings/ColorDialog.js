@@ -3,7 +3,8 @@ import AppText from '../../components/AppText';
 import Dialog from '../../components/Dialog';
 import Touchable from '../../components/Touchable';
 import COLORS from '../../data/colors.json';
-import { RADII } from '../../theme/tokens';
+import { formatColorText } from '../../puzzles/palette';
+import { MAX_DENSE_FONT_SCALE, RADII } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import ColorSwatch from './ColorSwatch';
 
@@ -11,7 +12,7 @@ export default function ColorDialog({ title, selectedColor, onSelect, onClose })
   const { colors } = useTheme();
   return (
     <Dialog title={title} onClose={onClose}>
-      <View role="radiogroup" style={styles.grid}>
+      <View role="radiogroup" aria-label={title} style={styles.grid}>
         {Object.entries(COLORS).map(([colorId, color]) => (
           <Touchable
             key={colorId}
@@ -22,8 +23,12 @@ export default function ColorDialog({ title, selectedColor, onSelect, onClose })
             onPress={() => onSelect(colorId)}
           >
             <ColorSwatch hex={color.hex} size={40} />
-            <AppText variant="secondary" align="center">
-              {color.name}
+            <AppText
+              variant="secondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            >
+              {formatColorText(`{${colorId}}`, COLORS)}
             </AppText>
           </Touchable>
         ))}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import ListRow from '../../components/ListRow';
 import PuzzleIcon from '../../components/PuzzleIcon';
 import Screen from '../../components/Screen';
@@ -22,10 +23,16 @@ export default function ColorSchemeScreen({ route }) {
   const setFaceColor = useAppStore((store) => store.setFaceColor);
   const resetFaceColors = useAppStore((store) => store.resetFaceColors);
   const [editedFace, setEditedFace] = useState(null);
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
   function selectColor(colorId) {
     setFaceColor(colorSchemeId, editedFace.code, colorId);
     setEditedFace(null);
+  }
+
+  function confirmReset() {
+    resetFaceColors(colorSchemeId);
+    setIsConfirmingReset(false);
   }
 
   return (
@@ -45,8 +52,17 @@ export default function ColorSchemeScreen({ route }) {
         variant="secondary"
         label="Use the standard colours"
         disabled={!isCustomized}
-        onPress={() => resetFaceColors(colorSchemeId)}
+        onPress={() => setIsConfirmingReset(true)}
       />
+      {isConfirmingReset && (
+        <ConfirmDialog
+          title="Reset these colours?"
+          message="Every face goes back to its standard colour."
+          confirmLabel="Reset colours"
+          onConfirm={confirmReset}
+          onCancel={() => setIsConfirmingReset(false)}
+        />
+      )}
       {editedFace && (
         <ColorDialog
           title={`${editedFace.name} face`}

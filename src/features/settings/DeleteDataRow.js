@@ -41,7 +41,7 @@ export default function DeleteDataRow() {
       {status === 'confirming' && (
         <ConfirmDialog
           title="Delete all data?"
-          message="This removes your times, sessions, lesson progress, algorithm choices and settings from this phone. It cannot be undone."
+          message="This removes your times, sessions, entered puzzles, lesson progress, algorithm choices and settings from this phone. It cannot be undone."
           confirmLabel="Delete everything"
           onConfirm={confirmDeletion}
           onCancel={() => setStatus('idle')}

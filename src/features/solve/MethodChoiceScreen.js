@@ -15,7 +15,7 @@ import { useMethodSolutions } from './useMethodSolutions';
 // The picture takes the height that the bars and cards leave, and is dropped if that is too little.
 const OCCUPIED_HEIGHT = 680;
 const MIN_PICTURE_SIZE = 96;
-const MAX_PICTURE_SIZE = 220;
+const MAX_PICTURE_SIZE = 360;
 
 export default function MethodChoiceScreen({ navigation, route }) {
   const { state } = route.params;

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import AppText from '../../components/AppText';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import SegmentedControl from '../../components/SegmentedControl';
 import SolveStatus from '../../components/solving/SolveStatus';
 import TopBar from '../../components/TopBar';
 import METHODS from '../../data/methods.json';
+import { formatCount } from '../../puzzles/text';
 import ComparisonTable from './analysis/ComparisonTable';
 import StageRow from './analysis/StageRow';
 import { useMethodSolutions } from './useMethodSolutions';
@@ -20,11 +22,20 @@ export default function SolveAnalysisScreen({ navigation, route }) {
   const results = useMethodSolutions(state, solutions);
   const [selectedMethod, setSelectedMethod] = useState('cfop');
   const selected = results.find(({ method }) => method === selectedMethod);
+  const failedResults = results.filter(({ status }) => status === 'failed');
   const openPlayer = (solution, startIndex) =>
     navigation.navigate('Player', { solution, startIndex });
 
   return (
     <Screen scrollable header={<TopBar title="Solve analysis" subtitle="Moves per stage" />}>
+      {failedResults.length > 0 && (
+        <Notice
+          tone="error"
+          message={`The solver stopped on ${formatCount(failedResults.length, 'method')}.`}
+          actionLabel="Try again"
+          onAction={() => failedResults.forEach(({ retry }) => retry())}
+        />
+      )}
       <ComparisonTable results={results} onOpen={openPlayer} />
       <AppText variant="secondary">{COUNTING_RULE}</AppText>
       <SegmentedControl

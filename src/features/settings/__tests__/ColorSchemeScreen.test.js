@@ -29,6 +29,7 @@ it('restores the standard colours', async () => {
   const storage = await chooseTopColor('black');
 
   fireEvent.press(screen.getByText('Use the standard colours'));
+  fireEvent.press(screen.getByText('Reset colours'));
 
   await waitFor(() => expect(readStoredData(storage, 'settings').faceColours).toEqual({}));
 });

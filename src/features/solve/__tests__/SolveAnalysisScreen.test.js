@@ -67,3 +67,12 @@ it('solves a failed method again with Retry', async () => {
 
   expect(listJobs('beginner')).toHaveLength(2);
 });
+
+it('solves only the failed methods again with Try again', async () => {
+  const listJobs = await renderAnalysis();
+  await act(async () => listJobs('beginner')[0].reject(new Error('Out of memory')));
+
+  await pressControl('button', 'Try again');
+
+  expect([listJobs('beginner').length, listJobs('cfop').length]).toEqual([2, 1]);
+});
