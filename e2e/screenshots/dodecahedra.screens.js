@@ -2,7 +2,8 @@ import { createScrambledState } from '../../src/puzzles/__tests__/support/states
 import { getPuzzle } from '../../src/puzzles/catalog';
 import { solvePuzzle } from '../../src/solvers/solvePuzzle';
 import { captureAtRest } from '../support/animation';
-import { openApp, openInput, tapButton } from '../support/app';
+import { tapButton } from '../support/app';
+import { openDraft } from '../support/entry';
 import { test } from '../support/fixtures';
 import { continueSolution } from '../support/playerSolutions';
 
@@ -13,10 +14,8 @@ for (const puzzleId of ['kilominx', 'megaminx']) {
   const emptyState = puzzle.createEntryState();
   const state = createScrambledState(puzzle, 1);
 
-  async function openEntry(page, stickers, faceIndex) {
-    const drafts = { [puzzleId]: { state: { puzzleId, stickers }, faceIndex } };
-    await openApp(page, { documents: { entry: { lastPuzzleId: puzzleId, drafts } } });
-    await openInput(page, puzzle.name);
+  function openEntry(page, stickers, faceIndex) {
+    return openDraft(page, { state: { puzzleId, stickers }, faceIndex });
   }
 
   test(`${puzzleId} entry`, async ({ page, captureScreen }) => {

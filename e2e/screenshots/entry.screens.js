@@ -1,7 +1,8 @@
+import { createScrambledState } from '../../src/puzzles/__tests__/support/states';
 import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
 import { waitForAnimation } from '../support/animation';
-import { openApp, openInput, tapButton } from '../support/app';
-import { openDraft } from '../support/entry';
+import { openApp, openInput, openTile, tapButton } from '../support/app';
+import { openDraft, paintSticker } from '../support/entry';
 import { test } from '../support/fixtures';
 
 const cube = getPuzzle('333');
@@ -14,8 +15,15 @@ function replaceStickers(state, codesByIndex) {
   return { ...state, stickers: Object.assign([...state.stickers], codesByIndex) };
 }
 
-async function showDraft(page, draft, settings) {
-  await openDraft(page, draft, settings);
+/** Returns a draft of a scrambled puzzle in which every fifth sticker is blank. */
+function createPartialDraft(puzzleId) {
+  const state = createScrambledState(getPuzzle(puzzleId), 1);
+  const stickers = state.stickers.map((code, index) => (index % 5 === 3 ? null : code));
+  return { state: { ...state, stickers } };
+}
+
+async function showDraft(page, draft, options) {
+  await openDraft(page, draft, options);
   await waitForAnimation(page);
 }
 
@@ -33,6 +41,10 @@ test('filled', async ({ page, captureScreen }) => {
   await tapButton(page, 'Next face');
   await waitForAnimation(page);
   await captureScreen('entry-filled');
+  await tapButton(page, 'Solve');
+  await tapButton(page, 'Back');
+  await waitForAnimation(page);
+  await captureScreen('entry-submitted');
 });
 
 test('error', async ({ page, captureScreen }) => {
@@ -43,12 +55,21 @@ test('error', async ({ page, captureScreen }) => {
   await tapButton(page, 'Check my entry');
   await waitForAnimation(page);
   await captureScreen('entry-error');
+  await paintSticker(page, index, 'R');
+  await captureScreen('entry-corrected');
 });
 
 test('flagged, with letters', async ({ page, captureScreen }) => {
   const draft = { state: SCRAMBLED_STATE, flaggedIndices: [18, 23, 40] };
-  await showDraft(page, draft, { showLetters: true });
+  await showDraft(page, draft, { settings: { showLetters: true } });
   await captureScreen('entry-flagged');
+});
+
+test('earlier entries', async ({ page, captureScreen }) => {
+  const earlierStates = [SCRAMBLED_STATE, replaceStickers(cube.createEntryState(), { 18: 'R' })];
+  await openDraft(page, { state: cube.createSolvedState() }, { earlierStates });
+  await tapButton(page, 'Earlier entries');
+  await captureScreen('entry-earlier');
 });
 
 test('already solved', async ({ page, captureScreen }) => {
@@ -66,14 +87,16 @@ test('overview hidden', async ({ page, captureScreen, fontScale }) => {
   await captureScreen('entry-overview-hidden');
 });
 
-for (const { id } of listPuzzles().filter(({ inputKind }) => inputKind === 'net')) {
-  test(`puzzle ${id}`, async ({ page, captureScreen }) => {
-    const state = getPuzzle(id).createSolvedState();
-    const { length } = state.stickers;
-    const stickers = state.stickers.map((_, index) =>
-      index % 5 === 3 ? null : state.stickers[(index * 13) % length],
-    );
-    await showDraft(page, { state: { ...state, stickers } });
+test('every puzzle with a net', async ({ page, captureScreen }) => {
+  test.slow();
+  const puzzles = listPuzzles().filter(({ inputKind }) => inputKind === 'net');
+  const drafts = Object.fromEntries(puzzles.map(({ id }) => [id, createPartialDraft(id)]));
+  await openApp(page, { documents: { entry: { drafts } } });
+  await openTile(page, 'Solve');
+  for (const { id, name } of puzzles) {
+    await tapButton(page, name);
+    await waitForAnimation(page);
     await captureScreen(`entry-puzzle-${id}`);
-  });
-}
+    await tapButton(page, 'Back');
+  }
+});

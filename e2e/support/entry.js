@@ -17,13 +17,17 @@ function readTapPoints(page) {
     );
 }
 
-/** Opens the Input screen on a stored `draft`. */
-export async function openDraft(page, draft, settings = {}) {
+/** Opens the Input screen on a stored `draft`, beside `settings` and its puzzle's `earlierStates`. */
+export async function openDraft(page, draft, { settings = {}, earlierStates = [] } = {}) {
   const { puzzleId } = draft.state;
-  const entry = { lastPuzzleId: puzzleId, drafts: { [puzzleId]: draft } };
+  const entry = {
+    lastPuzzleId: puzzleId,
+    drafts: { [puzzleId]: draft },
+    earlierStates: { [puzzleId]: earlierStates },
+  };
   await openApp(page, { documents: { entry, settings } });
   await tapButton(page, /^Continue/);
-  await page.getByRole('button', { name: 'Previous face' }).waitFor();
+  await page.getByRole('button', { name: 'Clear' }).waitFor();
 }
 
 /** Sets one sticker of the enlarged face. */
