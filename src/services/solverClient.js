@@ -1,5 +1,7 @@
 import { createSolverQueue, PRIORITY } from './solverQueue';
 
+const ignoreProgress = () => {};
+
 /**
  * Returns the `solver` service, which runs solvers on the worker behind `transport`.
  *
@@ -10,36 +12,40 @@ export function createSolverClient({ transport, tableCache, createSeed }) {
   const queue = createSolverQueue({ transport, tableCache });
   let preparation = null;
 
-  function addRequest(task, selectTableSets, onProgress) {
+  function addRequest(task, fields) {
     return queue.addJob({
       priority: PRIORITY.request,
-      selectTableSets,
       run: (step, reportProgress) => step.runLongTask(task, reportProgress),
-      onProgress,
+      ...fields,
     });
   }
 
   return {
     /** `request` and the result are those of `solvePuzzle`. */
-    solve(request, { onProgress } = {}) {
+    solve(request, { onProgress = ignoreProgress } = {}) {
       const { puzzleId, method } = request;
       // Worklets caches what it sends by identity and freezes it in development, so send a copy.
       const task = { type: 'solve', request: JSON.parse(JSON.stringify(request)) };
-      const selectTableSets = (solvers) =>
-        solvers
-          .filter((solver) => solver.puzzleId === puzzleId && solver.method === method)
-          .flatMap((solver) => solver.tableSets);
-      return addRequest(task, selectTableSets, onProgress);
+      const selectSolvers = (solvers) =>
+        solvers.filter((solver) => solver.puzzleId === puzzleId && solver.method === method);
+      return addRequest(task, {
+        selectTableSets: (solvers) => selectSolvers(solvers).flatMap((solver) => solver.tableSets),
+        runWithoutTables: (step, solvers) =>
+          selectSolvers(solvers).some((solver) => solver.canSolveWithoutTables)
+            ? step.runLongTask({ ...task, type: 'solveWithoutTables' }, ignoreProgress)
+            : null,
+        onProgress,
+      });
     },
 
     /** The result is an array of moves. */
-    createScramble({ puzzleId }, { onProgress } = {}) {
+    createScramble({ puzzleId }, { onProgress = ignoreProgress } = {}) {
       const task = { type: 'scramble', request: { puzzleId, seed: createSeed() } };
       const selectTableSets = (solvers) =>
         solvers
           .filter((solver) => solver.puzzleId === puzzleId)
           .flatMap((solver) => solver.scrambleTableSets);
-      return addRequest(task, selectTableSets, onProgress);
+      return addRequest(task, { selectTableSets, onProgress });
     },
 
     /** Loads or builds a puzzle's tables while the worker is idle. Replaces any earlier call. */

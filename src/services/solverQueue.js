@@ -8,6 +8,13 @@ export const PRIORITY = { request: 0, save: 1, preparation: 2 };
 // The part of a job's progress that stands for its tables, when some have to be built.
 const TABLE_PROGRESS_SHARE = 0.7;
 
+const JOB_DEFAULTS = {
+  selectTableSets: () => [],
+  runWithoutTables: null,
+  run: () => {},
+  onProgress: () => {},
+};
+
 /**
  * Runs jobs on the worker, one step at a time. A step either brings one missing table set into
  * memory, from the cache or by building it, or runs a job whose tables are all in memory.
@@ -19,10 +26,11 @@ export function createSolverQueue({ transport, tableCache }) {
 
   /**
    * Adds a job and returns `{ result, cancel }`. `selectTableSets(solvers)` returns the sets that
-   * must be in memory before `run(step, reportProgress)` produces the result.
+   * must be in memory before `run(step, reportProgress)` produces the result. If a set is
+   * missing, `runWithoutTables(step, solvers)` runs first, once, and may produce the result instead.
    */
-  function addJob({ priority, selectTableSets = () => [], run = () => {}, onProgress = () => {} }) {
-    const job = { priority, selectTableSets, run, onProgress, progress: 0 };
+  function addJob(fields) {
+    const job = { ...JOB_DEFAULTS, ...fields, progress: 0 };
     const result = new Promise((resolve, reject) => Object.assign(job, { resolve, reject }));
     // Cancelling is not an error for a caller that has stopped waiting for the result.
     result.catch(() => {});
@@ -34,6 +42,11 @@ export function createSolverQueue({ transport, tableCache }) {
   function removeJob(job) {
     jobs = jobs.filter((item) => item !== job);
     scheduleUpdate();
+  }
+
+  function resolveJob(job, value) {
+    removeJob(job);
+    job.resolve(value);
   }
 
   function rejectJob(job, error) {
@@ -76,6 +89,12 @@ export function createSolverQueue({ transport, tableCache }) {
     const tableSetIds = tableSets.map(({ id }) => id);
     const missingIndex = await step.runTask({ type: 'pinTables', tableSetIds });
     step.checkCancelled();
+    if (missingIndex >= 0 && job.runWithoutTables) {
+      const earlyValue = await job.runWithoutTables(step, solvers);
+      job.runWithoutTables = null;
+      if (earlyValue) resolveJob(job, earlyValue);
+      return;
+    }
     if (missingIndex >= 0) {
       await provideTables(tableSets[missingIndex], step);
       return;
@@ -85,8 +104,7 @@ export function createSolverQueue({ transport, tableCache }) {
     const value = await job.run(step, (fraction) =>
       reportProgress(job, startProgress + fraction * (1 - startProgress)),
     );
-    removeJob(job);
-    job.resolve(value);
+    resolveJob(job, value);
   }
 
   async function provideTables(tableSet, step) {

@@ -15,6 +15,7 @@ import { solvers as twoPhaseSolvers } from './two-phase/solvers';
  * - `puzzleId` and `method`
  * - `tableSets`: the table sets that `solve` needs (see search/tableStore.js)
  * - `solve({ state, prefs }, job)`, which returns `{ moves, stages }`
+ * - optionally `solveWithoutTables({ state, prefs }, job)`, which runs first and may return null
  * - optionally `optionalTableSets`, built while the worker is idle and read with `getLoadedTables`
  * - optionally `createScramble(random, job)`, which returns moves; one solver per puzzle has it
  * - optionally `scrambleTableSets`, if `createScramble` needs other sets than `tableSets`

@@ -22,6 +22,10 @@ jest.mock('../../solvers/solverRegistry', () => {
     solve() {
       return { moves: [...getLoadedTables(this.tableSets[0]).values], stages: [] };
     },
+    solveWithoutTables:
+      puzzleId === 'minx'
+        ? ({ state }) => (state.isNearlySolved ? { moves: ['U'], stages: [] } : null)
+        : undefined,
     createScramble: () => ['R'],
   });
   return {
@@ -149,6 +153,29 @@ describe('priorities', () => {
       'buildTables cube-required',
       'buildTables cube-optional',
     ]);
+  });
+});
+
+describe('a solver that can solve without tables', () => {
+  async function solveMinx(state) {
+    const { worker, solver } = launchSolver();
+    const { result } = solver.solve({ ...REQUEST, puzzleId: 'minx', state });
+    await worker.finishAllTasks();
+    return { log: worker.log, moves: (await result).moves };
+  }
+
+  it('builds no table if it succeeds', async () => {
+    expect(await solveMinx({ isNearlySolved: true })).toEqual({
+      log: ['solveWithoutTables minx'],
+      moves: ['U'],
+    });
+  });
+
+  it('builds the tables if it fails', async () => {
+    expect(await solveMinx({ isNearlySolved: false })).toEqual({
+      log: ['solveWithoutTables minx', 'buildTables minx-required', 'solve minx'],
+      moves: [7, 700],
+    });
   });
 });
 

@@ -4,14 +4,12 @@
  * a 3x3. Each search hands its shortest results to the next as candidates. reductionPlan.js lists the
  * searches, and docs/solvers/big-cubes.md explains them.
  */
-import { findShortSolution } from '../search/shortSolution';
 import { getTables, hasTables } from '../search/tableStore';
-import { createSolutionStage, joinStages } from '../solutionStages';
+import { createSolutionStage } from '../solutionStages';
 import { fastestSolver } from '../two-phase/solvers';
 import { ALL_AXES, createMove, listBlockMoves, mergeMoves } from './blockMoves';
 import { finishCube } from './finishCube';
 import { reduceCube } from './reduceCube';
-import { getCubePuzzle } from './slots';
 
 const FINISH_SECTION_NAME = 'Solve as a 3×3';
 
@@ -56,9 +54,6 @@ function listPlayerStages({ sectionNames }, moves) {
 
 /** Returns `{ moves, stages }` for a legal `state`. `plan` comes from `createReductionPlan`. */
 export function solveBigCube(plan, state, job) {
-  const shortMoves = findShortSolution(getCubePuzzle(plan.size), state, job);
-  if (shortMoves) return joinStages([{ name: 'Whole cube', moves: shortMoves }]);
-
   const searchJob = loadTables(plan, job);
   const candidates = reduceCube(plan, state, searchJob.createSubjob(0, REDUCTION_SHARE));
   const finishJob = searchJob.createSubjob(REDUCTION_SHARE, 1);

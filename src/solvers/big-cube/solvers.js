@@ -2,6 +2,7 @@ import { getPuzzle } from '../../puzzles/catalog';
 import { createRandomMoves } from '../../puzzles/randomMoves';
 import { createReductionPlan } from './reductionPlan';
 import { listTableSets, solveBigCube } from './solveBigCube';
+import { solveShortScramble } from './solveShortScramble';
 
 const CUBES = [
   { puzzleId: '444', size: 4, scrambleLength: 40 },
@@ -17,6 +18,7 @@ export const solvers = CUBES.map(({ puzzleId, size, scrambleLength }) => {
     method: 'generic',
     tableSets: listTableSets(plan),
     scrambleTableSets: [],
+    solveWithoutTables: ({ state }, job) => solveShortScramble(size, state, job),
     solve: ({ state }, job) => solveBigCube(plan, state, job),
     createScramble: (random) => createRandomMoves(getPuzzle(puzzleId), scrambleLength, random),
   };

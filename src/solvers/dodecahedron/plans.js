@@ -3,6 +3,7 @@ export const FACE_ORDER = ['U', 'R', 'F', 'L', 'BR', 'BL', 'DR', 'DL', 'DBR', 'D
 
 /**
  * A plan has:
+ * - `shortSearchOptions`: for a lightly scrambled puzzle (see search/shortSolution.js)
  * - `faceCounts`: how many faces each step turns. The last step is the finish, the others are blocks.
  * - `beamOptions`: for every block (see search/beamSearch.js)
  * - `finish`: see finishTables.js and finishSearch.js
@@ -12,6 +13,7 @@ export const FACE_ORDER = ['U', 'R', 'F', 'L', 'BR', 'BL', 'DR', 'DL', 'DBR', 'D
  */
 export const KILOMINX_PLAN = {
   puzzleId: 'kilominx',
+  shortSearchOptions: { width: 150, attemptCount: 2, levelLimit: 12, maxDisorderFraction: 0.95 },
   faceCounts: [12, 6, 3],
   beamOptions: { width: 160, pathLimit: 160 },
   finish: {
@@ -35,6 +37,7 @@ export const KILOMINX_PLAN = {
 
 export const MEGAMINX_PLAN = {
   puzzleId: 'megaminx',
+  shortSearchOptions: { width: 120, attemptCount: 3, levelLimit: 18, maxDisorderFraction: 0.88 },
   faceCounts: [12, 9, 8, 7, 6, 5, 4, 3, 2],
   beamOptions: { width: 700, pathLimit: 300 },
   finish: {

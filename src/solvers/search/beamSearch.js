@@ -18,29 +18,39 @@ import { createRange } from './coordinates';
 import { listGoalPaths } from './goalPaths';
 import { createSearchGraph, NO_MOVE } from './searchGraph';
 
-const MAX_SCORE = 4095;
+export const MAX_SCORE = 4095;
 
 const DEFAULT_LEVEL_LIMIT = 30;
-const MAX_ATTEMPT_COUNT = 6;
+const DEFAULT_ATTEMPT_COUNT = 6;
 /** All candidates together may offer this many root states for each state that the beam keeps. */
 const ROOTS_PER_BEAM_STATE = 4;
-const STATES_PER_POLL = 256;
+const STATES_PER_POLL = 128;
 const END_OF_BUCKET = -1;
 
 /**
- * Returns one to `pathLimit` paths to a goal, as `{ candidate, moveIndices }` in order of total
+ * Returns up to `pathLimit` paths to a goal, as `{ candidate, moveIndices }` in order of total
  * length. `candidates` must be in order of length. Each level keeps the `width` best new states.
- * After `levelLimit` levels without a goal, the search restarts at twice the width.
+ * After `levelLimit` levels without a goal, the search restarts at twice the width, and after
+ * `attemptCount` attempts it returns no path.
  */
-export function searchBeam(stage, candidates, options, job) {
+export function findBeamPaths(stage, candidates, options, job) {
   const { width, pathLimit = 1, levelLimit = DEFAULT_LEVEL_LIMIT } = options;
+  const { attemptCount = DEFAULT_ATTEMPT_COUNT } = options;
   const reportScore = createScoreReporter(job);
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
     const limits = { width: width * 2 ** attempt, pathLimit, levelLimit };
     const paths = searchAtWidth(stage, candidates, limits, job, reportScore);
     if (paths.length > 0) return paths;
   }
-  throw new Error(`No goal within levelLimit ${levelLimit} in ${MAX_ATTEMPT_COUNT} attempts`);
+  return [];
+}
+
+/** Returns the result of `findBeamPaths`, and throws if it has no path. */
+export function searchBeam(stage, candidates, options, job) {
+  const paths = findBeamPaths(stage, candidates, options, job);
+  if (paths.length > 0) return paths;
+  const { levelLimit = DEFAULT_LEVEL_LIMIT, attemptCount = DEFAULT_ATTEMPT_COUNT } = options;
+  throw new Error(`No goal within levelLimit ${levelLimit} in ${attemptCount} attempts`);
 }
 
 /** Returns a function that reports how far the best score has fallen from the first one. */

@@ -1,51 +1,96 @@
-/** A state this close to solved gets a shortest solution. */
-const MAX_SHORT_LENGTH = 3;
+/**
+ * Solves a lightly scrambled puzzle without tables, by a beam search on its disorder (see
+ * disorder.js). Undoing the latest move of a scramble repairs the junctions on one cut, while almost
+ * any other move breaks more. The search therefore tends to retrace the scramble.
+ */
+import { findBeamPaths, MAX_SCORE } from './beamSearch';
+import { createDisorderMeter, getFullDisorder, listJunctions, readColorBits } from './disorder';
+import { hashIntegers } from './hashIntegers';
+
+const modelsByPuzzle = new Map();
+
+/** Lists the moves of one block, with meters of the disorder on its cut before and after each. */
+function listTurnMoves(puzzle, junctions, turnIndex) {
+  const names = puzzle.moveGroups[turnIndex];
+  const [{ pieceIndices }] = puzzle.getMotions(puzzle.createSolvedState(), names[0]);
+  const turningPieces = new Set(pieceIndices);
+  const isTurning = (index) => turningPieces.has(puzzle.geometry.stickers[index].pieceIndex);
+  const cutJunctions = junctions.filter(
+    ({ stickerIndices }) => stickerIndices.some(isTurning) && !stickerIndices.every(isTurning),
+  );
+  const measureCutBefore = createDisorderMeter(cutJunctions);
+
+  return names.map((name) => {
+    const permutation = puzzle.getMovePermutation(name);
+    const measureCutAfter = createDisorderMeter(cutJunctions, permutation);
+    return { name, turnIndex, axis: turnIndex, permutation, measureCutBefore, measureCutAfter };
+  });
+}
+
+/** Returns `{ junctions, moves }`, which are built once for each puzzle. */
+function getModel(puzzle, job) {
+  if (!modelsByPuzzle.has(puzzle)) {
+    const junctions = listJunctions(puzzle.geometry, job);
+    const moves = puzzle.moveGroups.flatMap((_, turnIndex) => {
+      job.checkCancelled();
+      return listTurnMoves(puzzle, junctions, turnIndex);
+    });
+    modelsByPuzzle.set(puzzle, { junctions, moves });
+  }
+  return modelsByPuzzle.get(puzzle);
+}
+
+/** Returns a stage of beamSearch.js. A state is the color bit of each sticker, then the disorder. */
+function createStage(moves, rootState) {
+  const stickerCount = rootState.length - 1;
+  const maxScore = MAX_SCORE;
+
+  function scoreChildren(state, moveIndices, scores) {
+    let turnIndex = null;
+    let cutDisorder = 0;
+    for (let index = 0, count = moveIndices.length; index < count; index++) {
+      const move = moves[moveIndices[index]];
+      if (move.turnIndex !== turnIndex) {
+        turnIndex = move.turnIndex;
+        cutDisorder = move.measureCutBefore(state);
+      }
+      // A cut without disorder was hardly the latest to turn, so its moves are not worth measuring.
+      if (cutDisorder === 0) scores[index] = maxScore;
+      else scores[index] = state[stickerCount] - cutDisorder + move.measureCutAfter(state);
+    }
+  }
+
+  function applyMove(state, moveIndex) {
+    const { permutation, measureCutBefore, measureCutAfter } = moves[moveIndex];
+    const child = state.slice();
+    for (let index = 0; index < stickerCount; index++) child[index] = state[permutation[index]];
+    child[stickerCount] += measureCutAfter(state) - measureCutBefore(state);
+    return child;
+  }
+
+  return {
+    moves,
+    listRootStates: () => [rootState],
+    scoreState: (state) => state[stickerCount],
+    scoreChildren,
+    applyMove,
+    hashState: hashIntegers,
+  };
+}
 
 /**
- * Returns a shortest sequence of at most `MAX_SHORT_LENGTH` moves from `puzzle.moveGroups` after which
- * every face of `state` has one colour, or null if there is none. Every move of `puzzle` turns about a face.
+ * Returns moves from `puzzle.moveGroups` that solve the state, or null if the search finds none. It
+ * is skipped if the disorder exceeds `options.maxDisorderFraction` of the full disorder, so that a
+ * well-scrambled puzzle costs nothing. The other `options` are those of `findBeamPaths`.
  */
-export function findShortSolution(puzzle, { stickers }, job) {
-  const moves = puzzle.moveGroups.flatMap((names, groupIndex) =>
-    names.map((name) => ({ name, groupIndex, permutation: puzzle.getMovePermutation(name) })),
-  );
-  const faces = puzzle.geometry.faces.map(({ stickerIndices }) => stickerIndices);
-  const path = [];
+export function findShortSolution(puzzle, { stickers }, options, job) {
+  const { maxDisorderFraction, ...beamOptions } = options;
+  const { junctions, moves } = getModel(puzzle, job);
+  const colorBits = readColorBits(puzzle.geometry, stickers);
+  const disorder = createDisorderMeter(junctions)(colorBits);
+  if (disorder > maxDisorderFraction * getFullDisorder(junctions)) return null;
 
-  // Stickers are traced back one at a time, because nearly every path fails on the first few.
-  function getColorAfterPath(stickerIndex) {
-    let sourceIndex = stickerIndex;
-    for (let depth = path.length - 1; depth >= 0; depth--) {
-      sourceIndex = path[depth].permutation[sourceIndex];
-    }
-    return stickers[sourceIndex];
-  }
-
-  function isFaceSolved(stickerIndices) {
-    const color = getColorAfterPath(stickerIndices[0]);
-    for (let index = stickerIndices.length - 1; index > 0; index--) {
-      if (getColorAfterPath(stickerIndices[index]) !== color) return false;
-    }
-    return true;
-  }
-
-  function extendPath(remainingCount, previousGroupIndex) {
-    if (remainingCount === 0) return faces.every(isFaceSolved);
-    job.checkCancelled();
-    // The last move cannot change the colors of the face that it turns about.
-    if (remainingCount === 1 && !faces.some(isFaceSolved)) return false;
-    for (let index = 0; index < moves.length; index++) {
-      const move = moves[index];
-      if (move.groupIndex === previousGroupIndex) continue;
-      path.push(move);
-      if (extendPath(remainingCount - 1, move.groupIndex)) return true;
-      path.pop();
-    }
-    return false;
-  }
-
-  for (let length = 0; length <= MAX_SHORT_LENGTH; length++) {
-    if (extendPath(length, null)) return path.map(({ name }) => name);
-  }
-  return null;
+  const stage = createStage(moves, [...colorBits, disorder]);
+  const [path] = findBeamPaths(stage, [{ moves: [] }], beamOptions, job.createSubjob(0, 0));
+  return path ? path.moveIndices.map((moveIndex) => moves[moveIndex].name) : null;
 }

@@ -7,7 +7,7 @@ import {
   pinTableSets,
   storeTables,
 } from '../search/tableStore';
-import { solvePuzzle } from '../solvePuzzle';
+import { solvePuzzle, solvePuzzleWithoutTables } from '../solvePuzzle';
 import { getScrambleTableSets, listSolvers } from '../solverRegistry';
 import { allocateTables, countChunks, createLayout, readChunk, writeChunk } from './tableChunks';
 
@@ -18,6 +18,7 @@ let importedTables = null;
 
 const TASK_HANDLERS = {
   solve: ({ request }, options) => solvePuzzle(request, options),
+  solveWithoutTables: ({ request }, options) => solvePuzzleWithoutTables(request, options),
   scramble: ({ request }, options) => createScramble(request, options),
   describeSolvers: () => listSolvers().map(describeSolver),
 
@@ -81,6 +82,7 @@ function describeSolver(solver) {
   return {
     puzzleId: solver.puzzleId,
     method: solver.method,
+    canSolveWithoutTables: Boolean(solver.solveWithoutTables),
     tableSets: solver.tableSets.map(describeTableSet),
     optionalTableSets: (solver.optionalTableSets ?? []).map(describeTableSet),
     scrambleTableSets: getScrambleTableSets(solver).map(describeTableSet),

@@ -1,4 +1,4 @@
-const LONG_TASK_TYPES = ['buildTables', 'solve', 'scramble'];
+const LONG_TASK_TYPES = ['buildTables', 'solve', 'solveWithoutTables', 'scramble'];
 
 /** Resolves once every pending promise callback has run. */
 export function flushPromises() {

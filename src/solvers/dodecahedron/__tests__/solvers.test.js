@@ -92,7 +92,7 @@ describe.each([
     expect(solveState(rearrangeState(puzzle, solvedState, 5)).moves).toEqual([]);
   });
 
-  it.each([1, 2, 3])('undoes %i moves in no more than that', (moveCount) => {
+  it.each([1, 3, 8])('undoes %i moves in no more than that', (moveCount) => {
     const scramble = createRandomMoves(puzzle, moveCount, createRandom(moveCount));
     const state = rearrangeState(puzzle, puzzle.applyMoves(solvedState, scramble), moveCount);
 
