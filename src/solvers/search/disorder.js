@@ -6,7 +6,7 @@
  * only the junctions on its cut.
  */
 import { areVectorsEqual } from '../../puzzles/geometry/vector';
-import { memoize } from '../../puzzles/memoize';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 
 const JUNCTION_SIZE = 4;
 const MAX_COLOR_COUNT = 12;
@@ -51,7 +51,7 @@ export function readColorBits({ faces }, stickers) {
   return stickers.map((code) => 1 << faceCodes.indexOf(code));
 }
 
-const getCostsByColorMask = memoize(() => {
+const getCostsByColorMask = memoizeFunction(() => {
   const colorCounts = [0];
   for (let mask = 1; mask < 2 ** MAX_COLOR_COUNT; mask++) {
     colorCounts[mask] = colorCounts[mask >> 1] + (mask & 1);
