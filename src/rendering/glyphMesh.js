@@ -1,6 +1,12 @@
 import { BufferAttribute, InstancedBufferAttribute, InstancedBufferGeometry } from 'three';
 import { getMarkStrokes, getTextStrokes, GLYPH_STROKE_WIDTH } from './glyphs';
-import { createShaderMesh, packColor, replaceGeometry, writeAttribute } from './meshes';
+import {
+  createShaderMesh,
+  packColor,
+  replaceGeometry,
+  writeAttribute,
+  writeGroupIndices,
+} from './meshes';
 import { applyRotation, invertRotation } from './quaternions';
 import { GLYPH_VERTEX_SHADER } from './shaders';
 import { getGlyphColor, getLetteredColor } from './stickerColors';
@@ -109,15 +115,10 @@ export function createGlyphMesh(sharedUniforms, { palette, showLetters }) {
     },
 
     setMotions(motions) {
-      const attribute = mesh.geometry.attributes.groupIndex;
-      attribute.array.fill(0);
-      motions.forEach(({ pieceIndices }, motionIndex) => {
-        for (const pieceIndex of pieceIndices) {
-          const { firstSticker, endSticker } = meshData.pieces[pieceIndex];
-          attribute.array.fill(motionIndex + 1, firstSticker, endSticker);
-        }
+      writeGroupIndices(mesh.geometry.attributes.groupIndex, motions, (pieceIndex) => {
+        const { firstSticker, endSticker } = meshData.pieces[pieceIndex];
+        return [firstSticker, endSticker];
       });
-      attribute.needsUpdate = true;
     },
 
     setOrientation(orientation) {

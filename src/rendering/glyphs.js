@@ -7,7 +7,8 @@ const MIN_PATH_STROKE_WIDTH = 0.9;
 const MARK_RADIUS = 0.66;
 const MARK_SEGMENT_COUNT = 20;
 
-// Capitals and the digits of heights on a grid of 6 by 8, y down. Each two digits are a point; a comma starts a new stroke.
+// Capitals and the digits of heights on a grid of 6 by 8, y down. Each two digits are a point; a
+// comma starts a new stroke.
 const LETTER_STROKES = {
   1: '12 40 48',
   2: '01 10 50 61 63 07 08 68',

@@ -22,6 +22,21 @@ export function writeAttribute(attribute, values) {
   attribute.needsUpdate = true;
 }
 
+/**
+ * Gives the items of each motion's pieces that motion's group in `attribute`, and all others group
+ * 0. `getRange(pieceIndex)` returns the `[start, end]` of a piece's items.
+ */
+export function writeGroupIndices(attribute, motions, getRange) {
+  attribute.array.fill(0);
+  motions.forEach(({ pieceIndices }, motionIndex) => {
+    for (const pieceIndex of pieceIndices) {
+      const range = getRange(pieceIndex);
+      attribute.array.fill(motionIndex + 1, range[0], range[1]);
+    }
+  });
+  attribute.needsUpdate = true;
+}
+
 /** Returns the opaque RGBA bytes of `#rrggbb` as one 32-bit integer. */
 export function packColor(hex) {
   packedColorsByHex[hex] ??= new Uint32Array(Uint8Array.of(...parseHex(hex), 255).buffer)[0];

@@ -1,4 +1,5 @@
 import {
+  EPSILON,
   getDotProduct,
   getLength,
   normalizeVector,
@@ -10,7 +11,6 @@ import { applyRotation } from './quaternions';
 
 // A meshing piece whose direction has a lower cosine to the camera is hidden by the others.
 const MIN_MESHING_COSINE = -0.55;
-const EPSILON = 1e-6;
 
 /** Tests whether stickers that face the same way are coplanar, so that none covers another. */
 function hasFlatFaces(stickers) {

@@ -1,5 +1,11 @@
 import { BufferAttribute, BufferGeometry } from 'three';
-import { createShaderMesh, packColor, replaceGeometry, writeAttribute } from './meshes';
+import {
+  createShaderMesh,
+  packColor,
+  replaceGeometry,
+  writeAttribute,
+  writeGroupIndices,
+} from './meshes';
 import { PUZZLE_VERTEX_SHADER } from './shaders';
 
 function createEmptyGeometry(vertexCount, indexCount) {
@@ -47,15 +53,10 @@ export function createPuzzleMesh(uniforms) {
     },
 
     setMotions(motions) {
-      const attribute = mesh.geometry.attributes.groupIndex;
-      attribute.array.fill(0);
-      motions.forEach(({ pieceIndices }, motionIndex) => {
-        for (const pieceIndex of pieceIndices) {
-          const { firstVertex, endVertex } = meshData.pieces[pieceIndex];
-          attribute.array.fill(motionIndex + 1, firstVertex, endVertex);
-        }
+      writeGroupIndices(mesh.geometry.attributes.groupIndex, motions, (pieceIndex) => {
+        const { firstVertex, endVertex } = meshData.pieces[pieceIndex];
+        return [firstVertex, endVertex];
       });
-      attribute.needsUpdate = true;
     },
   };
 }
