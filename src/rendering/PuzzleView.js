@@ -25,15 +25,14 @@ function measureGroundY(puzzle) {
 
 /**
  * Draws the frame in `frameStore` from the orientation in `viewController`, centred in the
- * largest square that fits. `style` must give the view a size.
+ * largest square that fits. `viewProps` need an `accessibilityLabel`, and a `style` with a size.
  */
 export default function PuzzleView({
   puzzle,
   frameStore,
   viewController,
   rotatable = false,
-  accessibilityLabel,
-  style,
+  ...viewProps
 }) {
   const { isDark } = useTheme();
   const palette = usePalette(puzzle);
@@ -72,10 +71,9 @@ export default function PuzzleView({
       <View
         accessible
         accessibilityRole="image"
-        accessibilityLabel={accessibilityLabel}
         collapsable={false}
-        style={style}
         onLayout={handleLayout}
+        {...viewProps}
       >
         {size > 0 && (
           <>

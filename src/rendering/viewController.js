@@ -58,15 +58,18 @@ export function createViewController(puzzle) {
     });
   }
 
+  function setOrientation(orientation) {
+    baseOrientation = orientation;
+    jumpTo(orientation);
+  }
+
   return {
     getOrientation,
+    setOrientation,
     subscribe: store.subscribe,
 
     /** Follows a drag of `dx` and `dy` points. */
-    rotateBy(dx, dy) {
-      baseOrientation = getDraggedOrientation(getOrientation(), dx, dy);
-      jumpTo(baseOrientation);
-    },
+    rotateBy: (dx, dy) => setOrientation(getDraggedOrientation(getOrientation(), dx, dy)),
 
     reset() {
       baseOrientation = defaultOrientation;

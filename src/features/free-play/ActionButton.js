@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { RADII, SPACING } from '../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, RADII, SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 /** An icon over its label, sharing a row equally with its siblings. */
@@ -15,7 +15,13 @@ export default function ActionButton({ icon, label, ...props }) {
       {...props}
     >
       <Icon name={icon} />
-      <AppText adjustsFontSizeToFit variant="caption" numberOfLines={1} style={styles.label}>
+      <AppText
+        adjustsFontSizeToFit
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -27,6 +33,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.smallGap,
     borderWidth: 1,
     borderRadius: RADII.card,

@@ -9,7 +9,6 @@ import SegmentedControl from '../../components/SegmentedControl';
 import { openSolution } from '../../components/solving/openSolution';
 import TopBar from '../../components/TopBar';
 import { getPuzzle } from '../../puzzles/catalog';
-import { useViewController } from '../../rendering/viewController';
 import { listFreePlayPuzzles } from '../../store/documents/freePlay';
 import { useAppStore } from '../../store/useAppStore';
 import { SPACING } from '../../theme/tokens';
@@ -20,6 +19,7 @@ import GameStatus from './GameStatus';
 import HintDialog from './HintDialog';
 import ResultDialog from './ResultDialog';
 import { useGame } from './useGame';
+import { useSavedView } from './useSavedView';
 import { useScrambleRequest } from './useScrambleRequest';
 
 const DEFAULT_PUZZLE_ID = '333';
@@ -36,7 +36,7 @@ export default function FreePlayScreen({ navigation }) {
   const dismissHint = useAppStore((store) => store.dismissFreePlayHint);
   const game = useGame(puzzle);
   const { state, resultEntry } = useStore(game.statusStore);
-  const viewController = useViewController(puzzle);
+  const viewController = useSavedView(puzzle);
   const scrambleRequest = useScrambleRequest(puzzle.id);
   const [isHintOpen, setIsHintOpen] = useState(!hasSeenHint);
   const [confirmation, setConfirmation] = useState(null);

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Notice from '../../components/Notice';
 import RunningDigits from '../../components/timing/RunningDigits';
 import TimeDigits from '../../components/timing/TimeDigits';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useSafeHeight } from '../../components/useSafeHeight';
 import { formatCount } from '../../puzzles/text';
 import { formatTime } from '../../times/results';
@@ -27,6 +28,9 @@ export default function GameStatus({ game, cube, isSolved, scrambleRequest }) {
   const bestMs = useBestTime(game.puzzle.id);
   const bestText = bestMs === null ? '' : ` · best ${formatTime(bestMs)}`;
   const counterStyle = { fontSize: digitSize * 0.75, lineHeight: Math.round(digitSize * 1.15) };
+  const description = describeCube(cube, isSolved);
+  const turnText = formatCount(cube.moves.length, 'turn');
+  useAnnouncement(cube.race ? description : `${turnText}. ${description}`);
 
   return (
     <View style={[styles.status, { minHeight }]}>
@@ -54,16 +58,23 @@ export default function GameStatus({ game, cube, isSolved, scrambleRequest }) {
           {cube.race?.elapsedMs === null && <TimeDigits text={formatTime(0)} size={digitSize} />}
           {!cube.race && (
             <AppText
+              aria-live="polite"
               variant="statistic"
               align="center"
               allowFontScaling={false}
               style={counterStyle}
             >
-              {formatCount(cube.moves.length, 'turn')}
+              {turnText}
             </AppText>
           )}
-          <AppText adjustsFontSizeToFit variant="secondary" align="center" numberOfLines={1}>
-            {describeCube(cube, isSolved) + (cube.race ? bestText : '')}
+          <AppText
+            adjustsFontSizeToFit
+            aria-live="polite"
+            variant="secondary"
+            align="center"
+            numberOfLines={1}
+          >
+            {description + (cube.race ? bestText : '')}
           </AppText>
         </>
       )}

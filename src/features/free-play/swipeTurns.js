@@ -29,14 +29,24 @@ function formatLayer(axisCode, layerIndex) {
   return layerIndex === 0 ? axisCode : `${layerIndex + 1}${axisCode}`;
 }
 
-/** Returns the move that turns the layer containing `position` clockwise about `axis`. */
-function getClockwiseMove(geometry, axis, position) {
+/** Returns the move that turns the layer at `layerIndex` clockwise about `axis`. */
+function getClockwiseMove(geometry, axis, layerIndex) {
   const oppositeAxis = findAxis(geometry, scaleVector(axis.direction, -1));
-  const layerIndex = getLayerIndex(axis, position);
-  const oppositeLayerIndex = getLayerIndex(oppositeAxis, position);
+  const oppositeLayerIndex = axis.cuts.length - layerIndex;
   if (layerIndex === oppositeLayerIndex) return SLICE_MOVES[axis.code];
   if (layerIndex < oppositeLayerIndex) return formatLayer(axis.code, layerIndex);
   return `${formatLayer(oppositeAxis.code, oppositeLayerIndex)}'`;
+}
+
+/** Returns every move that a swipe can make, each followed by its inverse, outer layers first. */
+export function listLayerMoves({ geometry, invertMoves }) {
+  const layerCount = geometry.axes[0].cuts.length + 1;
+  return Array.from({ length: layerCount }, (_, layerIndex) =>
+    geometry.axes.map((axis) => getClockwiseMove(geometry, axis, layerIndex)),
+  )
+    .flat()
+    .filter((move) => !move.endsWith("'"))
+    .flatMap((move) => [move, ...invertMoves([move])]);
 }
 
 /**
@@ -54,7 +64,7 @@ export function listSwipeTurns(geometry, projection, stickerIndex) {
     const [x, y] = projection.projectPoint(addVectors(center, scaleVector(tangent, TANGENT_STEP)));
     const length = Math.hypot(x - startX, y - startY);
     return {
-      move: getClockwiseMove(geometry, axis, center),
+      move: getClockwiseMove(geometry, axis, getLayerIndex(axis, center)),
       direction: [(x - startX) / length, (y - startY) / length],
     };
   });

@@ -6,6 +6,7 @@ import { parseMap } from '../storedFormat';
 const LAYER_MOVE_PATTERN = /^(?:[URFDLB]w?|2[URFDLB]|[xyz])['2]?$/;
 const SLICE_MOVE_PATTERN = /^[MES]['2]?$/;
 const PUZZLE_IDS_WITH_SLICES = ['333', '555'];
+const UNIT_LENGTH_TOLERANCE = 1e-3;
 
 export const UNSCRAMBLED_CUBE = { scramble: [], moves: [], race: null };
 
@@ -39,10 +40,21 @@ function isValidCube(cube, puzzleId) {
   );
 }
 
+function isValidOrientation(orientation, puzzleId) {
+  return (
+    isFreePlayPuzzleId(puzzleId) &&
+    Array.isArray(orientation) &&
+    orientation.length === 4 &&
+    orientation.every(Number.isFinite) &&
+    Math.abs(Math.hypot(...orientation) - 1) < UNIT_LENGTH_TOLERANCE
+  );
+}
+
 /**
- * `{ lastPuzzleId, hasSeenHint, cubes: { [puzzleId]: { scramble, moves, race } } }`. A cube's state
- * is the solved state after `scramble` and then `moves`. `race` is null or `{ elapsedMs }`, in which
- * `elapsedMs` is null until the first turn.
+ * `{ lastPuzzleId, hasSeenHint, cubes, orientations }`, the last two by puzzle id. A cube is
+ * `{ scramble, moves, race }`, and its state is the solved state after `scramble` and then `moves`.
+ * `race` is null or `{ elapsedMs }`, in which `elapsedMs` is null until the first turn. An
+ * orientation is the unit quaternion of the cube's view.
  */
 export const freePlayDocument = {
   key: 'freePlay',
@@ -52,6 +64,7 @@ export const freePlayDocument = {
     lastPuzzleId: isFreePlayPuzzleId(data?.lastPuzzleId) ? data.lastPuzzleId : null,
     hasSeenHint: data?.hasSeenHint === true,
     cubes: parseMap(data?.cubes, isValidCube, reportInvalid),
+    orientations: parseMap(data?.orientations, isValidOrientation, reportInvalid),
   }),
 
   /** Adds the sizes that `current` lacks, without their races, which could be recorded twice. */
@@ -70,5 +83,11 @@ export const freePlayDocument = {
 
     saveFreePlayCube: (puzzleId, cube) =>
       updateValue((value) => ({ ...value, cubes: { ...value.cubes, [puzzleId]: cube } })),
+
+    saveFreePlayOrientation: (puzzleId, orientation) =>
+      updateValue((value) => ({
+        ...value,
+        orientations: { ...value.orientations, [puzzleId]: orientation },
+      })),
   }),
 };

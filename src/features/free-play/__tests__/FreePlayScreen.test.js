@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
@@ -7,6 +7,7 @@ import { pressElement } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { getPuzzle } from '../../../puzzles/catalog';
+import PuzzleView from '../../../rendering/PuzzleView';
 import { createDocuments, getRightLayerPoint, VIEW_SIZE } from './support/games';
 
 const RUNNING_RACE = { scramble: ["R'"], moves: ['U', "U'"], race: { elapsedMs: 30000 } };
@@ -68,6 +69,47 @@ it('does not count a swipe that the system cancels', async () => {
   await swipeRightLayer(State.CANCELLED);
 
   expect(screen.getByText('0 turns')).toBeOnTheScreen();
+});
+
+describe('with a screen reader', () => {
+  async function performAction(label) {
+    const cube = screen.getByLabelText('3×3 cube');
+    const { name } = cube.props.accessibilityActions.find((action) => action.label === label);
+    await act(async () =>
+      fireEvent(cube, 'accessibilityAction', { nativeEvent: { actionName: name } }),
+    );
+  }
+
+  it('turns a layer', async () => {
+    const { readCube } = await renderFreePlay(createDocuments());
+
+    await performAction('Turn the right layer downwards');
+
+    expect(readCube().moves).toEqual(["R'"]);
+  });
+
+  it('reads a face row by row', async () => {
+    await renderFreePlay(createDocuments({ moves: ['U'] }));
+
+    await performAction('Read the front face');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Row 1: red, red, red. Row 2: green, green, green. Row 3: green, green, green.',
+    );
+  });
+});
+
+it('shows the cube the way up that it was left', async () => {
+  const getOrientation = () =>
+    screen.UNSAFE_getByType(PuzzleView).props.viewController.getOrientation();
+  await renderFreePlay(createDocuments());
+  screen.UNSAFE_getByType(PuzzleView).props.viewController.rotateBy(40, 150);
+  const expectedOrientation = getOrientation();
+
+  await pressFirstButton('Back');
+  await pressElement(screen.getByText('Free play'));
+
+  expect(getOrientation()).toEqual(expectedOrientation);
 });
 
 it('keeps the cube of each size', async () => {
@@ -153,6 +195,18 @@ describe('during a race', () => {
     await swipeRightLayer();
 
     expect(screen.getByText(/^New best by/)).toBeOnTheScreen();
+  });
+
+  it('saves the turns and the time when the user goes back', async () => {
+    const { readCube } = await renderFreePlay(createDocuments(RUNNING_RACE));
+
+    await pressFirstButton('Back');
+
+    expect(readCube()).toMatchObject({
+      scramble: RUNNING_RACE.scramble,
+      moves: RUNNING_RACE.moves,
+    });
+    expect(readCube().race.elapsedMs).toBeGreaterThan(30000);
   });
 
   it('saves the time when the app leaves the foreground', async () => {

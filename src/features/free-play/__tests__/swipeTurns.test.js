@@ -2,7 +2,7 @@ import { getPuzzle } from '../../../puzzles/catalog';
 import { addVectors, rotateVector, scaleVector } from '../../../puzzles/geometry/vector';
 import { createRandom } from '../../../puzzles/random';
 import { listVisibleFaces, pickSticker } from '../pickSticker';
-import { chooseTurn, listSwipeTurns } from '../swipeTurns';
+import { chooseTurn, listLayerMoves, listSwipeTurns } from '../swipeTurns';
 import { createTestProjection } from './support/games';
 
 const VIEW_COUNT = 24;
@@ -87,6 +87,12 @@ describe.each(['222', '333', '444', '555'])('%s', (puzzleId) => {
     });
 
     expect(failures).toEqual([]);
+  });
+
+  it('lists each move that a swipe can make once', () => {
+    const swipedMoves = new Set(swipes.map(({ move }) => move));
+
+    expect(listLayerMoves(puzzle).sort()).toEqual([...swipedMoves].sort());
   });
 
   it('turns one layer at a time', () => {

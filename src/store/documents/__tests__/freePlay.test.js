@@ -29,6 +29,20 @@ describe('parse', () => {
     expect(parse({ cubes }, reportInvalid).cubes).toEqual({});
     expect(reportInvalid).toHaveBeenCalled();
   });
+
+  it('opens a document that has no orientations', () => {
+    const data = { lastPuzzleId: '444', hasSeenHint: true, cubes: { 444: createCube() } };
+    const reportInvalid = jest.fn();
+
+    expect(parse(data, reportInvalid)).toEqual({ ...data, orientations: {} });
+    expect(reportInvalid).not.toHaveBeenCalled();
+  });
+
+  it('discards an orientation that is not a unit quaternion', () => {
+    const orientations = { 222: [0, 0, 0, 0], 333: [0, 1, 0, 0] };
+
+    expect(parse({ orientations }, () => {}).orientations).toEqual({ 333: [0, 1, 0, 0] });
+  });
 });
 
 describe('merge', () => {
