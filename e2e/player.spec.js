@@ -4,6 +4,7 @@ import { enterStickers } from './support/entry';
 import { expect, test } from './support/fixtures';
 import { playToSolved, readMoves, waitForPlayer } from './support/player';
 import { continueSolution, createSolution } from './support/playerSolutions';
+import { getSolvedCard, openMethodChoice } from './support/solving';
 
 const NOTATION = "R U2 B' D L2 F R' D2 B U' L F2 D' R2 U B2 L' F' U R2";
 const LONGER_SCRAMBLE = `${NOTATION} D F' L U2 B R' F D' L2 U`;
@@ -95,6 +96,20 @@ test('the position survives a restart', async ({ page }) => {
   await tapButton(page, /^Continue/);
 
   await expect(page.getByText('6 / 20')).toBeVisible();
+});
+
+test('solving the same entry again offers the position that was left', async ({ page }) => {
+  await openMethodChoice(page);
+  await getSolvedCard(page).tap();
+  await tapButton(page, /^Step 6:/);
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+
+  await tapButton(page, 'Solve');
+  await tapButton(page, /^Fastest/);
+  await tapButton(page, 'Continue from move 6');
+
+  await expect(page.getByText(/^6 \/ \d+$/)).toBeVisible();
 });
 
 test('"My cube looks different" opens entry with the expected state', async ({ page }) => {

@@ -1,9 +1,11 @@
 import { getPuzzle } from '../../src/puzzles/catalog';
 import { captureAtRest } from '../support/animation';
-import { tapButton } from '../support/app';
+import { openApp, openTile, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
 import { playToSolved } from '../support/player';
 import { continueSolution, createSolution } from '../support/playerSolutions';
+import { openMethodChoice } from '../support/solving';
+import { createHistoryDocuments } from '../support/timer';
 
 const NOTATION = "R U2 B' D L2 F R' D2 B U' L F2 D' R2 U B2 L' F' U R2";
 
@@ -61,6 +63,25 @@ test('speed dialog of a short screen', async ({ page, captureScreen }) => {
   await tapButton(page, 'OK');
   await tapButton(page, /Speed$/);
   await captureScreen('player-speed');
+});
+
+test('player of a solved puzzle', async ({ page, captureScreen }) => {
+  const history = createHistoryDocuments([{ puzzleId: 'ivy', scramble: "R R'" }]);
+  await openApp(page, { documents: { ...history, timer: { puzzleId: 'ivy' } } });
+  await openTile(page, 'Stats');
+  await tapButton(page, '10.00, best');
+  await tapButton(page, 'Show a solution');
+  await page.getByText('There is nothing to turn.').waitFor();
+  await captureAtRest({ page, captureScreen }, 'player-empty');
+});
+
+test('player reopened part-way', async ({ page, captureScreen }) => {
+  const solution = createSolution(NOTATION);
+  const documents = { playback: { solution, moveIndex: 6 } };
+  await openMethodChoice(page, { state: solution.state, documents });
+  await tapButton(page, /^Fastest/);
+  await page.getByRole('heading', { name: 'Carry on solving?' }).waitFor();
+  await captureScreen('player-resume');
 });
 
 test('player with stages', async ({ page, captureScreen }) => {

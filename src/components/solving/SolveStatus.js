@@ -5,6 +5,7 @@ import AppText from '../AppText';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import ProgressBar from '../ProgressBar';
+import { useAnnouncement } from '../useAnnouncement';
 
 const CONTENT_BY_STATUS = {
   solving: {
@@ -32,6 +33,7 @@ export default function SolveStatus({ solving, picture, compact }) {
   const { colors } = useTheme();
   const { status, progress, cancel, retry } = solving;
   const content = CONTENT_BY_STATUS[status];
+  useAnnouncement(content?.title ?? null);
   if (!content) return null;
 
   const isSolving = status === 'solving';

@@ -6,7 +6,10 @@ import { RADII, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
 
-/** Shows how to hold the puzzle in `state`, as a sentence and, unless `narrow`, a picture. */
+/**
+ * Shows how to hold the puzzle in `state`, as a sentence and, unless `narrow`, a picture.
+ * `onConfirm` adds an OK button.
+ */
 export default function HoldHint({ puzzle, state, narrow, style, onLayout, onConfirm }) {
   const { colors } = useTheme();
   const palette = usePalette(puzzle);
@@ -22,7 +25,9 @@ export default function HoldHint({ puzzle, state, narrow, style, onLayout, onCon
         </AppText>
         <AppText variant="caption">{puzzle.describeHold(state, palette)}</AppText>
       </View>
-      <Button compact label="OK" variant={narrow ? 'primary' : 'text'} onPress={onConfirm} />
+      {onConfirm && (
+        <Button compact label="OK" variant={narrow ? 'primary' : 'text'} onPress={onConfirm} />
+      )}
     </View>
   );
 }

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import { closeSolution } from '../../components/solving/closeSolution';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { RADII, SPACING } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
 import HoldHint from './HoldHint';
-import { CARD_PADDING, computeInstructionLayout, getNotationFontSize } from './instructionLayout';
-import { describeEnd, listMoveLabels } from './playerText';
+import { CARD_PADDING, getNotationFontSize } from './instructionLayout';
+import { describeEnd } from './playerText';
+import { useInstructions } from './useInstructions';
 
 /**
  * The current move in notation and in words, or the result after the last move. `showsHold`
@@ -20,17 +20,13 @@ import { describeEnd, listMoveLabels } from './playerText';
 export default function InstructionCard({ playback, endLabel, isExample, showsHold }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
   const { timeline, moveIndex, isPlaying } = playback;
   const { puzzle, moves, states } = timeline;
-  const palette = usePalette(puzzle);
-  const sentences = useMemo(
-    () => moves.map((move, index) => puzzle.describeMove(move, { state: states[index], palette })),
-    [puzzle, moves, states, palette],
-  );
-  const labels = useMemo(() => listMoveLabels(timeline, palette), [timeline, palette]);
-  const layout = computeInstructionLayout({ moves, sentences, labels, windowWidth, fontScale });
+  const { sentences, labels, layout } = useInstructions(timeline);
   const cardStyle = [styles.card, { minHeight: layout.minHeight }];
+  const end = moveIndex === moves.length ? describeEnd(timeline, endLabel) : null;
+  const spokenTexts = end ? [end.title, end.message] : [labels[moveIndex], sentences[moveIndex]];
+  useAnnouncement(isPlaying || showsHold ? null : spokenTexts.join('. '));
 
   if (showsHold) {
     return (
@@ -44,17 +40,16 @@ export default function InstructionCard({ playback, endLabel, isExample, showsHo
     );
   }
 
-  if (moveIndex === moves.length) {
-    const { title, message } = describeEnd(timeline, endLabel);
+  if (end) {
     return (
       <Card style={[cardStyle, { backgroundColor: colors.successContainer }]}>
         <Icon name="check-circle" size={40} color="success" />
         <View collapsable={false} aria-live="polite" style={styles.texts}>
           <AppText role="heading" variant="title" color="success">
-            {title}
+            {end.title}
           </AppText>
           <AppText variant="secondary" color="text">
-            {message}
+            {end.message}
           </AppText>
         </View>
         <Button

@@ -18,11 +18,27 @@ function isValidPlayback(playback) {
   return Number.isInteger(moveIndex) && moveIndex >= 0 && moveIndex < solution.moves.length;
 }
 
-/** A solution from Free play or Stats must not replace one that the user has started to follow. */
-function canReplacePlayback(playback, solution) {
-  const isStarted = playback !== null && playback.moveIndex > 0;
-  const isEntered = ['typed', 'scan'].includes(solution.state.source);
-  return !isStarted || isEntered || playback.solution.id === solution.id;
+function isStarted(playback) {
+  return playback !== null && playback.moveIndex > 0;
+}
+
+function serializeState({ puzzleId, stickers, dials, sq1Order }) {
+  return JSON.stringify([puzzleId, stickers, dials, sq1Order]);
+}
+
+/** Returns true if `playback` is past its first move and solves `state`, whatever its source. */
+export function isStartedFrom(playback, state) {
+  return isStarted(playback) && serializeState(playback.solution.state) === serializeState(state);
+}
+
+/**
+ * A solution that the user has started to follow is not replaced by one from Free play or Stats,
+ * nor by merely opening another solution of the same state.
+ */
+function canReplacePlayback(playback, solution, moveIndex) {
+  if (!isStarted(playback) || playback.solution.id === solution.id) return true;
+  if (isStartedFrom(playback, solution.state)) return moveIndex > 0;
+  return ['typed', 'scan'].includes(solution.state.source);
 }
 
 /** `{ solution, moveIndex }` of the unfinished solution, or null. */
@@ -41,7 +57,7 @@ export const playbackDocument = {
   createActions: (updateValue) => ({
     savePlayback: (solution, moveIndex) =>
       updateValue((playback) =>
-        canReplacePlayback(playback, solution) ? { solution, moveIndex } : playback,
+        canReplacePlayback(playback, solution, moveIndex) ? { solution, moveIndex } : playback,
       ),
     clearPlayback: (solutionId) =>
       updateValue((playback) => (playback?.solution.id === solutionId ? null : playback)),

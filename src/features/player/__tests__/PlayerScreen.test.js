@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
@@ -84,6 +85,59 @@ describe('solving', () => {
 
     expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
   });
+});
+
+describe('for a solution that was left part-way', () => {
+  const playback = { solution: { ...createSolution(), id: 'started' }, moveIndex: 2 };
+
+  function reopenPlayer(method = 'fastest') {
+    const state = { ...createSolution().state, source: 'typed' };
+    return renderPlayer(
+      { solution: { ...createSolution(), state, method } },
+      { documents: { playback } },
+    );
+  }
+
+  it('continues from the saved move on request', async () => {
+    await reopenPlayer();
+    await pressButton('Continue from move 3');
+
+    expect(screen.getByLabelText("Step 3: F'")).toBeSelected();
+  });
+
+  it('starts from the beginning on request', async () => {
+    await reopenPlayer();
+    await pressButton('Start from the beginning');
+
+    expect(screen.getByLabelText('Step 1: R')).toBeSelected();
+  });
+
+  it('keeps the saved move while another method is only looked at', async () => {
+    const { storage } = await reopenPlayer('beginner');
+
+    expect(screen.getByLabelText('Step 1: R')).toBeSelected();
+    expect(readStoredData(storage, 'playback')).toEqual(playback);
+  });
+});
+
+it('announces a changed instruction on iOS, which has no live regions', async () => {
+  await renderPlayer();
+  const { mock } = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  await pressButton('Step 2: U2');
+
+  const expectedTexts = Platform.OS === 'ios' ? [`Move 2 of 3. ${puzzle.describeMove('U2')}`] : [];
+  expect(mock.calls.map(([text]) => text)).toEqual(expectedTexts);
+});
+
+it('shows the hold without an OK button when the cube looks different', async () => {
+  await renderPlayer();
+  await pressButton('OK');
+
+  await pressButton('My cube looks different');
+
+  expect(screen.getByText('Hold it like this')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('OK')).toBeNull();
 });
 
 describe('the move list', () => {
