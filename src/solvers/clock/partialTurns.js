@@ -1,4 +1,7 @@
 import { HOUR_COUNT, PINS } from '../../puzzles/clock/dials';
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
+import { getResidue } from '../../puzzles/modular';
+import { createRange } from '../search/coordinates';
 import { packCorners } from './corners';
 
 // A partial turn raises one pin or two adjacent pins, and leaves some edge dials in place. The five
@@ -7,32 +10,63 @@ import { packCorners } from './corners';
 
 const { UL, UR, DL, DR } = PINS;
 const PARTIAL_PIN_SETS = [UL, UR, DL, DR, UL | UR, UL | DL, UR | DR, DL | DR];
-const SINGLE_PIN_COUNT = 4;
-const SOLUTION_COUNT = HOUR_COUNT ** SINGLE_PIN_COUNT;
-const SOLUTIONS_PER_POLL = 2048;
 
 /**
- * Returns the function from an index below 12⁴ to `{ amounts, corners, fullHours }`: the hours of
- * each partial turn, their corner vector, and the total left for the full turns. `targets` holds
- * the hours by which each of a side's nine dials must advance; its corners are ignored.
+ * An edge dial falls behind the center only in the turns that raise neither pin beside it: those of
+ * the two opposite pins, alone or together. Returns the hours of the joint turn, by the sum of the
+ * hours of the single ones.
  */
-function createPartialSolver(targets) {
-  const [, top, , left, center, right, , bottom] = targets;
-  const modulus = HOUR_COUNT;
-  // Keeps every difference below positive.
-  const base = center + 8 * modulus;
-  const pack = packCorners;
+function listPairHours(centerTarget, edgeTarget) {
+  return createRange(2 * HOUR_COUNT).map((singleHours) =>
+    getResidue(centerTarget - edgeTarget - singleHours, HOUR_COUNT),
+  );
+}
 
-  return (index) => {
-    const ul = index % modulus;
-    const ur = ((index / modulus) | 0) % modulus;
-    const dl = ((index / modulus ** 2) | 0) % modulus;
-    const dr = (index / modulus ** 3) | 0;
-    // An edge dial falls behind the center by the turns that raise neither pin beside it.
-    const u = (base - bottom - ul - ur) % modulus;
-    const l = (base - right - ul - dl) % modulus;
-    const r = (base - left - ur - dr) % modulus;
-    const d = (base - top - dl - dr) % modulus;
+/** Returns all hours of the four single pins, four bits each, in lists by their partial turn count. */
+function groupSingleHours({ u, l, r, d }) {
+  const hourCount = HOUR_COUNT;
+  const listsByCount = Array.from({ length: PARTIAL_PIN_SETS.length + 1 }, () => []);
+  for (let ul = 0; ul < hourCount; ul++) {
+    for (let ur = 0; ur < hourCount; ur++) {
+      for (let dl = 0; dl < hourCount; dl++) {
+        const count = (ul > 0) + (ur > 0) + (dl > 0) + (u[ul + ur] > 0) + (l[ul + dl] > 0);
+        const highBits = (ul << 12) | (ur << 8) | (dl << 4);
+        for (let dr = 0; dr < hourCount; dr++) {
+          listsByCount[count + (dr > 0) + (r[ur + dr] > 0) + (d[dl + dr] > 0)].push(highBits | dr);
+        }
+      }
+    }
+  }
+  return listsByCount;
+}
+
+/**
+ * Returns `getSolutions(turnCount)`, which lists the solutions with that many partial turns as
+ * `{ amounts, corners, fullHours }`: the hours of each partial turn, their corner vector, and the
+ * total left for the full turns. `targets` holds the hours by which each of a side's nine dials must
+ * advance; its corners are ignored.
+ */
+export function createPartialSolver(targets) {
+  const [, top, , left, center, right, , bottom] = targets;
+  const pairHours = {
+    u: listPairHours(center, bottom),
+    l: listPairHours(center, right),
+    r: listPairHours(center, left),
+    d: listPairHours(center, top),
+  };
+  const [modulus, pack] = [HOUR_COUNT, packCorners];
+  // Keeps `fullHours` positive.
+  const base = center + PARTIAL_PIN_SETS.length * modulus;
+
+  function createSolution(singleHours) {
+    const ul = singleHours >> 12;
+    const ur = (singleHours >> 8) & 15;
+    const dl = (singleHours >> 4) & 15;
+    const dr = singleHours & 15;
+    const u = pairHours.u[ul + ur];
+    const l = pairHours.l[ul + dl];
+    const r = pairHours.r[ur + dr];
+    const d = pairHours.d[dl + dr];
     return {
       amounts: [ul, ur, dl, dr, u, l, r, d],
       corners: pack([
@@ -43,19 +77,11 @@ function createPartialSolver(targets) {
       ]),
       fullHours: (base - ul - ur - dl - dr - u - l - r - d) % modulus,
     };
-  };
-}
-
-/** Returns every solution for `targets`, in lists indexed by their number of partial turns. */
-export function listPartialSolutions(targets, job) {
-  const getSolution = createPartialSolver(targets);
-  const solutionsByCount = Array.from({ length: PARTIAL_PIN_SETS.length + 1 }, () => []);
-  for (let index = 0; index < SOLUTION_COUNT; index++) {
-    if (index % SOLUTIONS_PER_POLL === 0) job.checkCancelled();
-    const solution = getSolution(index);
-    solutionsByCount[solution.amounts.filter(Boolean).length].push(solution);
   }
-  return solutionsByCount;
+
+  // Most solutions have seven or eight turns, and a search rarely needs those.
+  const singleHoursByCount = groupSingleHours(pairHours);
+  return memoizeFunction((turnCount) => singleHoursByCount[turnCount]?.map(createSolution) ?? []);
 }
 
 export function listPartialTurns({ amounts }) {

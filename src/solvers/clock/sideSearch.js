@@ -1,6 +1,6 @@
 import { CORNER_RANGE, createSubtraction } from './corners';
 import { findFullTurns, listFullTurnCorners } from './fullTurnTables';
-import { listPartialSolutions, listPartialTurns } from './partialTurns';
+import { createPartialSolver, listPartialTurns } from './partialTurns';
 
 const UNREACHED_COUNT = 255;
 const SOLUTIONS_PER_POLL = 16;
@@ -12,7 +12,7 @@ const SOLUTIONS_PER_POLL = 16;
  */
 export function createSideSearch(targets, cornerTargets, tables, job) {
   const subtractCorners = createSubtraction(tables.pairDifferences);
-  const partialSolutionsByCount = listPartialSolutions(targets, job);
+  const getPartialSolutions = createPartialSolver(targets);
   const turnCounts = new Uint8Array(CORNER_RANGE).fill(UNREACHED_COUNT);
   const partialSolutions = new Array(CORNER_RANGE).fill(null);
   const remainders = [];
@@ -32,12 +32,12 @@ export function createSideSearch(targets, cornerTargets, tables, job) {
   }
 
   function searchNextLength() {
-    partialSolutionsByCount.slice(0, nextLength + 1).forEach((solutions, partialTurnCount) => {
-      solutions.forEach((solution, index) => {
+    for (let partialTurnCount = 0; partialTurnCount <= nextLength; partialTurnCount++) {
+      getPartialSolutions(partialTurnCount).forEach((solution, index) => {
         if (index % SOLUTIONS_PER_POLL === 0) job.checkCancelled();
         addRemainders(solution, nextLength - partialTurnCount);
       });
-    });
+    }
     nextLength++;
   }
 
