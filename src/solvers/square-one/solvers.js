@@ -4,6 +4,7 @@
  */
 import { getPuzzle } from '../../puzzles/catalog';
 import { isSquare, parseOrder } from '../../puzzles/square-one/layers';
+import { SLICE_MOVE } from '../../puzzles/square-one/notation';
 import { joinStages } from '../solutionStages';
 import { createRandomLayers } from './randomLayers';
 import { solveLayers } from './solveLayers';
@@ -12,6 +13,8 @@ import { SQUARE_ONE_TABLE_SET } from './tables';
 // A budget in nodes, unlike one in time, gives the same solution on every device.
 const SOLVE_NODE_BUDGET = 10000;
 const SCRAMBLE_NODE_BUDGET = 5000;
+/** WCA Regulation 4b3d asks for 11 moves, and six slices have five turns between them. */
+const MIN_SCRAMBLE_SLICE_COUNT = 6;
 
 /** Returns the number of moves after which both layers stay square. */
 function countShapeMoves(startState, moves) {
@@ -24,6 +27,13 @@ function countShapeMoves(startState, moves) {
     state = puzzle.applyMoves(state, [move]);
   });
   return shapeMoveCount;
+}
+
+function createScramble(random, job) {
+  const moves = solveLayers(createRandomLayers(random), SCRAMBLE_NODE_BUDGET, job);
+  const sliceCount = moves.filter((move) => move === SLICE_MOVE).length;
+  if (sliceCount < MIN_SCRAMBLE_SLICE_COUNT) return createScramble(random, job);
+  return getPuzzle('sq1').invertMoves(moves);
 }
 
 export const squareOneSolver = {
@@ -40,10 +50,7 @@ export const squareOneSolver = {
     ]);
   },
 
-  createScramble: (random, job) =>
-    getPuzzle('sq1').invertMoves(
-      solveLayers(createRandomLayers(random), SCRAMBLE_NODE_BUDGET, job),
-    ),
+  createScramble,
 };
 
 export const solvers = [squareOneSolver];

@@ -5,6 +5,7 @@ import {
   formatOrder,
   isSquare,
   parseOrder,
+  PIECES,
   SOLVED_ORDER,
 } from '../../../puzzles/square-one/layers';
 import { createScramble } from '../../createScramble';
@@ -13,6 +14,7 @@ import { CancellationError, createJob } from '../../search/job';
 import { solvePuzzle } from '../../solvePuzzle';
 import { createRandomLayers } from '../randomLayers';
 import { buildShapeTables } from '../shapeTables';
+import { squareOneSolver } from '../solvers';
 
 // `applyMoves` throws if a slice cuts a corner, so every replay below also checks for that.
 const puzzle = getPuzzle('sq1');
@@ -98,6 +100,17 @@ it.each([1, 2, 3])('scrambles to the random state of seed %i', (seed) => {
   const scramble = createScramble({ puzzleId: 'sq1', seed });
 
   expect(createStateAfter(puzzle, scramble.join(' '))).toEqual(createRandomState(seed));
+});
+
+it('draws another state when the first is nearly solved', () => {
+  // These values shuffle no piece and flip the middle layer, which three slices undo.
+  const firstValues = PIECES.map(() => 0.999);
+  const laterRandom = createRandom(1);
+  const random = () => firstValues.pop() ?? laterRandom();
+
+  const scramble = squareOneSolver.createScramble(random, createJob());
+
+  expect(createStateAfter(puzzle, scramble.join(' '))).toEqual(createRandomState(1));
 });
 
 it('reaches the published 3,678 shapes, in both parities, within 7 slices', () => {
