@@ -9,7 +9,7 @@ function findCornerProblems(dials) {
   return CORNERS.filter(
     ({ dialIndex, backDialIndex }) => (dials[dialIndex] + dials[backDialIndex]) % HOUR_COUNT !== 0,
   ).map(({ dialIndex, backDialIndex }) => ({
-    code: 'corner-mismatch',
+    code: 'cornerMismatch',
     message:
       `The ${DIAL_NAMES[dialIndex]} dial shares a wheel with the one behind it, so the two ` +
       'must mirror each other. Set either of them again.',
@@ -20,7 +20,7 @@ function findCornerProblems(dials) {
 /** Returns the problems of `dials`; `stickerIndices` are dial indices. Any other state is solvable. */
 export function validateDials(dials) {
   if (!Array.isArray(dials) || dials.length !== DIAL_COUNT) {
-    return [{ code: 'dial-count', message: 'A Clock has nine dials a side.', stickerIndices: [] }];
+    return [{ code: 'dialCount', message: 'A Clock has nine dials a side.', stickerIndices: [] }];
   }
 
   const blankIndices = findIndices(dials, (value) => value === null);
@@ -33,7 +33,7 @@ export function validateDials(dials) {
   const invalidIndices = findIndices(dials, (value) => !isHour(value));
   if (invalidIndices.length > 0) {
     const message = 'Each dial must point to a whole hour, from 0 to 11.';
-    return [{ code: 'dial-range', message, stickerIndices: invalidIndices }];
+    return [{ code: 'dialRange', message, stickerIndices: invalidIndices }];
   }
   return findCornerProblems(dials);
 }

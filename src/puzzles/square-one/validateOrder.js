@@ -40,11 +40,11 @@ function findMisplacedPieces({ top, bottom }) {
     const stickerIndices = findIndices([...top, ...bottom], (other) => other === piece);
     const name = getPieceName(piece);
     if (stickerIndices.length > getSlotCount(piece)) {
-      return { code: 'duplicate-piece', message: `The ${name} is there twice.`, stickerIndices };
+      return { code: 'duplicatePiece', message: `The ${name} is there twice.`, stickerIndices };
     }
     if (isCorner(piece) && stickerIndices.length > 0 && !fillsAdjacentSlots(stickerIndices)) {
       const message = `The ${name} is not in one piece. Take it out and add it again.`;
-      return { code: 'split-corner', message, stickerIndices };
+      return { code: 'splitCorner', message, stickerIndices };
     }
     return [];
   });
@@ -78,7 +78,7 @@ function findBlanks({ top, bottom, middle }) {
 export function validateOrder(sq1Order) {
   if (!hasOnlyKnownPieces(sq1Order)) {
     const message = 'One of these is not a Square-1 piece. Clear the entry and start again.';
-    return [{ code: 'unknown-piece', message, stickerIndices: [] }];
+    return [{ code: 'unknownPiece', message, stickerIndices: [] }];
   }
   const layers = parseOrder(sq1Order);
   for (const check of [findOverfullLayers, findMisplacedPieces, findBlanks]) {

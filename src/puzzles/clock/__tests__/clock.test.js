@@ -63,9 +63,9 @@ describe('validation', () => {
 
   it.each([
     ['unentered', { 4: null }, [4]],
-    ['dial-range', { 4: 12 }, [4]],
-    ['dial-range', { 1: -1, 13: 2.5 }, [1, 13]],
-    ['corner-mismatch', { 0: 3, 11: 3 }, [0, 11]],
+    ['dialRange', { 4: 12 }, [4]],
+    ['dialRange', { 1: -1, 13: 2.5 }, [1, 13]],
+    ['cornerMismatch', { 0: 3, 11: 3 }, [0, 11]],
   ])('reports %s for the dials %j', (code, hoursByIndex, stickerIndices) => {
     expect(puzzle.validateState(replaceDials(hoursByIndex))).toMatchObject([
       { code, stickerIndices },
@@ -73,7 +73,7 @@ describe('validation', () => {
   });
 
   it('rejects a wrong number of dials', () => {
-    expect(puzzle.validateState({ dials: [0] })).toMatchObject([{ code: 'dial-count' }]);
+    expect(puzzle.validateState({ dials: [0] })).toMatchObject([{ code: 'dialCount' }]);
   });
 
   it.each([0, 2, 6, 8, 9, 11, 15, 17])('stays valid after setting corner dial %i', (index) => {

@@ -65,9 +65,9 @@ describe('validation', () => {
     ['overfull', 'UF |', 'UF DF |', 'The top layer holds more than fits'],
     ['unentered', 'UB ', '- ', 'The yellow and orange edge is missing.'],
     ['unentered', 'square', '-', 'Choose the shape of the middle layer.'],
-    ['duplicate-piece', 'UB ', 'UL ', 'The yellow and blue edge is there twice.'],
-    ['split-corner', 'UFL UFL UL', 'UFL UL UFL', 'corner is not in one piece'],
-    ['unknown-piece', 'UB ', 'UD ', 'not a Square-1 piece'],
+    ['duplicatePiece', 'UB ', 'UL ', 'The yellow and blue edge is there twice.'],
+    ['splitCorner', 'UFL UFL UL', 'UFL UL UFL', 'corner is not in one piece'],
+    ['unknownPiece', 'UB ', 'UD ', 'not a Square-1 piece'],
   ])('reports %s when "%s" becomes "%s"', (code, text, replacement, message) => {
     expect(validateWithReplacement(text, replacement)).toMatchObject([
       { code, message: expect.stringContaining(message) },
