@@ -27,10 +27,14 @@ export function createStateMethods(puzzleId, { faces, facesByCode, stickers }) {
   };
 }
 
-function createMoveMethods(puzzleId, geometry, notation) {
+/**
+ * Returns the move methods of a puzzle whose moves permute stickers. `resolveParsedMove(turn)`
+ * receives a result of `notation.parseMove` and returns `{ permutation, motions, isRotation }`.
+ */
+export function createMoveMethods(puzzleId, notation, resolveParsedMove) {
   const resolveMove = memoizeFunction((move) => {
     const turn = notation.parseMove(move);
-    const resolvedTurn = turn && resolveTurn(geometry, turn);
+    const resolvedTurn = turn && resolveParsedMove(turn);
     if (!resolvedTurn?.permutation) {
       throw new RangeError(`move "${move}" is not valid for puzzle "${puzzleId}"`);
     }
@@ -60,6 +64,7 @@ function createMoveMethods(puzzleId, geometry, notation) {
 
 function createValidationMethods(colorSchemeId, geometry, moveMethods, invariants) {
   const { moveGroups, getMovePermutation } = moveMethods;
+  const defaultPalette = createPalette(colorSchemeId);
   const getPieceModel = memoizeFunction(() =>
     createPieceModel(
       geometry,
@@ -70,12 +75,13 @@ function createValidationMethods(colorSchemeId, geometry, moveMethods, invariant
 
   return {
     getPieceModel,
-    inferSolvedStickers: (state) => getValidator().inferSolvedStickers(state.stickers),
-    validateState: (state, palette = createPalette(colorSchemeId)) =>
+    readPieces: (state) => getValidator().readPieces(state.stickers),
+    inferSolvedStickers: (state) => getValidator().readPieces(state.stickers).solvedStickers,
+    validateState: (state, palette = defaultPalette) =>
       getValidator()
         .findProblems(state.stickers)
         .map((problem) => ({ ...problem, message: formatColorText(problem.message, palette) })),
-    suggestFix: (state, palette = createPalette(colorSchemeId)) => {
+    suggestFix: (state, palette = defaultPalette) => {
       const fix = findFix(geometry, state.stickers, getValidator().isLegal);
       if (!fix) return null;
       return {
@@ -95,7 +101,9 @@ function createValidationMethods(colorSchemeId, geometry, moveMethods, invariant
  */
 export function createPuzzle(definition, { createNotation, invariants }) {
   const geometry = createGeometry(definition.geometry);
-  const moveMethods = createMoveMethods(definition.id, geometry, createNotation(geometry));
+  const moveMethods = createMoveMethods(definition.id, createNotation(geometry), (turn) =>
+    resolveTurn(geometry, turn),
+  );
   const getFixedShape = memoizeFunction(() => createShape(geometry, definition.geometry));
   return {
     ...definition,

@@ -89,9 +89,9 @@ describe.each(['555', '777'])('%s middle edges', (puzzleId) => {
   });
 
   it('rejects one flipped middle edge', () => {
-    const [midge] = listOrbitPieces(puzzle, 'edge', 12);
+    const [middleEdge] = listOrbitPieces(puzzle, 'edge', 12);
 
-    const state = cycleStickers(puzzle.createSolvedState(), midge);
+    const state = cycleStickers(puzzle.createSolvedState(), middleEdge);
 
     expect(listProblemCodes(puzzle, state)).toEqual(['edgeFlip']);
   });

@@ -1,6 +1,12 @@
 import { getPuzzle } from '../catalog';
 import { createPalette } from '../palette';
-import { createScrambledState, cycleStickers, rearrangeState, setStickers } from './support/states';
+import {
+  createScrambledState,
+  cycleStickers,
+  listProblemCodes,
+  rearrangeState,
+  setStickers,
+} from './support/states';
 
 const kilominx = getPuzzle('kilominx');
 const megaminx = getPuzzle('megaminx');
@@ -15,10 +21,6 @@ function listPieceStickers(puzzle, kind) {
 function swapPieces(puzzle, state, kind) {
   const [first, second] = listPieceStickers(puzzle, kind);
   return cycleStickers(state, ...first.map((index, side) => [index, second[side]]));
-}
-
-function listProblemCodes(puzzle, state) {
-  return puzzle.validateState(state).map(({ code }) => code);
 }
 
 describe.each([kilominx, megaminx])('$name', (puzzle) => {

@@ -145,7 +145,7 @@ it.each(['222', 'skewb'])('highlights whichever corner of a %s is twisted', (puz
 it('rejects Skewb Diamond centers exchanged between their two groups', () => {
   const puzzle = getPuzzle('skewb-diamond');
   const groups = puzzle.getPieceModel().orbits.filter(({ kind }) => kind === 'center');
-  const centerIndices = groups.map(({ stickerIndices }) => stickerIndices[0]);
+  const centerIndices = groups.map(({ pieces }) => pieces[0].stickerIndices[0]);
 
   const state = cycleStickers(puzzle.createSolvedState(), centerIndices);
 

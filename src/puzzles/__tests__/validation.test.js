@@ -37,6 +37,15 @@ describe('3x3 validation', () => {
     expect(states.flatMap((state) => cube.validateState(state))).toEqual([]);
   });
 
+  it('sees a change to a sticker array that it has already accepted', () => {
+    const state = cube.createSolvedState();
+    cube.validateState(state);
+
+    state.stickers[0] = 'F';
+
+    expect(getCodes(cube, state)).toEqual(['colorCount']);
+  });
+
   it('highlights unentered stickers', () => {
     expect(cube.validateState(setStickers(solved, { 0: null, 30: null }))).toMatchObject([
       { code: 'unentered', stickerIndices: [0, 30] },

@@ -15,7 +15,7 @@ import { createGearValidation } from './gearValidation';
 export function createGearCube(definition) {
   const cube = createPuzzle(definition, { createNotation: createCubeNotation, invariants: [] });
   const geometry = createGearGeometry(cube.geometry);
-  const moveMethods = createGearMoveMethods(geometry);
+  const moveMethods = createGearMoveMethods(definition.id, geometry);
   return {
     ...definition,
     geometry,

@@ -1,19 +1,15 @@
+import { createMoveMethods } from '../createPuzzle';
 import { getLayerIndex } from '../geometry/axes';
 import { applyPermutation } from '../geometry/permutations';
 import { areVectorsEqual, rotateVector } from '../geometry/vector';
 import { memoizeFunction } from '../memoizeFunction';
-import {
-  describeMove,
-  invertMove,
-  listFaceMoves,
-  NOTATION_GUIDE,
-  parseMove,
-  TURN_FACE_CODES,
-  TURN_ORDER,
-} from './gearNotation';
+import { GEAR_NOTATION, TURN_ORDER } from './gearNotation';
 import { TOOTH_ANGLE } from './outlines';
 
-/** A clockwise half turn rolls each gear five teeth counter-clockwise, seen from outside. */
+/**
+ * An outer layer is a ring of 20 teeth. A half turn carries it a quarter turn past the slice, which
+ * rolls each gear five teeth: counter-clockwise from outside, when the turn is clockwise.
+ */
 const GEAR_SPIN_ANGLE = 5 * TOOTH_ANGLE;
 
 function createMotions({ axes, pieces }, { faceCode, turnCount }) {
@@ -67,36 +63,23 @@ function createPermutation(geometry, motions) {
 }
 
 /** Returns the move methods of a puzzle. Permutations follow from the animated motions. */
-export function createGearMoveMethods(geometry) {
-  const getMoveMotions = memoizeFunction((move) => createMotions(geometry, parseMove(move)));
-  const getTurnPermutation = memoizeFunction((code) =>
-    createPermutation(geometry, getMoveMotions(code)),
+export function createGearMoveMethods(puzzleId, geometry) {
+  const getTurnPermutation = memoizeFunction((faceCode) =>
+    createPermutation(geometry, createMotions(geometry, { faceCode, turnCount: 1 })),
   );
-  const getMovePermutation = memoizeFunction((move) => {
-    const { faceCode, turnCount } = parseMove(move);
-    const repeatCount = (turnCount + TURN_ORDER) % TURN_ORDER;
-    return new Array(repeatCount).fill(getTurnPermutation(faceCode)).reduce(applyPermutation);
-  });
+  const methods = createMoveMethods(puzzleId, GEAR_NOTATION, (turn) => ({
+    isRotation: false,
+    motions: createMotions(geometry, turn),
+    permutation: new Array((turn.turnCount + TURN_ORDER) % TURN_ORDER)
+      .fill(getTurnPermutation(turn.faceCode))
+      .reduce(applyPermutation),
+  }));
 
   return {
-    moveGroups: TURN_FACE_CODES.map(listFaceMoves),
-    getMovePermutation,
+    ...methods,
     /** Returns, for each sticker index, the index to which `move` carries it. */
-    getMoveTargets: memoizeFunction((move) => getMovePermutation(invertMove(move))),
+    getMoveTargets: (move) => methods.getMovePermutation(GEAR_NOTATION.invertMove(move)),
     // The `tilts` of an entry describe the state before the moves, so they are dropped.
-    applyMoves: ({ tilts, ...state }, moves) => ({
-      ...state,
-      stickers: moves.map(getMovePermutation).reduce(applyPermutation, state.stickers),
-    }),
-    invertMoves: (moves) => moves.map(invertMove).reverse(),
-    parseMoves: (text) => {
-      const moves = text.split(/\s+/).filter(Boolean);
-      moves.forEach(parseMove);
-      return moves;
-    },
-    countMoves: (moves) => moves.length,
-    getMotions: (state, move) => getMoveMotions(move),
-    describeMove,
-    notationGuide: NOTATION_GUIDE,
+    applyMoves: ({ tilts, ...state }, moves) => methods.applyMoves(state, moves),
   };
 }

@@ -12,7 +12,7 @@ const FACE_TEXTS = {
   F: { layer: 'front', stillLayer: 'back', directions: ['clockwise', 'anticlockwise'] },
 };
 
-export const NOTATION_GUIDE = {
+const GUIDE = {
   intro:
     'Each letter names a face: Up, Right or Front. Hold the opposite face still and give it a ' +
     'half turn clockwise, as if you were looking straight at it. The middle layer follows by ' +
@@ -20,10 +20,10 @@ export const NOTATION_GUIDE = {
   moves: ['R', "R'", 'U', 'F', 'R2', "U3'"],
 };
 
-/** Returns `{ faceCode, turnCount }`. A positive `turnCount` is that many clockwise half turns. */
-export function parseMove(move) {
+/** Returns `{ faceCode, turnCount }` or null. A positive `turnCount` is that many clockwise half turns. */
+function parseMove(move) {
   const match = MOVE_PATTERN.exec(move);
-  if (!match) throw new RangeError(`move "${move}" is not valid for puzzle "gear"`);
+  if (!match) return null;
   const [, faceCode, count, prime] = match;
   return { faceCode, turnCount: Number(count || 1) * (prime ? -1 : 1) };
 }
@@ -36,16 +36,16 @@ function formatMove(faceCode, turnCount) {
 }
 
 /** Returns the moves of one face, for 1 to 11 clockwise half turns. */
-export function listFaceMoves(faceCode) {
+function listFaceMoves(faceCode) {
   return Array.from({ length: TURN_ORDER - 1 }, (_, index) => formatMove(faceCode, index + 1));
 }
 
-export function invertMove(move) {
+function invertMove(move) {
   const { faceCode, turnCount } = parseMove(move);
   return formatMove(faceCode, -turnCount);
 }
 
-export function describeMove(move) {
+function describeMove(move) {
   const { faceCode, turnCount } = parseMove(move);
   const { layer, stillLayer, directions } = FACE_TEXTS[faceCode];
   const count = Math.abs(turnCount);
@@ -53,3 +53,12 @@ export function describeMove(move) {
   const direction = directions[turnCount > 0 ? 0 : 1];
   return `Hold the ${stillLayer} layer still. Give the ${layer} layer ${turns} ${direction}`;
 }
+
+/** In the form that `createMoveMethods` takes. */
+export const GEAR_NOTATION = {
+  parseMove,
+  invertMove,
+  describeMove,
+  moveGroups: TURN_FACE_CODES.map(listFaceMoves),
+  guide: GUIDE,
+};

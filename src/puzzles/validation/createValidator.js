@@ -1,4 +1,6 @@
-import { inferSolvedFromCenters, inferSolvedFromPieces } from './arrangement';
+import { memoizeFunction } from '../memoizeFunction';
+import { memoizeLastItems } from '../memoizeLastItems';
+import { createPieceInference, inferSolvedFromCenters } from './arrangement';
 import {
   checkColorCounts,
   checkDistinctCenters,
@@ -6,40 +8,45 @@ import {
   getCenterIndices,
 } from './colorChecks';
 import { checkPieces } from './pieceChecks';
-import { readOrbits } from './pieceModel';
+import { listStickerIndices, readOrbits } from './pieceModel';
 
 /** Two exchanged stickers damage two pieces. Each further one multiplies the search time. */
 const MAX_DAMAGED_PIECE_COUNT = 2;
 
 /**
- * Returns `{ findProblems, isLegal, inferSolvedStickers }`, each a function of a sticker array.
- * Counts, centers, piece existence and duplicates follow from `pieceModel`; `invariants` adds the
- * rules of the puzzle (see invariants.js).
+ * Returns `{ findProblems, isLegal, readPieces }`, each a function of a sticker array. Counts,
+ * centers, piece existence and duplicates follow from `pieceModel`; `invariants` adds the rules of
+ * the puzzle (see invariants.js).
  */
 export function createValidator(pieceModel, invariants) {
   const { geometry } = pieceModel;
   const centerIndices = getCenterIndices(geometry);
   const hasFixedCenters = centerIndices.length > 0;
+  const getPieceInference = memoizeFunction(() => createPieceInference(pieceModel));
 
-  function inferSolvedStickers(stickers, maxDamagedCount = 0) {
+  function inferSolvedStickers(stickers, maxDamagedCount) {
     return hasFixedCenters
       ? inferSolvedFromCenters(geometry, stickers)
-      : inferSolvedFromPieces(pieceModel, stickers, maxDamagedCount);
+      : getPieceInference()(stickers, maxDamagedCount);
   }
 
-  function checkInvariants(stickers, solvedStickers) {
-    const orbits = readOrbits(pieceModel, stickers, solvedStickers);
-    return invariants.flatMap((checkInvariant) => checkInvariant(orbits));
-  }
+  /**
+   * Returns `{ solvedStickers, orbits }` (see `readOrbits`), or null unless `stickers` shows every
+   * piece of one puzzle. A solver reads the state that was just validated, so that result is kept.
+   */
+  const readPieces = memoizeLastItems((stickers) => {
+    if (hasFixedCenters && checkDistinctCenters(geometry, stickers).length > 0) return null;
+    const solvedStickers = inferSolvedStickers(stickers, 0);
+    const orbits = solvedStickers && readOrbits(pieceModel, stickers, solvedStickers);
+    return orbits && { solvedStickers, orbits };
+  });
 
   function createArrangementProblem() {
     return {
       code: 'arrangement',
       message:
         'These pieces do not belong to one puzzle. Check that each face was entered the right way up.',
-      stickerIndices: geometry.pieces
-        .filter(({ kind }) => kind !== 'center')
-        .flatMap(({ stickerIndices }) => stickerIndices),
+      stickerIndices: listStickerIndices(geometry.pieces.filter(({ kind }) => kind !== 'center')),
     };
   }
 
@@ -66,15 +73,13 @@ export function createValidator(pieceModel, invariants) {
   function findPieceProblems(stickers) {
     const solvedStickers = inferSolvedStickers(stickers, MAX_DAMAGED_PIECE_COUNT);
     if (!solvedStickers) return [createArrangementProblem()];
-    const problems = checkPieces(pieceModel, stickers, solvedStickers);
-    if (problems.length === 0) return checkInvariants(stickers, solvedStickers);
     return hasFixedCenters && areOnlyCentersWrong(stickers, solvedStickers)
       ? [createCenterOrderProblem()]
-      : problems;
+      : checkPieces(pieceModel, stickers, solvedStickers);
   }
 
   function areOnlyCentersWrong(stickers, solvedFromCenters) {
-    const solvedFromPieces = inferSolvedFromPieces(pieceModel, stickers);
+    const solvedFromPieces = getPieceInference()(stickers);
     if (!solvedFromPieces) return false;
     return checkPieces(pieceModel, solvedFromPieces, solvedFromCenters).some(
       ({ code }) => code === 'impossiblePiece',
@@ -82,7 +87,7 @@ export function createValidator(pieceModel, invariants) {
   }
 
   /** Stops at the first failing level, because its errors make the later ones meaningless. */
-  function findProblems(stickers) {
+  function findEntryProblems(stickers) {
     const unenteredProblems = checkUnentered(geometry, stickers);
     if (unenteredProblems.length > 0) return unenteredProblems;
     const centerProblems = checkDistinctCenters(geometry, stickers);
@@ -94,16 +99,20 @@ export function createValidator(pieceModel, invariants) {
     return colorProblems.length > 0 ? colorProblems : findPieceProblems(stickers);
   }
 
-  /** Equals an empty `findProblems` for complete `stickers`, without the search for a cause. */
-  function isLegal(stickers) {
-    if (checkDistinctCenters(geometry, stickers).length > 0) return false;
-    const solvedStickers = inferSolvedStickers(stickers);
-    return (
-      solvedStickers !== null &&
-      checkPieces(pieceModel, stickers, solvedStickers).length === 0 &&
-      checkInvariants(stickers, solvedStickers).length === 0
-    );
+  function checkInvariants({ orbits }) {
+    return invariants.flatMap((checkInvariant) => checkInvariant(orbits));
   }
 
-  return { findProblems, isLegal, inferSolvedStickers };
+  function findProblems(stickers) {
+    const pieces = readPieces(stickers);
+    return pieces ? checkInvariants(pieces) : findEntryProblems(stickers);
+  }
+
+  /** Equals an empty `findProblems`, without the search for a cause. */
+  function isLegal(stickers) {
+    const pieces = readPieces(stickers);
+    return pieces !== null && checkInvariants(pieces).length === 0;
+  }
+
+  return { findProblems, isLegal, readPieces };
 }

@@ -1,7 +1,7 @@
 import { getSum } from '../arrays';
 import { getPermutationParity } from '../geometry/permutations';
 import { getKindName } from '../text';
-import { mergeOrbits } from './pieceModel';
+import { joinOrbits, listStickerIndices } from './pieceModel';
 
 // An invariant is `(orbits) => problems`, where `orbits` comes from `readOrbits`. Twist, flip and
 // parity are sums that identify no piece, so each highlights every piece of the orbits it covers.
@@ -10,23 +10,23 @@ function hasOrientationError({ orientation, pieces }) {
   return getSum(orientation) % pieces[0].stickerIndices.length !== 0;
 }
 
-export function createTwistProblem({ stickerIndices }) {
+export function createTwistProblem({ pieces }) {
   return {
     code: 'cornerTwist',
     message:
       'One corner is twisted. Check the highlighted pieces. If they match your puzzle, twist one ' +
       'corner in place by hand and enter it again.',
-    stickerIndices,
+    stickerIndices: listStickerIndices(pieces),
   };
 }
 
-function createFlipProblem({ stickerIndices }) {
+function createFlipProblem({ pieces }) {
   return {
     code: 'edgeFlip',
     message:
       'One edge is flipped. Check the highlighted pieces. If they match your puzzle, take one edge ' +
       'out, put it back the other way round and enter it again.',
-    stickerIndices,
+    stickerIndices: listStickerIndices(pieces),
   };
 }
 
@@ -39,13 +39,13 @@ function createParityProblem(orbits) {
       `Two ${isOneKind ? getKindName(kind) : 'piece'}s are swapped. Check the highlighted pieces. ` +
       'If they match your puzzle, take two pieces of the same shape out, swap them and enter ' +
       'them again.',
-    stickerIndices: orbits.flatMap(({ stickerIndices }) => stickerIndices),
+    stickerIndices: orbits.flatMap(({ pieces }) => listStickerIndices(pieces)),
   };
 }
 
 /** A corner that no move turns is an orbit of its own, and may still be the twisted one. */
 export function checkCornerTwist(orbits) {
-  const corners = mergeOrbits(orbits.filter(({ kind }) => kind === 'corner'));
+  const corners = orbits.filter(({ kind }) => kind === 'corner').reduce(joinOrbits);
   return hasOrientationError(corners) ? [createTwistProblem(corners)] : [];
 }
 
@@ -56,7 +56,7 @@ export function checkEdgeFlip(orbits) {
 }
 
 function checkParity(orbits) {
-  return getPermutationParity(mergeOrbits(orbits).permutation) === 0
+  return getPermutationParity(orbits.reduce(joinOrbits).permutation) === 0
     ? []
     : [createParityProblem(orbits)];
 }

@@ -1,12 +1,9 @@
 import { groupItems, haveSameItems } from '../arrays';
 import { getKindName, joinColors } from '../text';
+import { listStickerIndices } from './pieceModel';
 
 function getColors({ stickerIndices }, stickers) {
   return stickerIndices.map((index) => stickers[index]);
-}
-
-function listStickerIndices(pieces) {
-  return pieces.flatMap(({ stickerIndices }) => stickerIndices);
 }
 
 function describeImpossiblePiece(piece, stickers, solvedPieceColors) {
@@ -48,9 +45,11 @@ function createDuplicateProblem(pieces, stickers, expectedCount) {
 }
 
 /** Reports the pieces that `solvedStickers` does not have, then those that occur too often. */
-export function checkPieces({ geometry: { pieces }, identifyPiece }, stickers, solvedStickers) {
+export function checkPieces(pieceModel, stickers, solvedStickers) {
+  const { geometry, colorIndices, identifyPiece } = pieceModel;
+  const { pieces } = geometry;
   const groupByKey = (colors) =>
-    groupItems(pieces, (piece) => identifyPiece(piece, (index) => colors[index]).key);
+    groupItems(pieces, (piece) => identifyPiece(piece, colors, colorIndices).key);
   const solvedPiecesByKey = groupByKey(solvedStickers);
   const impossiblePieces = [];
   const duplicateProblems = [];

@@ -2,7 +2,7 @@ import { getSum, groupItems } from '../arrays';
 import { getPermutationParity } from '../geometry/permutations';
 import { EPSILON } from '../geometry/vector';
 import { createTwistProblem } from './invariants';
-import { mergeOrbits } from './pieceModel';
+import { joinOrbits } from './pieceModel';
 
 // A Skewb's corners form two tetrads of four that never mix. A turn twists one corner of a tetrad
 // and cycles three of the other, so the permutation of each tetrad fixes the other's total twist.
@@ -33,7 +33,9 @@ function hasLegalTwist(tetrad, otherTetrad) {
 /** The invariant of the Skewb's corner twists. An odd tetrad is left to the parity invariant. */
 export function checkSkewbTwist(orbits) {
   const cornerOrbits = orbits.filter(({ kind }) => kind === 'corner');
-  const tetrads = [...groupItems(cornerOrbits, getTetradSign).values()].map(mergeOrbits);
+  const tetrads = [...groupItems(cornerOrbits, getTetradSign).values()].map((tetradOrbits) =>
+    tetradOrbits.reduce(joinOrbits),
+  );
   if (tetrads.some(({ permutation }) => getPermutationParity(permutation) === 1)) return [];
   return tetrads
     .filter((tetrad, index) => !hasLegalTwist(tetrad, tetrads[1 - index]))

@@ -1,6 +1,5 @@
 import { getPuzzle } from '../../puzzles/catalog';
 import { memoizeFunction } from '../../puzzles/memoizeFunction';
-import { readOrbits } from '../../puzzles/validation/pieceModel';
 import { invertPermutation } from '../search/orbit';
 
 /**
@@ -67,9 +66,7 @@ export function createSubgroup(puzzleId, faceCodes) {
 
 /** Returns the locations of a legal `state`, whatever its orientation and color arrangement. */
 export function readLocations(state) {
-  const puzzle = getPuzzle(state.puzzleId);
-  const solvedStickers = puzzle.inferSolvedStickers(state);
-  const orbits = readOrbits(puzzle.getPieceModel(), state.stickers, solvedStickers);
+  const { orbits } = getPuzzle(state.puzzleId).readPieces(state);
   const locations = new Array(state.stickers.length).fill(0);
   for (const { pieces, permutation, orientation } of orbits) {
     pieces.forEach(({ stickerIndices }, slot) => {

@@ -3,7 +3,6 @@
 // holds the exact distance of all 41,472 states, so the search never backtracks.
 
 import { getPuzzle } from '../../puzzles/catalog';
-import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { getRandomItem, shuffleItems } from '../../puzzles/random';
 import { rankPermutation } from '../search/coordinates';
 import { createCoordinateSearch } from '../search/coordinateSearch';
@@ -54,7 +53,7 @@ function encodeTooth({ teeth }, sliceIndex) {
 const search = createCoordinateSearch({
   id: 'gear',
   version: 1,
-  getModel: memoizeFunction(createModel),
+  createModel,
   coordinates: {
     cornersAndSlice: {
       size: VALUE_COUNT ** 2,

@@ -1,5 +1,6 @@
+import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { searchIdaStar } from './idaStar';
-import { listMoves } from './moves';
+import { buildSuccessorLists, listMoves } from './moves';
 import { buildMoveTable } from './moveTable';
 import { buildPruningTable } from './pruningTable';
 import { getTables } from './tableStore';
@@ -35,52 +36,66 @@ function buildDenseMoveTable({ size, encode }, model, job) {
  * `findMoves` returns the move names of a shortest solution, or null if there is none.
  *
  * - `id`, `version`: of the table set
- * - `getModel()`: returns `{ solvedState, turns, goalStates? }` as for `buildMoveTable`. It is called
- *   lazily. `goalStates` defaults to the solved state alone, and each must be reachable from it.
+ * - `createModel()`: returns `{ solvedState, turns, goalStates? }` as for `buildMoveTable`. It runs on
+ *   first use. `goalStates` defaults to the solved state alone, and each must be reachable from it.
  * - `coordinates`: `{ [name]: { size, encode(state) } }`, which together identify a state. `encode`
  *   returns any number, and moves reach at most `size` different ones.
  * - `pruningGroups`: lists of one or two coordinate names, one list per pruning table
  * - `maxLength`: the greatest distance of any solvable state
  */
 export function createCoordinateSearch(definition) {
-  const { id, version, getModel, coordinates, pruningGroups, maxLength } = definition;
+  const { id, version, createModel, coordinates, pruningGroups, maxLength } = definition;
   const names = Object.keys(coordinates);
-  const getMoveTableKey = (name) => `moves:${name}`;
-  const getPruningTableKey = (group) => `distances:${group.join('+')}`;
-  const getGoalStates = ({ solvedState, goalStates = [solvedState] }) => goalStates;
-  const getEncodingTableKey = (name) => `encodings:${name}`;
+  const encodingTableKeys = names.map((name) => `encodings:${name}`);
+  const moveTableKeys = names.map((name) => `moves:${name}`);
+  const groups = pruningGroups.map((group) => ({
+    key: `distances:${group.join('+')}`,
+    coordinateIndices: group.map((name) => names.indexOf(name)),
+  }));
 
-  /** Returns -1 if no moves reach the encoding of `state`. */
-  function getValue(name, state, tables) {
-    return tables[getEncodingTableKey(name)].indexOf(coordinates[name].encode(state));
+  const encodeState = (state) => names.map((name) => coordinates[name].encode(state));
+
+  /** Holds no tables, which would prevent their release. */
+  const getSearchPlan = memoizeFunction(() => {
+    const model = createModel();
+    const { solvedState, turns, goalStates = [solvedState] } = model;
+    const moves = listMoves(turns);
+    const successorLists = buildSuccessorLists(moves);
+    return { model, moves, successorLists, goalEncodings: goalStates.map(encodeState) };
+  });
+
+  /** Returns the value of each coordinate, or -1 where no moves reach its encoding. */
+  function getValues(encodings, tables) {
+    return encodings.map((encoding, index) => tables[encodingTableKeys[index]].indexOf(encoding));
   }
 
-  function getPruningIndex(group, state, tables) {
-    return group.reduce(
-      (index, name) => index * coordinates[name].size + getValue(name, state, tables),
+  function getPruningIndex(coordinateIndices, values) {
+    return coordinateIndices.reduce(
+      (pruningIndex, index) => pruningIndex * coordinates[names[index]].size + values[index],
       0,
     );
   }
 
   function buildTables(job) {
-    const model = getModel();
+    const { model, moves, goalEncodings } = getSearchPlan();
     const tables = {};
     const moveTableJob = job.createSubjob(0, MOVE_TABLES_END_FRACTION);
     names.forEach((name, index) => {
       const { encodings, moveTable } = buildDenseMoveTable(coordinates[name], model, job);
-      tables[getEncodingTableKey(name)] = encodings;
-      tables[getMoveTableKey(name)] = moveTable;
+      tables[encodingTableKeys[index]] = encodings;
+      tables[moveTableKeys[index]] = moveTable;
       moveTableJob.reportProgress((index + 1) / names.length);
     });
+    const goals = goalEncodings.map((encodings) => getValues(encodings, tables));
     const pruningJob = job.createSubjob(MOVE_TABLES_END_FRACTION, 1);
-    pruningGroups.forEach((group, index) => {
-      tables[getPruningTableKey(group)] = buildPruningTable(
+    groups.forEach(({ key, coordinateIndices }, groupIndex) => {
+      tables[key] = buildPruningTable(
         {
-          moveTables: group.map((name) => tables[getMoveTableKey(name)]),
-          moveCount: listMoves(model.turns).length,
-          goalIndices: getGoalStates(model).map((state) => getPruningIndex(group, state, tables)),
+          moveTables: coordinateIndices.map((index) => tables[moveTableKeys[index]]),
+          moveCount: moves.length,
+          goalIndices: goals.map((values) => getPruningIndex(coordinateIndices, values)),
         },
-        createStepJob(pruningJob, index, pruningGroups.length),
+        createStepJob(pruningJob, groupIndex, groups.length),
       );
     });
     return tables;
@@ -89,21 +104,19 @@ export function createCoordinateSearch(definition) {
   const tableSet = { id, version, build: buildTables };
 
   function findMoves(state, job) {
-    const model = getModel();
-    const moves = listMoves(model.turns);
+    const { moves, successorLists, goalEncodings } = getSearchPlan();
     const tables = getTables(tableSet, job);
-    const getValues = (item) => names.map((name) => getValue(name, item, tables));
-    const start = getValues(state);
+    const start = getValues(encodeState(state), tables);
     if (start.includes(-1)) return null;
     const problem = {
-      moves,
-      moveTables: names.map((name) => tables[getMoveTableKey(name)]),
-      heuristics: pruningGroups.map((group) => ({
-        distances: tables[getPruningTableKey(group)],
-        coordinateIndices: group.map((name) => names.indexOf(name)),
+      successorLists,
+      moveTables: moveTableKeys.map((key) => tables[key]),
+      heuristics: groups.map(({ key, coordinateIndices }) => ({
+        distances: tables[key],
+        coordinateIndices,
       })),
       start,
-      goals: getGoalStates(model).map(getValues),
+      goals: goalEncodings.map((encodings) => getValues(encodings, tables)),
       maxLength,
     };
     return searchIdaStar(problem, job)?.map((moveIndex) => moves[moveIndex].name) ?? null;

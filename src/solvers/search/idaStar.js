@@ -1,27 +1,26 @@
-import { buildSuccessorLists } from './moves';
-import { UNREACHABLE_DISTANCE } from './pruningTable';
-
 const NODES_PER_POLL = 1024;
 
 /**
  * Returns the move indices of a shortest solution, by iterative-deepening A*, or null if there is
  * none of at most `maxLength` moves.
  *
- * - `moves`: from `listMoves`
+ * - `successorLists`: from `buildSuccessorLists`
  * - `moveTables`: one per coordinate
  * - `heuristics`: `{ distances, coordinateIndices }`, a pruning table and its one or two coordinates
  * - `start` and each of `goals`: one value per coordinate
  */
-export function searchIdaStar({ moves, moveTables, heuristics, start, goals, maxLength }, job) {
-  const moveCount = moves.length;
-  const successorLists = buildSuccessorLists(moves);
+export function searchIdaStar(problem, job) {
+  const { successorLists, moveTables, heuristics, start, goals, maxLength } = problem;
+  const moveCount = successorLists.length - 1;
   const coordinateCount = moveTables.length;
-  const bounds = heuristics.map(({ distances, coordinateIndices: [first, second] }) =>
+  const bounds = heuristics.map(({ distances, coordinateIndices }) => {
+    const first = coordinateIndices[0];
+    const second = coordinateIndices[1];
     // A single coordinate is indexed as a pair with itself and a stride of 0.
-    second === undefined
+    return second === undefined
       ? { distances, first, second: first, stride: 0 }
-      : { distances, first, second, stride: moveTables[second].length / moveCount },
-  );
+      : { distances, first, second, stride: moveTables[second].length / moveCount };
+  });
   // One reusable array per depth, so that the search allocates nothing.
   const valuesByRemainingCount = [];
   let nodeCount = 0;
@@ -49,14 +48,14 @@ export function searchIdaStar({ moves, moveTables, heuristics, start, goals, max
       }
       if (exceedsBound(nextValues, remainingCount - 1)) continue;
       const laterMoves = searchNode(nextValues, remainingCount - 1, move);
-      if (laterMoves !== null) return [move, ...laterMoves];
+      if (laterMoves !== null) return [move].concat(laterMoves);
     }
     return null;
   }
 
-  if (exceedsBound(start, UNREACHABLE_DISTANCE - 1)) return null;
   for (let length = 0; length <= maxLength; length++) {
-    valuesByRemainingCount[length] = [...start];
+    valuesByRemainingCount[length] = start.slice();
+    if (exceedsBound(start, length)) continue;
     const solution = searchNode(start, length, moveCount);
     if (solution !== null) return solution;
   }

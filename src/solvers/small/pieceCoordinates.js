@@ -10,7 +10,9 @@ const ORIENTATION_BASE = 4;
 export function createPositionCoordinate(kind, pieceIndices, size) {
   function encodePositions(state) {
     const { permutation } = state[kind];
-    return pieceIndices.reduce((key, piece) => key * POSITION_BASE + permutation.indexOf(piece), 0);
+    let key = 0;
+    for (const piece of pieceIndices) key = key * POSITION_BASE + permutation.indexOf(piece);
+    return key;
   }
   return { size, encode: encodePositions };
 }
@@ -18,7 +20,20 @@ export function createPositionCoordinate(kind, pieceIndices, size) {
 /** Returns the coordinate of the orientation in every position of `kind`. */
 export function createOrientationCoordinate(kind, size) {
   function encodeOrientations(state) {
-    return state[kind].orientation.reduce((key, value) => key * ORIENTATION_BASE + value, 0);
+    let key = 0;
+    for (const value of state[kind].orientation) key = key * ORIENTATION_BASE + value;
+    return key;
   }
   return { size, encode: encodeOrientations };
+}
+
+/** Returns the two coordinates above as one. */
+export function createPlacementCoordinate(kind, pieceIndices, size) {
+  const positions = createPositionCoordinate(kind, pieceIndices);
+  const orientations = createOrientationCoordinate(kind);
+  const positionRange = POSITION_BASE ** pieceIndices.length;
+  return {
+    size,
+    encode: (state) => orientations.encode(state) * positionRange + positions.encode(state),
+  };
 }

@@ -38,8 +38,7 @@ export function findTipMoves({ stickers }) {
 }
 
 /** Returns random layer moves, then each tip in one of its three orientations. */
-export function createPyraminxScramble(random) {
-  const puzzle = getPuzzle(pyraminxSearch.puzzleId);
+export function createPyraminxMoves(puzzle, random) {
   const layerModel = { ...puzzle, moveGroups: listLayerGroups(puzzle) };
   const layerMoves = createRandomMoves(layerModel, SCRAMBLE_LENGTH, random);
   const tipMoves = listTipGroups(puzzle).map((moves) => getRandomItem([null, ...moves], random));

@@ -1,4 +1,8 @@
-import { createOrientationCoordinate, createPositionCoordinate } from './pieceCoordinates';
+import {
+  createOrientationCoordinate,
+  createPlacementCoordinate,
+  createPositionCoordinate,
+} from './pieceCoordinates';
 
 // The arguments of `createCoordinateSearch` for each puzzle. A piece is left out where parity or
 // the other pieces determine its position.
@@ -52,14 +56,10 @@ export const SKEWB_DIAMOND_SEARCH = {
   puzzleId: 'skewb-diamond',
   maxLength: 10,
   coordinates: {
-    corners: createPositionCoordinate('corner', [0, 1, 2, 3], 60),
-    twist: createOrientationCoordinate('corner', 160),
+    corners: createPlacementCoordinate('corner', [0, 1, 2, 3], 960),
     centers: createPositionCoordinate('center', [0, 1, 4, 5], 144),
   },
-  pruningGroups: [
-    ['centers', 'twist'],
-    ['centers', 'corners'],
-  ],
+  pruningGroups: [['corners', 'centers']],
 };
 
 export const IVY_SEARCH = {

@@ -1,26 +1,23 @@
+import { listStickerPositions } from '../../__tests__/support/shapes';
 import { createScrambledState } from '../../__tests__/support/states';
 import { getPuzzle } from '../../catalog';
-import { getMeanVector, rotateVector } from '../../geometry/vector';
+import {
+  addVectors,
+  getCrossProduct,
+  getLength,
+  scaleVector,
+  subtractVectors,
+} from '../../geometry/vector';
 import REFERENCE_STATES from './referenceStates.json';
 
 const gear = getPuzzle('gear');
 const solvedState = gear.createSolvedState();
 
-/** Returns the color and the rounded mean vertex of each drawn sticker, after `motions`. */
-function listDrawnStickers(state, motions = []) {
-  return gear
-    .getShape(state)
-    .pieces.flatMap(({ stickers }, pieceIndex) => {
-      const motion = motions.find(({ pieceIndices }) => pieceIndices.includes(pieceIndex));
-      return stickers.map(({ index, polygon }) => {
-        const point = (motion?.rotations ?? []).reduce(
-          (vector, { axis, angle }) => rotateVector(vector, axis, angle),
-          getMeanVector(polygon),
-        );
-        return `${state.stickers[index]} ${point.map((value) => Math.round(100 * value))}`;
-      });
-    })
-    .sort();
+function listDrawnStickers(state, motions) {
+  const pieces = gear.getShape(state).pieces.map(({ stickers }) => ({
+    stickers: stickers.map((sticker) => ({ ...sticker, color: state.stickers[sticker.index] })),
+  }));
+  return listStickerPositions(pieces, motions);
 }
 
 describe('moves', () => {
@@ -55,11 +52,39 @@ describe('moves', () => {
     expect(slice.rotations[0].angle).toBe(face.rotations[0].angle / 2);
   });
 
+  it.each(['U', "R'", 'F2'])(
+    'roll each gear on both outer layers without slipping in %s',
+    (move) => {
+      // Bevel gears of 6 and 20 teeth touch where their pitch cones meet.
+      const pitchRatio = 6 / 20;
+      const [face, slice, ...gears] = gear.getMotions(solvedState, move);
+      const [{ axis, angle: faceAngle }] = face.rotations;
+      const [{ angle: sliceAngle }] = slice.rotations;
+
+      const slipSpeeds = gears.flatMap(({ rotations: [spin] }) =>
+        [
+          { side: 1, layerAngle: faceAngle - sliceAngle },
+          { side: -1, layerAngle: -sliceAngle },
+        ].map(({ side, layerAngle }) => {
+          const contactPoint = addVectors(spin.axis, scaleVector(axis, side * pitchRatio));
+          const relativeSpin = subtractVectors(
+            scaleVector(spin.axis, spin.angle),
+            scaleVector(axis, layerAngle),
+          );
+          return getLength(getCrossProduct(relativeSpin, contactPoint));
+        }),
+      );
+
+      expect(slipSpeeds).toEqual(new Array(8).fill(expect.closeTo(0)));
+    },
+  );
+
   it.each(['U', "R'", 'F2', "U5'"])('end the animation of %s in the next shape', (move) => {
     const state = createScrambledState(gear, 1);
+    const nextState = gear.applyMoves(state, [move]);
 
     expect(listDrawnStickers(state, gear.getMotions(state, move))).toEqual(
-      listDrawnStickers(gear.applyMoves(state, [move])),
+      listDrawnStickers(nextState),
     );
   });
 });

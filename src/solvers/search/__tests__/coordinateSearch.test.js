@@ -29,7 +29,7 @@ function createCornerSearch(id, faceCodes, { goalStates, ...overrides } = {}) {
   return createCoordinateSearch({
     id,
     version: 1,
-    getModel: () => ({ solvedState: SOLVED_CORNERS, turns, goalStates }),
+    createModel: () => ({ solvedState: SOLVED_CORNERS, turns, goalStates }),
     coordinates: CORNER_COORDINATES,
     pruningGroups: [['permutation'], ['twist']],
     maxLength: 11,

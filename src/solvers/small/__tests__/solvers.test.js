@@ -71,6 +71,19 @@ it('scrambles a 2x2 with a shortest route to its state', () => {
   }
 });
 
+it.each([
+  ['skewb', 7],
+  ['ivy', 4],
+])('scrambles a %s to states that need at least %i moves', (puzzleId, minDistance) => {
+  // More than one in a hundred unfiltered scrambles of either puzzle is nearer than that.
+  const distances = createRange(300).map((seed) => {
+    const scramble = createScramble({ puzzleId, seed });
+    return solveState(createState(puzzleId, scramble.join(' '))).moves.length;
+  });
+
+  expect(Math.min(...distances)).toBe(minDistance);
+});
+
 it('solves the tips of a Pyraminx as their own stage', () => {
   expect(solveState(createState('pyraminx', "R u b'"))).toMatchObject({
     moves: ["u'", 'b', "R'"],
