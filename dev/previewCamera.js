@@ -2,6 +2,16 @@ import { Camera, CameraView } from 'expo-camera';
 import { createDeviceCamera } from '../src/services/deviceCamera';
 import SimulatedCameraView from './SimulatedCameraView';
 
+/** A browser's view ignores `pictureRef`, and returns a `{ uri }` that has no `release`. */
+function addPictureRelease(view) {
+  return {
+    takePictureAsync: async (options) => ({
+      ...(await view.takePictureAsync(options)),
+      release() {},
+    }),
+  };
+}
+
 /**
  * Returns the camera service of the preview. It simulates the camera if `isSimulationRequested` or
  * the machine has none. Either view's photos pass through the app's own cropping and decoding.
@@ -22,6 +32,8 @@ export function createPreviewCamera({ isSimulationRequested }) {
   return {
     ...webcam,
     View: (props) => (isSimulated ? <SimulatedCameraView {...props} /> : <CameraView {...props} />),
+    capturePixels: (view, gridFraction) =>
+      webcam.capturePixels(addPictureRelease(view), gridFraction),
     hasPermission: () => checkPermission(webcam.hasPermission),
     requestPermission: () => checkPermission(webcam.requestPermission),
     openSettings: () => window.alert('Allow the camera in your browser’s site settings.'),

@@ -4,6 +4,9 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Linking } from 'react-native';
 import { decodePhoto, PHOTO_SIZE } from './decodePhoto';
 
+// With `pictureRef` the full photo stays in memory, so a crash cannot leave it on disk.
+const PICTURE_OPTIONS = { pictureRef: true, quality: 0.8, shutterSound: false };
+
 /** Calls `readImage` with the image of a manipulator `context`, then frees both native bitmaps. */
 async function withRenderedImage(context, readImage) {
   let image;
@@ -24,8 +27,8 @@ function getGridRectangle({ width, height }, gridFraction) {
 }
 
 /** Resolves to `{ uri, base64 }`. The crop uses the size after the photo's orientation is applied. */
-function saveGridImage(photoUri, gridFraction) {
-  return withRenderedImage(ImageManipulator.manipulate(photoUri), (uprightImage) => {
+function saveGridImage(photo, gridFraction) {
+  return withRenderedImage(ImageManipulator.manipulate(photo), (uprightImage) => {
     const context = ImageManipulator.manipulate(uprightImage)
       .crop(getGridRectangle(uprightImage, gridFraction))
       .resize({ width: PHOTO_SIZE, height: PHOTO_SIZE });
@@ -35,7 +38,7 @@ function saveGridImage(photoUri, gridFraction) {
   });
 }
 
-/** Returns the camera service. `deleteFile(uri)` removes each photo as soon as it has been read. */
+/** Returns the camera service. `deleteFile(uri)` removes each cropped photo as soon as it has been read. */
 export function createDeviceCamera({ deleteFile = (uri) => new File(uri).delete() } = {}) {
   return {
     /** Takes the props of expo-camera's CameraView. Keep it square and give it no `ratio`. */
@@ -53,13 +56,13 @@ export function createDeviceCamera({ deleteFile = (uri) => new File(uri).delete(
      * Call it after `onCameraReady`, and not during another capture.
      */
     async capturePixels(view, gridFraction) {
-      const photo = await view.takePictureAsync({ quality: 0.8, shutterSound: false });
+      const photo = await view.takePictureAsync(PICTURE_OPTIONS);
       try {
-        const gridFile = await saveGridImage(photo.uri, gridFraction);
+        const gridFile = await saveGridImage(photo, gridFraction);
         deleteFile(gridFile.uri);
         return decodePhoto(gridFile.base64);
       } finally {
-        deleteFile(photo.uri);
+        photo.release();
       }
     },
   };

@@ -12,11 +12,8 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-const PHOTO_URI = 'file:///cache/Camera/photo.jpg';
 const GRID_URI = 'file:///cache/ImageManipulator/grid.jpg';
 const GRAY_LEVEL = 128;
-// The reported size ignores the orientation, as it may on a phone; the loaded image is upright.
-const view = { takePictureAsync: async () => ({ uri: PHOTO_URI, width: 4000, height: 3000 }) };
 
 let fileUris;
 let nativeObjects;
@@ -55,7 +52,7 @@ function createImage({ width, height }) {
 }
 
 function createContext(source) {
-  let size = source === PHOTO_URI ? { width: 3000, height: 4000 } : source;
+  let size = source.uprightSize ?? source;
   const context = createNativeObject({
     crop(rectangle) {
       cropRectangles.push(rectangle);
@@ -70,8 +67,18 @@ function createContext(source) {
   return context;
 }
 
+/** Like expo-camera, it writes the photo to a file unless `pictureRef` is set. */
+const view = {
+  async takePictureAsync({ pictureRef }) {
+    if (!pictureRef) fileUris.add('file:///cache/Camera/photo.jpg');
+    // The size of the bitmap ignores its orientation, which the manipulator applies.
+    const uprightSize = { width: 3000, height: 4000 };
+    return createNativeObject({ width: 4000, height: 3000, uprightSize });
+  },
+};
+
 beforeEach(() => {
-  fileUris = new Set([PHOTO_URI]);
+  fileUris = new Set();
   nativeObjects = new Set();
   cropRectangles = [];
   saveError = null;
