@@ -25,7 +25,8 @@ export default function CameraStage({ viewProps, isStarting, isTorchOn, children
           <camera.View
             testID="camera"
             animateShutter={false}
-            enableTorch={isTorchOn}
+            // iOS applies the initial value before its capture session runs, and not afterwards.
+            enableTorch={isTorchOn && !isStarting}
             style={StyleSheet.absoluteFill}
             {...viewProps}
           />

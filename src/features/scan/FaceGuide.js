@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { describeStep } from './describeStep';
@@ -12,6 +13,7 @@ import TurnPicture from './TurnPicture';
 export default function FaceGuide({ session, palette, isCompact }) {
   const { colors } = useTheme();
   const { title, hint, isProblem, turnDirection } = describeStep(session, palette);
+  useAnnouncement(`${title}. ${hint}`);
   const pictureSize = isCompact ? 60 : 84;
   const problemStyle = { backgroundColor: colors.warningContainer, borderColor: colors.warning };
   return (

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { RADII } from '../../theme/tokens';
-import { useTheme } from '../../theme/useTheme';
-import CellGrid from './CellGrid';
+import { StyleSheet } from 'react-native';
 import ColorTile from './ColorTile';
 import CorrectionDialog from './CorrectionDialog';
+import ReviewPanel from './ReviewPanel';
 
 const CELL_NAMES = [
   'Top left',
@@ -18,16 +16,9 @@ const CELL_NAMES = [
   'Bottom right',
 ];
 
-/** The colours read from a photo, each open to correction; for a problem, what the camera saw. */
+/** The colours read from a photo, each open to correction. */
 export default function FaceReview({ face, palette, onCorrect }) {
-  const { colors } = useTheme();
   const [selectedCell, setSelectedCell] = useState(null);
-
-  function renderSample(cell) {
-    const backgroundColor = `rgb(${face.samples[cell].join()})`;
-    const colorStyle = { backgroundColor, borderColor: colors.border };
-    return <View key={cell} style={[styles.cell, styles.sample, colorStyle]} />;
-  }
 
   function renderSticker(cell) {
     const color = palette[face.colours[cell]];
@@ -50,12 +41,8 @@ export default function FaceReview({ face, palette, onCorrect }) {
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.panel, { backgroundColor: colors.surface }]}>
-      <CellGrid
-        gap={6}
-        style={styles.grid}
-        renderCell={face.problem ? renderSample : renderSticker}
-      />
+    <>
+      <ReviewPanel renderCell={renderSticker} />
       {selectedCell !== null && (
         <CorrectionDialog
           title={`${CELL_NAMES[selectedCell]} sticker`}
@@ -65,13 +52,8 @@ export default function FaceReview({ face, palette, onCorrect }) {
           onClose={() => setSelectedCell(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { alignItems: 'center', justifyContent: 'center' },
-  grid: { width: '86%', height: '86%' },
-  cell: { flex: 1 },
-  sample: { borderWidth: 1, borderRadius: RADII.card },
-});
+const styles = StyleSheet.create({ cell: { flex: 1 } });

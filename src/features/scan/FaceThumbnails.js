@@ -8,7 +8,7 @@ import CellGrid from './CellGrid';
 import { CENTER_CELL } from './faceGrid';
 import { isCaptured } from './scanSession';
 
-function describeProgress(face) {
+function describeFaceStatus(face) {
   if (face.confirmed) return 'scanned';
   return isCaptured(face) ? 'not checked' : 'not scanned';
 }
@@ -30,7 +30,7 @@ export default function FaceThumbnails({ session, palette, disabled, onSelect })
           <Touchable
             key={face.faceId}
             aria-label={formatColorText(
-              `{${face.faceId}} face, ${describeProgress(face)}`,
+              `{${face.faceId}} face, ${describeFaceStatus(face)}`,
               palette,
             )}
             aria-selected={isSelected}

@@ -38,7 +38,7 @@ export default function ScanActions({
     );
   }
 
-  if (session.faces[session.step].problem) {
+  if (session.problem) {
     return (
       <View style={areaStyle}>
         <Button icon="camera-retake-outline" label="Retake face" onPress={onRetake} />

@@ -8,17 +8,16 @@ import { getPuzzle } from '../../puzzles/catalog';
 import { usePalette } from '../../theme/usePalette';
 import CameraProblem from './CameraProblem';
 import CameraStage from './CameraStage';
+import { describeProgress } from './describeStep';
 import FaceGuide from './FaceGuide';
 import FaceReview from './FaceReview';
 import FaceThumbnails from './FaceThumbnails';
-import LeaveDialog from './LeaveDialog';
+import PhotoSamples from './PhotoSamples';
 import ScanActions from './ScanActions';
-import { createCompleteDraft, createPartialDraft } from './scanDraft';
 import {
   addPhoto,
   confirmFace,
   correctSticker,
-  createSession,
   dismissProblem,
   isCaptured,
   isComplete,
@@ -27,20 +26,23 @@ import {
   startRetake,
 } from './scanSession';
 import { SCAN_PUZZLE_ID } from './scanSteps';
+import TypeInsteadDialog from './TypeInsteadDialog';
 import { useCameraCapture } from './useCameraCapture';
 import { useCameraPermission } from './useCameraPermission';
 import { useScanExit } from './useScanExit';
+import { useScanSession } from './useScanSession';
 
 /** Owns the scan session. It outlives a camera failure, so no scanned face is lost to one. */
 export default function ScanFlow({ method }) {
   const palette = usePalette(getPuzzle(SCAN_PUZZLE_ID));
   const playTick = useHaptics();
   const isCompact = useIsCompact();
-  const [session, setSession] = useState(createSession);
+  const [session, setSession] = useScanSession();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { faces, step, isReviewing } = session;
+  const [isTypeDialogOpen, setIsTypeDialogOpen] = useState(false);
+  const { faces, step, isReviewing, problem } = session;
   const capturedCount = faces.filter(isCaptured).length;
-  const exit = useScanExit(method, capturedCount > 0);
+  const exit = useScanExit(method);
   const permission = useCameraPermission();
   const { status, viewProps, capturePhoto, restartCamera } = useCameraCapture(
     permission === 'granted',
@@ -56,8 +58,23 @@ export default function ScanFlow({ method }) {
 
   function handleConfirm() {
     const nextSession = confirmFace(session);
-    if (isComplete(nextSession)) exit.finishScan(createCompleteDraft(nextSession.faces, palette));
+    if (isComplete(nextSession)) exit.finishScan(nextSession.faces, palette);
     else setSession(nextSession);
+  }
+
+  function handleType() {
+    if (capturedCount > 0) setIsTypeDialogOpen(true);
+    else exit.openInput();
+  }
+
+  function typeRemainingFaces() {
+    setIsTypeDialogOpen(false);
+    exit.typeRemainingFaces(faces);
+  }
+
+  function discardScan() {
+    setIsTypeDialogOpen(false);
+    exit.discardScan();
   }
 
   return (
@@ -65,7 +82,7 @@ export default function ScanFlow({ method }) {
       header={
         <TopBar
           title="Scan your cube"
-          subtitle={showsProblem ? undefined : `Face ${step + 1} of ${faces.length}`}
+          subtitle={showsProblem ? undefined : describeProgress(session)}
         >
           {!showsProblem && (
             <IconButton
@@ -79,7 +96,7 @@ export default function ScanFlow({ method }) {
       }
     >
       {showsProblem ? (
-        <CameraProblem cause={cameraProblem} onRetry={restartCamera} onType={exit.openInput} />
+        <CameraProblem cause={cameraProblem} onRetry={restartCamera} onType={handleType} />
       ) : (
         <>
           <FaceGuide session={session} palette={palette} isCompact={isCompact} />
@@ -88,11 +105,12 @@ export default function ScanFlow({ method }) {
             isStarting={status === 'starting'}
             isTorchOn={isTorchOn}
           >
-            {isReviewing && (
+            {problem && <PhotoSamples samples={problem.face.samples} />}
+            {isReviewing && !problem && (
               <FaceReview
                 face={faces[step]}
                 palette={palette}
-                onCorrect={(cell, code) => setSession(correctSticker(session, cell, code))}
+                onCorrect={(cell, code) => setSession(correctSticker(session, cell, code, palette))}
               />
             )}
           </CameraStage>
@@ -107,20 +125,20 @@ export default function ScanFlow({ method }) {
             cameraStatus={status}
             isCompact={isCompact}
             onCapture={() => capturePhoto(handlePhoto)}
-            onRetake={() => setSession(startRetake)}
-            onContinue={() => setSession(dismissProblem)}
-            onRotate={() => setSession(rotateFace)}
+            onRetake={() => setSession(startRetake(session))}
+            onContinue={() => setSession(dismissProblem(session, palette))}
+            onRotate={() => setSession(rotateFace(session))}
             onConfirm={handleConfirm}
-            onType={exit.openInput}
+            onType={handleType}
           />
         </>
       )}
-      {exit.isExitPending && (
-        <LeaveDialog
+      {isTypeDialogOpen && (
+        <TypeInsteadDialog
           faceCount={capturedCount}
-          onKeep={() => exit.finishScan(createPartialDraft(faces))}
-          onDiscard={exit.confirmExit}
-          onCancel={exit.cancelExit}
+          onKeep={typeRemainingFaces}
+          onDiscard={discardScan}
+          onCancel={() => setIsTypeDialogOpen(false)}
         />
       )}
     </Screen>

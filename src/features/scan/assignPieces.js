@@ -123,8 +123,8 @@ export function findLegalStickers(costs) {
   return cube.cost < Infinity ? getCubeStickers(cube) : null;
 }
 
-/** Like `findLegalStickers` for finite `costs`, but allows a twist, a flip or a swap. */
+/** Like `findLegalStickers`, but allows a twist, a flip or a swap. */
 export function findAssembledStickers(costs) {
   const [corners, edges] = ORBITS.map((orbit) => getCheapest(assignOrbit(orbit, costs)).orbit);
-  return getCubeStickers({ corners, edges });
+  return corners && edges && getCubeStickers({ corners, edges });
 }

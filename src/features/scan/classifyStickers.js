@@ -1,7 +1,7 @@
 import { FACE_CODES, STICKERS_PER_FACE } from '../../solvers/cube/cubeLayout';
 import { findAssembledStickers, findLegalStickers } from './assignPieces';
 import { calibrateReadings } from './calibrateReadings';
-import { findFaceRotations } from './findFaceRotations';
+import { findLayout, listFaceOrders, SCANNED_FACE_ORDER } from './findLayout';
 
 const STICKER_COUNT = FACE_CODES.length * STICKERS_PER_FACE;
 
@@ -22,13 +22,27 @@ function mergeReadings(readings, assignedCodes) {
   return { stickers, lowConfidenceIndices };
 }
 
+function describeLayout(readings, { faceOrder, turnCounts, sourceIndices, stickers }) {
+  const movedReadings = sourceIndices.map((index) => readings[index]);
+  return {
+    ...mergeReadings(movedReadings, stickers),
+    rotatedFaceCodes: faceOrder
+      .filter((_, position) => turnCounts[position] > 0)
+      .map((faceIndex) => FACE_CODES[faceIndex]),
+    isReordered: faceOrder.some((faceIndex, position) => faceIndex !== position),
+  };
+}
+
 /**
- * Classifies 54 `[r, g, b]` samples in URFDLB order. `stickers[i]` is the letter of the face whose
- * center matches sticker i; `corrections` fixes that letter by sample index.
+ * Classifies 54 `[r, g, b]` samples in URFDLB order. `stickers[i]` is the letter of the scanned face
+ * whose center matches sticker i; `corrections` fixes that letter by sample index.
  *
- * The result is the legal cube nearest to the samples that contradicts no clear reading. Without
- * one, it is the only such cube that rotating the `rotatedFaceCodes` gives. Failing that too, it is
- * the cube as read, so that validation reports a corner that really is twisted.
+ * The result is the cube nearest to the samples that contradicts no clear reading, and the first of:
+ * 1. a legal cube, with the faces as scanned;
+ * 2. the only legal cube that rotating the `rotatedFaceCodes` gives;
+ * 3. likewise the only cube of real pieces, so that validation reports a twisted corner;
+ * 4. the only legal cube with the faces in any order (`isReordered`), as for another color scheme;
+ * 5. the stickers as read.
  */
 export function classifyStickers(rgbSamples, corrections = {}) {
   if (rgbSamples.length !== STICKER_COUNT) {
@@ -38,19 +52,20 @@ export function classifyStickers(rgbSamples, corrections = {}) {
   }
   const readings = calibrateReadings(rgbSamples, corrections);
   const plausibleCosts = readings.map(getPlausibleCosts);
+  const describeScannedLayout = (stickers) => ({
+    ...mergeReadings(readings, stickers),
+    rotatedFaceCodes: [],
+    isReordered: false,
+  });
 
   const legalStickers = findLegalStickers(plausibleCosts);
-  if (legalStickers) return { ...mergeReadings(readings, legalStickers), rotatedFaceCodes: [] };
+  if (legalStickers) return describeScannedLayout(legalStickers);
 
-  const rotation = findFaceRotations(plausibleCosts);
-  if (rotation) {
-    const rotatedReadings = rotation.sourceIndices.map((index) => readings[index]);
-    return {
-      ...mergeReadings(rotatedReadings, rotation.stickers),
-      rotatedFaceCodes: FACE_CODES.filter((_, faceIndex) => rotation.turnCounts[faceIndex] > 0),
-    };
-  }
+  const layout =
+    findLayout(plausibleCosts, [SCANNED_FACE_ORDER], findLegalStickers) ??
+    findLayout(plausibleCosts, [SCANNED_FACE_ORDER], findAssembledStickers) ??
+    findLayout(plausibleCosts, listFaceOrders(), findLegalStickers);
+  if (layout) return describeLayout(readings, layout);
 
-  const assembledStickers = findAssembledStickers(readings.map(({ costs }) => costs));
-  return { ...mergeReadings(readings, assembledStickers), rotatedFaceCodes: [] };
+  return describeScannedLayout(findAssembledStickers(readings.map(({ costs }) => costs)));
 }

@@ -1,7 +1,5 @@
 import { getPuzzle } from '../../puzzles/catalog';
 import { formatColorText } from '../../puzzles/palette';
-import { CENTER_CELL } from './faceGrid';
-import { isCaptured } from './scanSession';
 import { getScanSteps, SCAN_PUZZLE_ID } from './scanSteps';
 
 const PROBLEM_TEXTS = {
@@ -10,20 +8,26 @@ const PROBLEM_TEXTS = {
   noCube: { title: 'No cube in the grid', hint: 'Line up one face with the nine squares.' },
 };
 
-function describeProblem({ cause, faceId }, holdText, palette) {
+function describeProblem({ cause, duplicateId }, holdText, palette) {
   if (cause !== 'duplicate') return PROBLEM_TEXTS[cause];
   return {
-    title: formatColorText(`{${faceId}} face already scanned`, palette),
+    title: formatColorText(`{${duplicateId}} face already scanned`, palette),
     hint: `${holdText}.`,
   };
 }
 
-function describeReview({ colours, uncertainFlags }, palette) {
+function getReviewHint({ faceId, uncertainFlags }, isOutOfOrder) {
+  if (isOutOfOrder) return `Any order works. If the centre is not {${faceId}}, tap it.`;
   const flagCount = uncertainFlags.filter(Boolean).length;
+  if (flagCount === 0) return 'Tap a sticker to correct it.';
   const markedText = flagCount === 1 ? 'the marked sticker' : `the ${flagCount} marked stickers`;
+  return `Look at ${markedText}. Tap to correct.`;
+}
+
+function describeReview(face, isOutOfOrder, palette) {
   return {
-    title: formatColorText(`Check the {${colours[CENTER_CELL]}} face`, palette),
-    hint: flagCount > 0 ? `Look at ${markedText}. Tap to correct.` : 'Tap a sticker to correct it.',
+    title: formatColorText(`Check the {${face.faceId}} face`, palette),
+    hint: formatColorText(getReviewHint(face, isOutOfOrder), palette),
   };
 }
 
@@ -31,17 +35,19 @@ function describeReview({ colours, uncertainFlags }, palette) {
  * Returns the guide's `{ title, hint }`, with `isProblem` for a retake prompt and `turnDirection`
  * when the user arrives from the previous face.
  */
-export function describeStep({ faces, step, isReviewing }, palette) {
+export function describeStep(session, palette) {
+  const { faces, step, previousStep, isReviewing, isOutOfOrder, problem } = session;
   const { heldState, turn } = getScanSteps()[step];
-  const face = faces[step];
   const holdText = getPuzzle(SCAN_PUZZLE_ID).describeHold(heldState, palette);
-  if (isReviewing) {
-    return face.problem
-      ? { ...describeProblem(face.problem, holdText, palette), isProblem: true }
-      : describeReview(face, palette);
-  }
-  const isNextInOrder = faces.findLastIndex(isCaptured) === step - 1;
-  return isNextInOrder && turn.direction
+  if (problem) return { ...describeProblem(problem, holdText, palette), isProblem: true };
+  if (isReviewing) return describeReview(faces[step], isOutOfOrder, palette);
+  return previousStep === step - 1
     ? { title: holdText, hint: turn.text, turnDirection: turn.direction }
     : { title: holdText, hint: 'Fill the grid with that face' };
+}
+
+/** Returns "Face 3 of 6". The number counts up in whichever order the user shows the faces. */
+export function describeProgress({ faces, step }) {
+  const faceIndex = faces[step].confirmed ? step : faces.filter((face) => face.confirmed).length;
+  return `Face ${faceIndex + 1} of ${faces.length}`;
 }

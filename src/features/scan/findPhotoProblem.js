@@ -1,6 +1,4 @@
-import { getSum } from '../../puzzles/arrays';
-import { getBrightness, getColorPoint, getDistance } from './colorSpace';
-import { CENTER_CELL, QUARTER_TURN_COUNTS, rotateCells } from './faceGrid';
+import { getBrightness } from './colorSpace';
 
 const MIN_PEAK_BRIGHTNESS = 60;
 const MIN_SEAM_COUNT = 8;
@@ -10,10 +8,6 @@ const MAX_HIGHLIGHT_RATIO = 0.3;
 const CLIPPED_LEVEL = 243;
 const OVEREXPOSED_WHITE_COUNT = 3;
 const OVEREXPOSED_CELL_COUNT = 8;
-const MAX_DUPLICATE_MEAN_DISTANCE = 0.11;
-const MAX_DUPLICATE_CENTER_DISTANCE = 0.2;
-/** Below the distance between a red and an orange center in poor light. */
-const MAX_IDENTICAL_CENTER_DISTANCE = 0.06;
 
 function isDark({ cells }) {
   return cells.every(({ rgb }) => getBrightness(rgb) < MIN_PEAK_BRIGHTNESS);
@@ -38,22 +32,4 @@ export function findPhotoProblem(photo) {
   if (isDark(photo)) return 'dark';
   if (lacksCube(photo)) return 'noCube';
   return hasGlare(photo) ? 'glare' : null;
-}
-
-/**
- * Returns true if two lists of nine samples have the same center, or similar centers and the same
- * pattern in any rotation.
- */
-export function isSameFace(samples, otherSamples) {
-  const points = samples.map(getColorPoint);
-  const otherPoints = otherSamples.map(getColorPoint);
-  const centerDistance = getDistance(points[CENTER_CELL], otherPoints[CENTER_CELL]);
-  if (centerDistance < MAX_IDENTICAL_CENTER_DISTANCE) return true;
-  if (centerDistance > MAX_DUPLICATE_CENTER_DISTANCE) return false;
-  return QUARTER_TURN_COUNTS.some((turnCount) => {
-    const distances = rotateCells(points, turnCount).map((point, cell) =>
-      getDistance(point, otherPoints[cell]),
-    );
-    return getSum(distances) / distances.length < MAX_DUPLICATE_MEAN_DISTANCE;
-  });
 }

@@ -5,7 +5,7 @@ import { findMinimumIndex, getColorPoint, getDistance } from './colorSpace';
 const SMALL_MARGIN = { ratio: 0.35, minimum: 0.04 };
 const CLEAR_MARGIN = { ratio: 0.65, minimum: 0.12 };
 /** A sample this far from every reference is not a sticker color: a finger or a reflection. */
-const OUTLIER_DISTANCE = 0.4;
+export const OUTLIER_DISTANCE = 0.4;
 /** Exceeds the cost of any measured sample. */
 const FIXED_MISMATCH_COST = 100;
 

@@ -1,9 +1,8 @@
+import { findIndices } from '../../puzzles/arrays';
 import { getPuzzle } from '../../puzzles/catalog';
 import { formatColorText } from '../../puzzles/palette';
 import { joinColors } from '../../puzzles/text';
 import { classifyStickers } from './classifyStickers';
-import { CENTER_CELL } from './faceGrid';
-import { matchCenters } from './matchPalette';
 import { isCaptured } from './scanSession';
 import { getScanSteps, SCAN_PUZZLE_ID } from './scanSteps';
 
@@ -28,53 +27,44 @@ function createScanDraft({ stickers, flaggedIndices, notice, focusIndices }) {
   return { state, flaggedIndices, notice, faceIndex: Math.max(faceIndex, 0) };
 }
 
-function describeResult(rotatedCodes, flagCount, palette) {
-  if (rotatedCodes.length === 0) {
-    return flagCount > 0 ? null : 'All six faces are scanned. Check them, then tap Solve.';
-  }
-  const subject = rotatedCodes.length === 1 ? 'face was' : 'faces were';
-  const sentence = `The ${joinColors(rotatedCodes)} ${subject} rotated to fit.`;
-  const text = flagCount > 0 ? `${sentence} Check the highlighted stickers.` : sentence;
-  return formatColorText(text, palette);
+function describeChange({ rotatedFaceCodes, isReordered }) {
+  if (isReordered) return 'The faces were rearranged to fit your cube.';
+  if (rotatedFaceCodes.length === 0) return null;
+  const subject = rotatedFaceCodes.length === 1 ? 'face was' : 'faces were';
+  return `The ${joinColors(rotatedFaceCodes)} ${subject} rotated to fit.`;
 }
 
-/** Classifies six captured `faces` together and returns the draft, in palette codes. */
+function describeResult(result, palette) {
+  const hasFlags = result.lowConfidenceIndices.length > 0;
+  const change = describeChange(result);
+  if (!change) return hasFlags ? null : 'All six faces are scanned. Check them, then tap Solve.';
+  return formatColorText(hasFlags ? `${change} Check the highlighted stickers.` : change, palette);
+}
+
+/** Classifies six captured `faces` together and returns the draft. */
 export function createCompleteDraft(faces, palette) {
-  const centerCodes = matchCenters(faces, palette);
-  const getCode = (faceId) => centerCodes[faces.findIndex((face) => face.faceId === faceId)];
-  const getFaceId = (code) => faces[centerCodes.indexOf(code)].faceId;
-  const corrections = listByStickerIndex(faces, 'corrections').map(
-    (code) => code && getFaceId(code),
-  );
-  const { stickers, lowConfidenceIndices, rotatedFaceCodes } = classifyStickers(
+  const result = classifyStickers(
     listByStickerIndex(faces, 'samples'),
-    corrections,
+    listByStickerIndex(faces, 'corrections'),
   );
   return createScanDraft({
-    stickers: stickers.map(getCode),
-    flaggedIndices: lowConfidenceIndices,
-    notice: describeResult(rotatedFaceCodes.map(getCode), lowConfidenceIndices.length, palette),
-    focusIndices: lowConfidenceIndices,
+    stickers: result.stickers,
+    flaggedIndices: result.lowConfidenceIndices,
+    notice: describeResult(result, palette),
+    focusIndices: result.lowConfidenceIndices,
   });
 }
 
 /** Returns a draft with the reviewed colors of the captured `faces`, and the other faces blank. */
 export function createPartialDraft(faces) {
-  const stickers = listByStickerIndex(faces, 'colours');
-  const usedCodes = faces.filter(isCaptured).map(({ colours }) => colours[CENTER_CELL]);
-  const spareCodes = faces
-    .map(({ faceId }) => faceId)
-    .filter((code, step) => isCaptured(faces[step]) && !usedCodes.includes(code));
-  getScanSteps().forEach(({ faceId, stickerIndices }) => {
-    stickers[stickerIndices[CENTER_CELL]] ??= usedCodes.includes(faceId)
-      ? spareCodes.pop()
-      : faceId;
-  });
-  const listIndices = (flags) => flags.flatMap((flag, index) => (flag ? index : []));
+  const blankStickers = getPuzzle(SCAN_PUZZLE_ID).createEntryState().stickers;
+  const stickers = listByStickerIndex(faces, 'colours').map(
+    (code, index) => code ?? blankStickers[index],
+  );
   return createScanDraft({
     stickers,
-    flaggedIndices: listIndices(listByStickerIndex(faces, 'uncertainFlags')),
+    flaggedIndices: findIndices(listByStickerIndex(faces, 'uncertainFlags'), Boolean),
     notice: null,
-    focusIndices: listIndices(stickers.map((code) => code === null)),
+    focusIndices: findIndices(stickers, (code) => code === null),
   });
 }

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { GRID_FRACTION } from './faceGrid';
 
-/** Without a camera, iOS reports neither readiness nor an error. */
+/** Android reports neither readiness nor an error while another app holds the camera. */
 export const START_TIMEOUT_MS = 10000;
 /** On Android, the promise of a capture never settles if the camera was unbound. */
 export const CAPTURE_TIMEOUT_MS = 15000;

@@ -1,39 +1,40 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { getPuzzle } from '../../puzzles/catalog';
 import { useAppStore } from '../../store/useAppStore';
+import { createCompleteDraft, createPartialDraft } from './scanDraft';
 import { SCAN_PUZZLE_ID } from './scanSteps';
 
-/**
- * Owns the ways out of the scan. While `hasCapturedFaces`, an exit waits for `confirmExit` or
- * `cancelExit`, except `finishScan(draft)`, which keeps the faces.
- */
-export function useScanExit(method, hasCapturedFaces) {
+/** Returns the ways from the scan to colour entry. `method` is passed on to it. */
+export function useScanExit(method) {
   const navigation = useNavigation();
   const saveDraft = useAppStore((store) => store.saveDraft);
-  const [pendingAction, setPendingAction] = useState(null);
-  const isSavedRef = useRef(false);
+  const saveScanFaces = useAppStore((store) => store.saveScanFaces);
 
-  usePreventRemove(hasCapturedFaces, ({ data }) => {
-    if (isSavedRef.current) navigation.dispatch(data.action);
-    else setPendingAction(data.action);
-  });
-
-  // `popTo` returns to the Input that opened the scan, or replaces the scan with a new one.
-  const openInput = () => navigation.popTo('Input', { puzzleId: SCAN_PUZZLE_ID, method });
+  function openInput() {
+    // `popTo` returns to the Input that opened the scan, or replaces the scan with a new one.
+    navigation.popTo('Input', { puzzleId: SCAN_PUZZLE_ID, method });
+  }
 
   return {
-    isExitPending: pendingAction !== null,
     openInput,
-    cancelExit: () => setPendingAction(null),
-    confirmExit() {
-      setPendingAction(null);
-      navigation.dispatch(pendingAction);
-    },
-    finishScan(draft) {
-      if (isSavedRef.current) return;
+
+    /** An unsolvable result keeps its faces, so that one of them can be retaken. */
+    finishScan(faces, palette) {
+      const draft = createCompleteDraft(faces, palette);
+      const isSolvable = getPuzzle(SCAN_PUZZLE_ID).validateState(draft.state).length === 0;
       saveDraft(draft);
-      isSavedRef.current = true;
-      setPendingAction(null);
+      saveScanFaces(isSolvable ? [] : faces);
+      openInput();
+    },
+
+    typeRemainingFaces(faces) {
+      saveDraft(createPartialDraft(faces));
+      saveScanFaces([]);
+      openInput();
+    },
+
+    discardScan() {
+      saveScanFaces([]);
       openInput();
     },
   };

@@ -10,7 +10,9 @@ export default function SolveTile() {
   const navigation = useNavigation();
   const entry = useAppStore((store) => store.entry);
   const playback = useAppStore((store) => store.playback);
-  const continueChips = listUnfinishedTasks({ entry, playback }).map(({ label, route, params }) => (
+  const scan = useAppStore((store) => store.scan);
+  const tasks = listUnfinishedTasks({ entry, playback, scan });
+  const continueChips = tasks.map(({ label, route, params }) => (
     <Chip
       key={route}
       tone="primary"

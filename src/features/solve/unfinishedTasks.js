@@ -1,5 +1,6 @@
 import { getPuzzle } from '../../puzzles/catalog';
 import { isUnfinishedDraft } from '../../store/documents/entry';
+import { isUnfinishedScan } from '../../store/documents/scan';
 
 function describePlayback({ solution, moveIndex }) {
   const puzzle = getPuzzle(solution.puzzleId);
@@ -16,11 +17,12 @@ function describeDraft({ state: { puzzleId } }) {
   return { label: `${getPuzzle(puzzleId).name} entry`, route: 'Input', params: { puzzleId } };
 }
 
-/** Returns `[{ label, route, params }]` for the solution and the entry that can be continued. */
-export function listUnfinishedTasks({ entry, playback }) {
+/** Returns `[{ label, route, params }]` for the solution, entry and scan that can be continued. */
+export function listUnfinishedTasks({ entry, playback, scan }) {
   const draft = entry.drafts[entry.lastPuzzleId];
   return [
     ...(playback ? [describePlayback(playback)] : []),
     ...(draft && isUnfinishedDraft(draft) ? [describeDraft(draft)] : []),
+    ...(isUnfinishedScan(scan) ? [{ label: '3×3 scan', route: 'Scan' }] : []),
   ];
 }

@@ -4,6 +4,7 @@ import { entryDocument } from './entry';
 import { freePlayDocument } from './freePlay';
 import { lessonsDocument } from './lessons';
 import { playbackDocument } from './playback';
+import { scanDocument } from './scan';
 import { settingsDocument } from './settings';
 import { timerDocument } from './timer';
 import { trainerDocument } from './trainer';
@@ -11,6 +12,7 @@ import { trainerDocument } from './trainer';
 export const DOCUMENTS = [
   settingsDocument,
   entryDocument,
+  scanDocument,
   playbackDocument,
   algPrefsDocument,
   algMarksDocument,

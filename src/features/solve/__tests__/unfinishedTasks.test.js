@@ -6,7 +6,7 @@ const state = cube.createSolvedState();
 
 function listLabels({ draft, playback = null }) {
   const entry = { lastPuzzleId: '333', drafts: draft ? { 333: draft } : {} };
-  return listUnfinishedTasks({ entry, playback }).map((task) => task.label);
+  return listUnfinishedTasks({ entry, playback, scan: { faces: [] } }).map((task) => task.label);
 }
 
 it('lists nothing on a new install', () => {

@@ -1,8 +1,10 @@
 import { drawCubePhoto, LIGHTS } from '../../../../../dev/cubePhotos';
+import { createPalette } from '../../../../puzzles/palette';
 import { createRandom } from '../../../../puzzles/random';
 import { PHOTO_SIZE } from '../../../../services/decodePhoto';
 import { createRandomCube } from '../../../../solvers/cube/cube';
 import { getCubeStickers } from '../../../../solvers/cube/cubeStickers';
+import { addPhoto, confirmFace, createSession } from '../../scanSession';
 import { getScanSteps } from '../../scanSteps';
 
 /** Sticker colors as a camera sees them in daylight. */
@@ -15,9 +17,14 @@ const RGB_BY_CODE = {
   B: [20, 70, 180],
 };
 export const BETWEEN_RED_AND_ORANGE = [210, 62, 28];
+export const PALETTE = createPalette('cube');
 
 export function createStickers(seed) {
   return getCubeStickers(createRandomCube(createRandom(seed)));
+}
+
+export function swapCodes(stickers, [a, b]) {
+  return stickers.map((code) => ({ [a]: b, [b]: a })[code] ?? code);
 }
 
 export function createSamples(stickers) {
@@ -37,5 +44,13 @@ export function createScanPhotos(stickers, light, seed = 1) {
       light,
       [seed, step],
     ),
+  );
+}
+
+/** Returns the session after each of `photos` has been taken and confirmed. */
+export function scanPhotos(photos, palette = PALETTE) {
+  return photos.reduce(
+    (session, photo) => confirmFace(addPhoto(session, photo, palette)),
+    createSession(),
   );
 }

@@ -2,7 +2,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 
-export default function LeaveDialog({ faceCount, onKeep, onDiscard, onCancel }) {
+export default function TypeInsteadDialog({ faceCount, onKeep, onDiscard, onCancel }) {
   return (
     <Dialog
       title="Stop scanning?"
