@@ -20,6 +20,18 @@ test('a finished lesson is ticked, and the list continues at the next one', asyn
   await expect(page.getByRole('button', { name: /^Continue · Lesson 2/ })).toBeVisible();
 });
 
+test('a lesson reopens at its step after a restart', async ({ page }) => {
+  await openLearn(page);
+  await tapButton(page, /^Start · Lesson 1/);
+  await tapButton(page, 'Next step');
+
+  await restartApp(page);
+  await openTile(page, 'Learn');
+  await tapButton(page, /^Continue · Lesson 1/);
+
+  await expect(page.getByRole('heading', { name: 'Up and down' })).toBeVisible();
+});
+
 test('progress survives a restart and is cleared by "Delete all data"', async ({ page }) => {
   await openLearn(page);
   await tapButton(page, '3. The white cross');
@@ -63,7 +75,7 @@ test('"Help with my cube" starts at the stage reached and links to its lesson', 
 
   await tapButton(page, /^Top cross · 6$/);
   await tapButton(page, 'Learn this stage');
-  await expect(page.getByRole('heading', { name: 'The yellow cross' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^(A line|An L)$/ })).toBeVisible();
   await tapButton(page, 'Back');
 
   await expect(page.getByText('Flip the yellow edges to make a cross')).toBeVisible();

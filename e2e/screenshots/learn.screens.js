@@ -1,5 +1,5 @@
 import { waitForAnimation } from '../support/animation';
-import { openApp, tapButton } from '../support/app';
+import { tapButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { openLearn } from '../support/learn';
 import { playToSolved, waitForPlayer } from '../support/player';
@@ -9,10 +9,11 @@ import { openMethodChoice } from '../support/solving';
 const LESSON_STEPS = {
   'lesson-notation': [1, 1],
   'lesson-goal': [3, 1],
-  'lesson-middle': [5, 3],
+  'lesson-corner': [4, 2],
   'lesson-left': [5, 4],
   'lesson-top-cross': [6, 3],
-  'lesson-last': [9, 6],
+  'lesson-top-corners': [8, 2],
+  'lesson-last': [9, 7],
 };
 
 test('learn', async ({ page, captureScreen }) => {
@@ -27,9 +28,6 @@ test('learn', async ({ page, captureScreen }) => {
   await openLearn(page, 3);
   await page.getByRole('button', { name: /^9\. / }).scrollIntoViewIfNeeded();
   await captureScreen('learn-lessons');
-
-  await openApp(page);
-  await captureScreen('learn-tile');
 });
 
 test('lessons', async ({ page, captureScreen }) => {
@@ -41,6 +39,9 @@ test('lessons', async ({ page, captureScreen }) => {
     await captureScreen(name);
     await tapButton(page, 'Back');
   }
+  await captureScreen('learn-saved-steps');
+  await page.getByRole('button', { name: /^Continue/ }).scrollIntoViewIfNeeded();
+  await captureScreen('learn-continue');
 });
 
 test('patterns', async ({ page, captureScreen }) => {

@@ -6,12 +6,14 @@ import LESSONS from '../../data/lessons.json';
 import { formatColorText } from '../../puzzles/palette';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { formatStepPosition, getSavedStepIndex, summarizeProgress } from './lessons';
 import { useHeldCube } from './useHeldCube';
 
-/** Opens the lesson at `nextIndex`, or congratulates the user when that is -1. */
-export default function ContinueCard({ doneCount, nextIndex, onOpenLesson }) {
+/** Opens the first lesson that is not done in `progress`, or says that all are. */
+export default function ContinueCard({ progress, onOpenLesson }) {
   const { colors } = useTheme();
   const { heldPalette } = useHeldCube();
+  const { doneCount, nextIndex } = summarizeProgress(progress);
 
   if (nextIndex === -1) {
     return (
@@ -30,6 +32,12 @@ export default function ContinueCard({ doneCount, nextIndex, onOpenLesson }) {
   }
 
   const lesson = LESSONS[nextIndex];
+  const stepIndex = getSavedStepIndex(lesson, progress);
+  const isFirstVisit = doneCount === 0 && stepIndex === 0;
+  const description =
+    stepIndex === 0
+      ? lesson.summary
+      : `${formatStepPosition(lesson, stepIndex)}: ${formatColorText(lesson.steps[stepIndex].title, heldPalette)}`;
   return (
     <Card
       style={[styles.card, { backgroundColor: colors.primary, borderColor: colors.primary }]}
@@ -37,13 +45,13 @@ export default function ContinueCard({ doneCount, nextIndex, onOpenLesson }) {
     >
       <View style={styles.texts}>
         <AppText variant="label" color="onPrimary">
-          {`${doneCount === 0 ? 'Start' : 'Continue'} · Lesson ${nextIndex + 1}`}
+          {`${isFirstVisit ? 'Start' : 'Continue'} · Lesson ${nextIndex + 1}`}
         </AppText>
         <AppText variant="headline" color="onPrimary">
           {formatColorText(lesson.title, heldPalette)}
         </AppText>
         <AppText variant="secondary" color="onPrimary">
-          {formatColorText(lesson.summary, heldPalette)}
+          {formatColorText(description, heldPalette)}
         </AppText>
       </View>
       <Icon name="play-circle" size={48} color="onPrimary" />

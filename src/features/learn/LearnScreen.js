@@ -9,11 +9,11 @@ import Section from '../../components/Section';
 import TopBar from '../../components/TopBar';
 import LESSONS from '../../data/lessons.json';
 import { useAppStore } from '../../store/useAppStore';
-import { SPACING } from '../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, SPACING } from '../../theme/tokens';
 import ContinueCard from './ContinueCard';
 import HelpDialog from './HelpDialog';
 import LessonRow from './LessonRow';
-import { summarizeProgress } from './lessons';
+import { getSavedStepIndex, summarizeProgress } from './lessons';
 
 const LINKS = [
   { route: 'Algorithms', label: 'Algorithm library', icon: 'book-open-variant' },
@@ -24,13 +24,13 @@ const LINKS = [
 export default function LearnScreen({ navigation }) {
   const progress = useAppStore((store) => store.lessons);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const { doneCount, nextIndex } = summarizeProgress(progress);
+  const { doneCount } = summarizeProgress(progress);
   const subtitle = `${doneCount} of ${LESSONS.length} lessons done`;
   const openLesson = (lesson) => navigation.navigate('Lesson', { lessonId: lesson.id });
 
   return (
     <Screen scrollable header={<TopBar title="Learn" subtitle={subtitle} />}>
-      <ContinueCard doneCount={doneCount} nextIndex={nextIndex} onOpenLesson={openLesson} />
+      <ContinueCard progress={progress} onOpenLesson={openLesson} />
       <Card style={styles.helpCard}>
         <ListRow
           icon="lifebuoy"
@@ -48,7 +48,7 @@ export default function LearnScreen({ navigation }) {
             onPress={() => navigation.navigate(route)}
           >
             <Icon name={icon} size={26} color="primary" />
-            <AppText variant="caption" align="center">
+            <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
               {label}
             </AppText>
           </Card>
@@ -60,6 +60,7 @@ export default function LearnScreen({ navigation }) {
             key={lesson.id}
             lesson={lesson}
             lessonNumber={index + 1}
+            stepIndex={getSavedStepIndex(lesson, progress)}
             isDone={Boolean(progress[lesson.id]?.done)}
             onPress={() => openLesson(lesson)}
           />

@@ -11,27 +11,36 @@ import { useAppStore } from '../../store/useAppStore';
 import { SPACING } from '../../theme/tokens';
 import ExamplePlayer from './ExamplePlayer';
 import HelpDialog from './HelpDialog';
-import { createExample } from './lessons';
+import { createExample, findStartStepIndex } from './lessons';
 import StepCard from './StepCard';
 import StepProgress from './StepProgress';
 import { useHeldCube } from './useHeldCube';
 
+/** Shows `params.lessonId` from its saved step, or from the one that teaches `params.caseId`. */
 export default function LessonScreen({ navigation, route }) {
-  const { lessonId } = route.params;
+  const { lessonId, caseId } = route.params;
   const lessonIndex = LESSONS.findIndex(({ id }) => id === lessonId);
   const lesson = LESSONS[lessonIndex];
   const { puzzle, heldState, heldPalette } = useHeldCube();
-  const isDone = useAppStore((store) => Boolean(store.lessons[lessonId]?.done));
+  const progress = useAppStore((store) => store.lessons);
   const setLessonDone = useAppStore((store) => store.setLessonDone);
-  const [stepIndex, setStepIndex] = useState(0);
+  const setLessonStep = useAppStore((store) => store.setLessonStep);
+  const [stepIndex, setStepIndex] = useState(() => findStartStepIndex(lesson, progress, caseId));
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const isDone = Boolean(progress[lessonId]?.done);
   const step = lesson.steps[stepIndex];
   const stepCount = lesson.steps.length;
   const isLastStep = stepIndex === stepCount - 1;
   const example = useMemo(() => createExample(lesson, step, heldState), [lesson, step, heldState]);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+  function showStep(index) {
+    setStepIndex(index);
+    setLessonStep(lessonId, index);
+  }
+
   function finishLesson() {
+    setLessonStep(lessonId, 0);
     if (!isDone) setLessonDone(lessonId, true);
     navigation.goBack();
   }
@@ -50,6 +59,7 @@ export default function LessonScreen({ navigation, route }) {
   const footer = (
     <View style={styles.footer}>
       <Button
+        dense
         variant="secondary"
         icon={isDone ? undefined : 'check'}
         label={isDone ? 'Mark not done' : 'Mark done'}
@@ -57,9 +67,10 @@ export default function LessonScreen({ navigation, route }) {
         onPress={() => setLessonDone(lessonId, !isDone)}
       />
       <Button
+        dense
         label={isLastStep ? 'Finish lesson' : 'Next step'}
         style={styles.button}
-        onPress={isLastStep ? finishLesson : () => setStepIndex(stepIndex + 1)}
+        onPress={isLastStep ? finishLesson : () => showStep(stepIndex + 1)}
       />
     </View>
   );
@@ -68,11 +79,10 @@ export default function LessonScreen({ navigation, route }) {
     <Screen header={header} footer={footer}>
       <ExamplePlayer puzzle={puzzle} example={example}>
         <StepCard
-          step={step}
+          lesson={lesson}
           stepIndex={stepIndex}
-          stepCount={stepCount}
           palette={heldPalette}
-          onPrevious={() => setStepIndex(stepIndex - 1)}
+          onPrevious={() => showStep(stepIndex - 1)}
         />
       </ExamplePlayer>
       {isHelpOpen && <HelpDialog onClose={() => setIsHelpOpen(false)} />}

@@ -1,28 +1,41 @@
-import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
-import { useSafeHeight } from '../../components/useSafeHeight';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsCompact, useIsVeryCompact } from '../../components/useIsCompact';
 import { formatColorText } from '../../puzzles/palette';
-import { FONTS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { splitStepText } from './lessons';
+import {
+  MAX_DENSE_FONT_SCALE,
+  MAX_FONT_SCALE,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from '../../theme/tokens';
+import { formatStepPosition } from './lessons';
+import StepText from './StepText';
 
-const MIN_FULL_TEXT_HEIGHT = 700;
-
-/** A step's title and text. The text scrolls when the screen leaves too little room for it. */
-export default function StepCard({ step, stepIndex, stepCount, palette, onPrevious }) {
-  const scrollViewRef = useRef(null);
-  const isShortScreen = useSafeHeight() < MIN_FULL_TEXT_HEIGHT;
-  const textVariant = isShortScreen ? 'secondary' : 'body';
+/** The position, title and text of a lesson's step, and the way back to the previous one. */
+export default function StepCard({ lesson, stepIndex, palette, onPrevious }) {
+  const isCompact = useIsCompact();
+  const maxHeaderScale = useIsVeryCompact() ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE;
+  const step = lesson.steps[stepIndex];
+  const position = formatStepPosition(lesson, stepIndex);
+  const title = formatColorText(step.title, palette);
+  useAnnouncement(`${position}. ${title}`);
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <View collapsable={false} aria-live="polite" style={styles.titles}>
-          <AppText variant="label">{`Step ${stepIndex + 1} of ${stepCount}`}</AppText>
-          <AppText role="heading" variant={isShortScreen ? 'strong' : 'title'}>
-            {formatColorText(step.title, palette)}
+          <AppText variant="label" maxFontSizeMultiplier={maxHeaderScale}>
+            {position}
+          </AppText>
+          <AppText
+            role="heading"
+            variant={isCompact ? 'strong' : 'title'}
+            maxFontSizeMultiplier={maxHeaderScale}
+          >
+            {title}
           </AppText>
         </View>
         {stepIndex > 0 && (
@@ -35,27 +48,12 @@ export default function StepCard({ step, stepIndex, stepCount, palette, onPrevio
           />
         )}
       </View>
-      <ScrollView
+      <StepText
         key={stepIndex}
-        ref={scrollViewRef}
-        persistentScrollbar
-        alwaysBounceVertical={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.text}
-        onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
-      >
-        <AppText variant={textVariant} color="text">
-          {splitStepText(step.text, palette).map(({ text, isNotation }, index) =>
-            isNotation ? (
-              <AppText key={index} variant={textVariant} color="primary" style={styles.notation}>
-                {text}
-              </AppText>
-            ) : (
-              text
-            ),
-          )}
-        </AppText>
-      </ScrollView>
+        template={step.text}
+        palette={palette}
+        variant={isCompact ? 'secondary' : 'body'}
+      />
     </Card>
   );
 }
@@ -70,7 +68,4 @@ const styles = StyleSheet.create({
     paddingRight: 4,
   },
   titles: { flex: 1 },
-  scrollView: { flexGrow: 0 },
-  text: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
-  notation: { fontFamily: FONTS.notation },
 });

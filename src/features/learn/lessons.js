@@ -59,6 +59,22 @@ export function splitStepText(template, palette) {
     });
 }
 
+/** Returns the index of the step at which the user left `lesson`, or 0 if it has no such step. */
+export function getSavedStepIndex(lesson, progress) {
+  const stepIndex = progress[lesson.id]?.stepIndex;
+  return lesson.steps[stepIndex] ? stepIndex : 0;
+}
+
+/** Returns the index of the step that teaches the solver's `caseId`, or else the saved one. */
+export function findStartStepIndex(lesson, progress, caseId) {
+  const caseStepIndex = lesson.steps.findIndex(({ caseIds }) => caseIds?.includes(caseId));
+  return caseStepIndex === -1 ? getSavedStepIndex(lesson, progress) : caseStepIndex;
+}
+
+export function formatStepPosition(lesson, stepIndex) {
+  return `Step ${stepIndex + 1} of ${lesson.steps.length}`;
+}
+
 /** Returns `{ doneCount, nextIndex }` for the `lessons` document. `nextIndex` is -1 when all are done. */
 export function summarizeProgress(progress) {
   const doneFlags = LESSONS.map(({ id }) => Boolean(progress[id]?.done));

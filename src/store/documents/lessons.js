@@ -1,10 +1,17 @@
 import { parseMap } from '../storedFormat';
 
 function isValidProgress(progress, lessonId) {
-  return progress?.lessonId === lessonId && typeof progress.done === 'boolean';
+  const { done, stepIndex = 0 } = progress ?? {};
+  const hasValidStep = Number.isInteger(stepIndex) && stepIndex >= 0;
+  return progress?.lessonId === lessonId && typeof done === 'boolean' && hasValidStep;
 }
 
-/** `{ [lessonId]: { lessonId, done, doneAt } }`. */
+function updateProgress(lessons, lessonId, fields) {
+  const progress = lessons[lessonId] ?? { lessonId, done: false, doneAt: null };
+  return { ...lessons, [lessonId]: { ...progress, ...fields } };
+}
+
+/** `{ [lessonId]: { lessonId, done, doneAt, stepIndex? } }`. A lesson reopens at `stepIndex`. */
 export const lessonsDocument = {
   key: 'lessons',
   migrations: [],
@@ -13,15 +20,19 @@ export const lessonsDocument = {
 
   /** A lesson is done if it is done on either side. */
   merge(current, imported) {
-    const doneEntries = Object.entries(current).filter(([, progress]) => progress.done);
-    return { ...current, ...imported, ...Object.fromEntries(doneEntries) };
+    const newlyDoneEntries = Object.entries(imported).filter(
+      ([lessonId, { done }]) => done && !current[lessonId]?.done,
+    );
+    return { ...imported, ...current, ...Object.fromEntries(newlyDoneEntries) };
   },
 
   createActions: (updateValue) => ({
     setLessonDone: (lessonId, done) =>
-      updateValue((lessons) => ({
-        ...lessons,
-        [lessonId]: { lessonId, done, doneAt: done ? new Date().toISOString() : null },
-      })),
+      updateValue((lessons) =>
+        updateProgress(lessons, lessonId, { done, doneAt: done ? new Date().toISOString() : null }),
+      ),
+
+    setLessonStep: (lessonId, stepIndex) =>
+      updateValue((lessons) => updateProgress(lessons, lessonId, { stepIndex })),
   }),
 };

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
@@ -20,6 +20,43 @@ it('goes forward and back through the steps', async () => {
 
   await pressButton('Previous step');
   expect(screen.getByText('The goal')).toBeOnTheScreen();
+});
+
+it('stores the step', async () => {
+  const { storage } = await renderLesson('cross');
+
+  await pressButton('Next step');
+
+  await waitFor(() => expect(readStoredData(storage, 'lessons').cross.stepIndex).toBe(1));
+});
+
+it('opens at the step of the case that the player names', async () => {
+  await renderApp({ route: 'Lesson', params: { lessonId: 'top-cross', caseId: 'topAngle' } });
+
+  expect(screen.getByText('An L')).toBeOnTheScreen();
+});
+
+it('forgets the step when the lesson is finished', async () => {
+  const lessons = { cross: { lessonId: 'cross', done: false, stepIndex: 7 } };
+  const { storage } = await renderLesson('cross', { lessons });
+
+  await pressButton('Finish lesson');
+
+  await waitFor(() =>
+    expect(readStoredData(storage, 'lessons').cross).toMatchObject({ done: true, stepIndex: 0 }),
+  );
+});
+
+it('shows a chevron until overflowing text is scrolled to its end', async () => {
+  await renderLesson('cross');
+  const text = screen.getByTestId('step-text');
+  fireEvent(text, 'layout', { nativeEvent: { layout: { width: 288, height: 100 } } });
+  fireEvent(text, 'contentSizeChange', 288, 160);
+  expect(screen.getByTestId('more-text')).toBeOnTheScreen();
+
+  fireEvent.scroll(text, { nativeEvent: { contentOffset: { y: 60 } } });
+
+  expect(screen.queryByTestId('more-text')).toBeNull();
 });
 
 it('plays a move when it is tapped', async () => {

@@ -8,7 +8,7 @@ import {
 } from '../../../solvers/beginner/__tests__/support/goals';
 import { solveBeginner } from '../../../solvers/beginner/solveBeginner';
 import { createHeldState } from '../../../solvers/cube/cubeOrientation';
-import { createExample, splitStepText, summarizeProgress } from '../lessons';
+import { createExample, getSavedStepIndex, splitStepText, summarizeProgress } from '../lessons';
 
 const HELD_STATE = createHeldState('U');
 const STEPS = LESSONS.flatMap((lesson) =>
@@ -71,6 +71,14 @@ it('resolves every placeholder in the text', () => {
     const parts = splitStepText(step.text, createPalette('cube'));
     expect(parts.map(({ text }) => text).join('')).not.toMatch(/[[\]{}]/);
   }
+});
+
+it.each([
+  [{ stepIndex: 2 }, 2],
+  [{ done: true }, 0],
+  [{ stepIndex: 99 }, 0],
+])('reopens a lesson with progress %j at step index %i', (notation, expectedIndex) => {
+  expect(getSavedStepIndex(LESSONS[0], { notation })).toBe(expectedIndex);
 });
 
 it('continues at the first unfinished lesson', () => {
