@@ -1,3 +1,4 @@
+import { getDefaultColorIds } from '../../src/puzzles/palette';
 import { expandCase, openLibrary, openTrainer, waitForScramble } from '../support/algorithms';
 import { openApp, tapButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
@@ -20,6 +21,8 @@ test('library', async ({ page, captureScreen }) => {
   await page.getByRole('radio', { name: /^PLL/ }).tap();
   await expect(page.getByText('PLL Ab', { exact: true })).toBeVisible();
   await captureScreen('algorithms-pll');
+  await tapButton(page, '2-look');
+  await captureScreen('algorithms-two-look');
   await tapButton(page, 'Learned');
   await captureScreen('algorithms-empty');
   await tapButton(page, 'Show all cases');
@@ -30,8 +33,9 @@ test('library', async ({ page, captureScreen }) => {
   await captureScreen('algorithms-player');
 });
 
-test('library with letters', async ({ page, captureScreen }) => {
-  await openApp(page, { documents: { settings: { showLetters: true } } });
+test('library with letters and white as the front color', async ({ page, captureScreen }) => {
+  const cube = { ...getDefaultColorIds('cube'), U: 'green', F: 'white', D: 'blue', B: 'yellow' };
+  await openApp(page, { documents: { settings: { showLetters: true, faceColours: { cube } } } });
   await openLibrary(page);
   await tapButton(page, 'Search');
   await page.getByRole('textbox').fill('G perm');
@@ -64,8 +68,11 @@ test('trainer', async ({ page, captureScreen }) => {
   await captureScreen('trainer-result');
   await tapButton(page, 'Show algorithm');
   await captureScreen('trainer-algorithm');
-  await tapButton(page, 'Close');
-  await worker.setMode('stalled');
-  await tapButton(page, 'Skip this case');
+});
+
+test('trainer before its first scramble', async ({ page, captureScreen }) => {
+  await controlWorker(page, 'stalled');
+  await openTrainer(page, { documents: DOCUMENTS });
+  await expect(page.getByText('Making a scramble…')).toBeVisible();
   await captureScreen('trainer-loading');
 });

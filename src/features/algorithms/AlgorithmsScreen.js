@@ -13,6 +13,7 @@ import CaseList from './CaseList';
 import FilterChips from './FilterChips';
 import CaseCard from './library/CaseCard';
 import NoCases from './library/NoCases';
+import TwoLookGuide from './library/TwoLookGuide';
 
 export default function AlgorithmsScreen({ navigation }) {
   const algMarks = useAppStore((store) => store.algMarks);
@@ -25,6 +26,7 @@ export default function AlgorithmsScreen({ navigation }) {
   const [caseToReset, setCaseToReset] = useState(null);
   const isSearching = query !== null;
   const cases = filterCases(isSearching ? searchCases(query) : listCases(set), filterId, algMarks);
+  const showsGuide = filterId === 'twoLook' && !isSearching;
 
   function toggleCase(caseId) {
     setExpandedIds((ids) =>
@@ -90,6 +92,7 @@ export default function AlgorithmsScreen({ navigation }) {
             key={`${set} ${filterId} ${query}`}
             data={cases}
             extraData={expandedIds}
+            ListHeaderComponent={showsGuide ? <TwoLookGuide set={set} /> : null}
             keyExtractor={({ id }) => id}
             renderCard={(lastLayerCase) => (
               <CaseCard

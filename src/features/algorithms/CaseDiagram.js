@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import CenteredText from '../../components/diagrams/CenteredText';
+import { useCrossColorCode } from '../../components/solving/useCrossColorCode';
 import { getPuzzle } from '../../puzzles/catalog';
 import { formatCaseTitle } from '../../puzzles/lastLayerCases';
 import {
@@ -14,6 +15,7 @@ import { getGlyphColor, getPuzzleColors } from '../../rendering/stickerColors';
 import { useAppStore } from '../../store/useAppStore';
 import { usePalette } from '../../theme/usePalette';
 import { useTheme } from '../../theme/useTheme';
+import { getCaseColorMap } from './caseColors';
 import {
   getDiagramWidth,
   layOutArrow,
@@ -30,10 +32,11 @@ const ARROW_WIDTH = 0.1;
 const TOP_FACE_CORNER_RATIO = 0.1;
 const TOP_COLOR_CODE = 'D';
 
-/** The last layer from above, in the user's colours. A PLL case has arrows. */
+/** The last layer from above, in the user's colors, with the cross color underneath. A PLL case has arrows. */
 function CaseDiagram({ lastLayerCase, size }) {
   const { colors, isDark } = useTheme();
   const palette = usePalette(getPuzzle('333'));
+  const colorMap = getCaseColorMap(useCrossColorCode());
   const showLetters = useAppStore((store) => store.settings.showLetters);
   const { set, diagram } = lastLayerCase;
   const hasLetters = showLetters && set === 'PLL';
@@ -42,13 +45,14 @@ function CaseDiagram({ lastLayerCase, size }) {
   const toView = (point) => point.map((coordinate) => size / 2 + coordinate * scale);
 
   const stickers = layOutStickers(diagram, sideThickness);
-  const getFill = ({ code }) => palette[code]?.hex ?? getPuzzleColors(isDark).empty;
+  const getColor = (code) => palette[colorMap[code]];
+  const getFill = ({ code }) => getColor(code)?.hex ?? getPuzzleColors(isDark).empty;
   const stickerPaths = mergePathsByFill(stickers, getFill, ({ polygon }) =>
     createStickerPath(polygon.map(toView), 0),
   );
   const letteredStickers = hasLetters ? stickers.filter(({ isSide }) => isSide) : [];
   const arrows = set === 'PLL' ? listPieceMoves(diagram).map(layOutArrow) : [];
-  const topColor = palette[TOP_COLOR_CODE].hex;
+  const topColor = getColor(TOP_COLOR_CODE).hex;
   const arrowColor = getGlyphColor(topColor);
 
   return (
@@ -69,7 +73,7 @@ function CaseDiagram({ lastLayerCase, size }) {
           <CenteredText
             key={String(sticker.center)}
             center={toView(sticker.center)}
-            text={palette[sticker.code].letter}
+            text={getColor(sticker.code).letter}
             fontSize={LETTER_SIZE * scale}
             color={getGlyphColor(getFill(sticker))}
           />

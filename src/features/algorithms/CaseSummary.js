@@ -26,7 +26,7 @@ export default function CaseSummary({ lastLayerCase, accessory, children }) {
         </AppText>
         {children}
         {record && (
-          <AppText variant="caption" color="primary">
+          <AppText variant="caption" color="primary" numberOfLines={1} adjustsFontSizeToFit>
             {formatRecord(record)}
           </AppText>
         )}

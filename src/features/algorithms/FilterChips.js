@@ -1,14 +1,16 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../components/Chip';
+import { SPACING } from '../../theme/tokens';
 import { FILTERS } from './caseFilters';
 
-/** One chip per case filter. */
+/** One chip per case filter, in a row that scrolls over the side padding of its Screen. */
 export default function FilterChips({ isSelected, isDisabled, onSelect }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {FILTERS.map(({ id, label }) => (
@@ -24,4 +26,7 @@ export default function FilterChips({ isSelected, isDisabled, onSelect }) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: 6 } });
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.screen },
+  chips: { gap: 6, paddingHorizontal: SPACING.screen },
+});

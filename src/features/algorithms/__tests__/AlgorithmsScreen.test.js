@@ -49,6 +49,14 @@ it('lists only marked cases under a mark filter', async () => {
   expect(screen.getAllByText(/^OLL \d+$/)).toEqual([screen.getByText('OLL 40')]);
 });
 
+it('explains the two looks above the 2-look cases', async () => {
+  await renderApp({ route: 'Algorithms' });
+
+  await pressControl('2-look');
+
+  expect(screen.getByText(/^First make the cross/)).toBeOnTheScreen();
+});
+
 it('offers every case after a search without results', async () => {
   await searchLibrary('zzz');
 

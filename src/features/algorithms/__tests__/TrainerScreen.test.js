@@ -3,6 +3,7 @@ import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { timeSolve } from '../../../components/timing/__tests__/support/touches';
+import { getDefaultColorIds } from '../../../puzzles/palette';
 import { getCase } from '../../../puzzles/lastLayerCases';
 
 const SOLUTION = { moves: 'F2 D R2 B2 L2 D2 F2 L2 B2 R2 D'.split(' ') };
@@ -12,19 +13,20 @@ const PREFERRED_VARIANT = getCase('OLL21').variants[1];
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const finishJob = (solver) => act(async () => solver.jobs.at(-1).resolve(SOLUTION));
 
-function renderTrainer() {
+function renderTrainer(settings = {}) {
   return renderApp({
     route: 'Trainer',
     services: { solver: createManualSolver() },
     documents: {
+      settings,
       algPrefs: { OLL21: 1 },
       trainer: { caseIds: ['OLL21'], records: { OLL21: RECORD } },
     },
   });
 }
 
-async function renderWithScramble() {
-  const services = await renderTrainer();
+async function renderWithScramble(settings) {
+  const services = await renderTrainer(settings);
   await finishJob(services.solver);
   return services;
 }
@@ -34,6 +36,14 @@ it('says how to hold the cube, and hides the case', async () => {
 
   expect(screen.getByText(/Green centre facing you, yellow on top/)).toBeOnTheScreen();
   expect(screen.queryByText(/OLL 21/)).toBeNull();
+});
+
+it('puts the color opposite white on top, wherever white is in the scheme', async () => {
+  const cube = { ...getDefaultColorIds('cube'), U: 'yellow', D: 'white' };
+
+  await renderWithScramble({ faceColours: { cube } });
+
+  expect(screen.getByText(/Green centre facing you, yellow on top/)).toBeOnTheScreen();
 });
 
 it('reveals the preferred variant on request', async () => {

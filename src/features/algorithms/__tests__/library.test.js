@@ -1,11 +1,7 @@
 import { getPuzzle } from '../../../puzzles/catalog';
-import {
-  createDiagram,
-  getCase,
-  listCases,
-  listRecoloredDiagrams,
-  TOP_TURNS,
-} from '../../../puzzles/lastLayerCases';
+import { createDiagram, getCase, listCases, TOP_TURNS } from '../../../puzzles/lastLayerCases';
+import { FACE_CODES } from '../../../solvers/cube/cubeLayout';
+import { createHeldState } from '../../../solvers/cube/cubeOrientation';
 import { findCases, listCaseIds, searchCases } from '../caseFilters';
 import { listPieceMoves } from '../diagramLayout';
 import { createPlayerParams } from '../variants';
@@ -32,14 +28,12 @@ it('ignores unknown case ids', () => {
 
 describe.each(listCases())('$id', (lastLayerCase) => {
   const solutions = lastLayerCase.variants.map(
-    (_, index) => createPlayerParams(lastLayerCase, index).solution,
+    (_, index) => createPlayerParams(lastLayerCase, index, 'U').solution,
   );
 
-  it('plays every variant from the angle of the diagram', () => {
+  it('plays every variant from the state in the diagram', () => {
     for (const { state } of solutions) {
-      expect(listRecoloredDiagrams(lastLayerCase.diagram)).toContain(
-        createDiagram(state, lastLayerCase.set),
-      );
+      expect(createDiagram(state, lastLayerCase.set)).toBe(lastLayerCase.diagram);
     }
   });
 
@@ -50,6 +44,12 @@ describe.each(listCases())('$id', (lastLayerCase) => {
   });
 });
 
+it.each(FACE_CODES)('plays on the cube that the lessons hold for cross color %s', (colorCode) => {
+  const { state, moves } = createPlayerParams(getCase('PLL-T'), 0, colorCode).solution;
+
+  expect(puzzle.applyMoves(state, moves)).toEqual(createHeldState(colorCode));
+});
+
 it.each(listCases('PLL'))(
   'draws arrows that move the pieces of $id as it does',
   (lastLayerCase) => {
@@ -57,7 +57,7 @@ it.each(listCases('PLL'))(
       puzzleId: '333',
       stickers: Array.from({ length: 54 }, (_, index) => index),
     };
-    const { moves } = createPlayerParams(lastLayerCase, 0).solution;
+    const { moves } = createPlayerParams(lastLayerCase, 0, 'U').solution;
     const arrowStickers = positions.stickers.slice(0, 9);
     for (const { from, to } of listPieceMoves(lastLayerCase.diagram)) {
       arrowStickers[getTopStickerIndex(to)] = getTopStickerIndex(from);

@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Touchable from '../../../components/Touchable';
 import { useAppStore } from '../../../store/useAppStore';
-import { RADII, SPACING } from '../../../theme/tokens';
+import { MAX_DENSE_FONT_SCALE, RADII, SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { createPlayerParams, formatVariant } from '../variants';
+import { useOpenVariant } from '../useOpenVariant';
+import { formatVariant } from '../variants';
 import VariantText from '../VariantText';
 
 export default function VariantRow({ lastLayerCase, variantIndex, isPreferred }) {
   const { colors } = useTheme();
-  const navigation = useNavigation();
+  const openVariant = useOpenVariant();
   const setPreferredVariant = useAppStore((store) => store.setPreferredVariant);
   const name = `Variant ${variantIndex + 1}`;
   const color = isPreferred ? 'primary' : 'mutedText';
@@ -28,7 +28,7 @@ export default function VariantRow({ lastLayerCase, variantIndex, isPreferred })
       >
         <Icon name={isPreferred ? 'star' : 'star-outline'} size={24} color={color} />
         <View style={styles.texts}>
-          <AppText variant="label" color={color}>
+          <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
             {isPreferred ? `${name} · Preferred` : name}
           </AppText>
           <VariantText lastLayerCase={lastLayerCase} variantIndex={variantIndex} />
@@ -37,9 +37,7 @@ export default function VariantRow({ lastLayerCase, variantIndex, isPreferred })
       <IconButton
         icon="play"
         label={`Play variant ${variantIndex + 1}`}
-        onPress={() =>
-          navigation.navigate('Player', createPlayerParams(lastLayerCase, variantIndex))
-        }
+        onPress={() => openVariant(lastLayerCase, variantIndex)}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -8,19 +7,19 @@ import { useAppStore } from '../../../store/useAppStore';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import CaseSummary from '../CaseSummary';
-import { createPlayerParams } from '../variants';
+import { useOpenVariant } from '../useOpenVariant';
 import VariantText from '../VariantText';
 
 /** Reveals a case and its preferred variant. */
 export default function AlgorithmDialog({ lastLayerCase, onClose }) {
   const { colors } = useTheme();
-  const navigation = useNavigation();
+  const openVariant = useOpenVariant();
   const algPrefs = useAppStore((store) => store.algPrefs);
   const variantIndex = getPreferredVariantIndex(lastLayerCase, algPrefs);
 
   function openPlayer() {
     onClose();
-    navigation.navigate('Player', createPlayerParams(lastLayerCase, variantIndex));
+    openVariant(lastLayerCase, variantIndex);
   }
 
   return (

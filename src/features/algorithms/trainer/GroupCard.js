@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.smallGap,
-    paddingHorizontal: 6,
+    padding: 6,
   },
   name: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
