@@ -46,6 +46,18 @@ describe('3x3 validation', () => {
     expect(getCodes(cube, state)).toEqual(['colorCount']);
   });
 
+  it('rejects a color that is left blank throughout, center included', () => {
+    const stickers = solved.stickers.map((code) => (code === 'D' ? null : code));
+
+    expect(getCodes(cube, { stickers })).toEqual(['unentered']);
+  });
+
+  it('throws for a state with an extra sticker', () => {
+    expect(() => getCodes(cube, { stickers: [...solved.stickers, 'U'] })).toThrow(
+      'stickers.length must be 54, received 55',
+    );
+  });
+
   it('highlights unentered stickers', () => {
     expect(cube.validateState(setStickers(solved, { 0: null, 30: null }))).toMatchObject([
       { code: 'unentered', stickerIndices: [0, 30] },

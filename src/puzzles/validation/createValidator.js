@@ -20,6 +20,7 @@ const MAX_DAMAGED_PIECE_COUNT = 2;
  */
 export function createValidator(pieceModel, invariants) {
   const { geometry } = pieceModel;
+  const stickerCount = geometry.stickers.length;
   const centerIndices = getCenterIndices(geometry);
   const hasFixedCenters = centerIndices.length > 0;
   const getPieceInference = memoizeFunction(() => createPieceInference(pieceModel));
@@ -30,12 +31,19 @@ export function createValidator(pieceModel, invariants) {
       : getPieceInference()(stickers, maxDamagedCount);
   }
 
+  function hasEveryCenterColor(stickers) {
+    return geometry.faces.every(({ code }) => centerIndices.some((i) => stickers[i] === code));
+  }
+
   /**
    * Returns `{ solvedStickers, orbits }` (see `readOrbits`), or null unless `stickers` shows every
    * piece of one puzzle. A solver reads the state that was just validated, so that result is kept.
    */
   const readPieces = memoizeLastItems((stickers) => {
-    if (hasFixedCenters && checkDistinctCenters(geometry, stickers).length > 0) return null;
+    if (stickers.length > stickerCount) {
+      throw new RangeError(`stickers.length must be ${stickerCount}, received ${stickers.length}`);
+    }
+    if (hasFixedCenters && !hasEveryCenterColor(stickers)) return null;
     const solvedStickers = inferSolvedStickers(stickers, 0);
     const orbits = solvedStickers && readOrbits(pieceModel, stickers, solvedStickers);
     return orbits && { solvedStickers, orbits };
