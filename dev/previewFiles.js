@@ -16,10 +16,11 @@ export const previewFiles = {
     const { canceled, assets } = await getDocumentAsync({ base64: false });
     if (canceled) return null;
     const [{ file, uri }] = assets;
+    const bytes = new Uint8Array(await file.arrayBuffer());
     return {
       name: file.name,
       size: file.size,
-      readText: () => file.text(),
+      readBytes: (start, length) => bytes.subarray(start, start + length),
       release: () => URL.revokeObjectURL(uri),
     };
   },

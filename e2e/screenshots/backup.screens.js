@@ -14,8 +14,11 @@ test('menu, export and restore', async ({ page, captureScreen }) => {
   await openBackup(page, { url: '/?sample=times' });
   await captureScreen('backup');
   const backupPath = await exportFile(page, 'Save a backup');
-  await expect(page.getByText(/^Made /)).toBeVisible();
+  await expect(page.getByText(/^Backup made/)).toBeVisible();
   await captureScreen('backup-exported');
+  await exportFile(page, /For csTimer/);
+  await expect(page.getByText(/^In csTimer/)).toBeVisible();
+  await captureScreen('backup-exported-cstimer');
   await chooseFile(page, backupPath);
   await expect(page.getByText('Check the import')).toBeVisible();
   await captureScreen('backup-restore-preview');

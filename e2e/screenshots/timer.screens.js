@@ -22,6 +22,13 @@ test('timer', async ({ page, captureScreen }) => {
   await captureScreen('timer-deleted');
   await tapButton(page, 'Undo');
   await captureScreen('timer-penalty');
+  await tapButton(page, 'Add a note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Easy cross, then a PLL skip');
+  await captureScreen('timer-note');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Enlarge the scramble');
+  await captureScreen('timer-scramble');
+  await tapButton(page, 'Close');
   await enterTime(page, 'fast');
   await captureScreen('timer-entry-error');
   await tapButton(page, 'Close');
@@ -30,7 +37,21 @@ test('timer', async ({ page, captureScreen }) => {
   await captureScreen('timer-puzzles');
   await page.getByRole('radio', { name: 'Session' }).tap();
   await captureScreen('timer-sessions');
+  await tapButton(page, 'Delete Sample');
+  await captureScreen('timer-session-delete');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'New session');
+  await tapButton(page, 'Save');
+  await captureScreen('timer-session-name');
 });
+
+for (const puzzleId of ['777', 'megaminx']) {
+  test(`long scramble of ${puzzleId}`, async ({ page, captureScreen }) => {
+    await openTimer(page, { documents: { timer: { puzzleId } } });
+    await enterTime(page, '2:34.56');
+    await captureScreen(`timer-${puzzleId}`);
+  });
+}
 
 test('inspection', async ({ page, captureScreen }) => {
   await openTimer(page, { documents: { settings: { useInspection: true } } });

@@ -1,34 +1,43 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-function getExportDirectory() {
-  return new Directory(Paths.cache, 'exports');
-}
+const EXPORT_DIRECTORY_NAME = 'exports';
+// Where expo-document-picker puts its copy on Android.
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
+/** Deletes the last export, and any picked file that an interrupted import has left. */
 function deleteExports() {
-  const directory = getExportDirectory();
-  if (directory.exists) directory.delete();
+  for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
 }
 
 /** Files enter through the system picker and leave through the share sheet. */
 export const deviceFiles = {
-  /** Resolves to `{ name, size, readText(), release() }`, or to null if the user cancels. */
+  /** Resolves to `{ name, size, readBytes(start, length), release() }`, or null if the user cancels. */
   async pickFile() {
-    // Without the cache copy, Android returns the user's own document, and iOS a temporary copy
-    // that is ours to delete. With it, iOS would leave that first copy at a path it does not report.
-    const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory: false });
+    // Either way the result is a local copy that is ours to delete. Android needs the option, because
+    // a provider's document may not be seekable. iOS always copies, and with the option would leave
+    // that first copy at a path it does not report.
+    const copyToCacheDirectory = Platform.OS === 'android';
+    const { canceled, assets } = await getDocumentAsync({ copyToCacheDirectory });
     if (canceled) return null;
-    const [{ uri, name, size }] = assets;
+    const [{ uri, name }] = assets;
     const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
     return {
       name,
-      // An Android document provider may report no size.
-      size: size ?? file.size,
-      readText: () => file.text(),
+      size: handle.size,
+      readBytes(start, length) {
+        handle.offset = start;
+        return handle.readBytes(length);
+      },
       release() {
-        if (Platform.OS === 'ios' && file.exists) file.delete();
+        handle.close();
+        if (file.exists) file.delete();
       },
     };
   },
@@ -39,7 +48,7 @@ export const deviceFiles = {
    */
   createExport({ name, mimeType }) {
     deleteExports();
-    const file = new File(getExportDirectory(), name);
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true });
     return {
       append: (text) => file.write(text, { append: true }),

@@ -32,6 +32,8 @@ export function createAppStore(services) {
       isLoaded: false,
       isHistoryLoaded: false,
       flushWrites: persistence.flushWrites,
+      /** Unlike `hasUnreadableData`, this stays true when the user dismisses the notice. */
+      hasFailedRead: persistence.hasFailedRead,
 
       /** Sets `isLoaded` as soon as Home can show, and then reads the history. */
       async loadData() {

@@ -15,6 +15,12 @@ export function createPersistence({ storage, createId, onStatusChange }) {
   const enqueueTask = createTaskQueue();
   // Counts the calls of `removeAllValues`. Work that began before one must not outlive it.
   let generation = 0;
+  let hasFailedRead = false;
+
+  function reportFailedRead() {
+    hasFailedRead = true;
+    onStatusChange({ hasUnreadableData: true });
+  }
 
   /** Enqueues `task`, which is skipped with a rejection if every key is removed before it runs. */
   function enqueueInGeneration(taskGeneration, task) {
@@ -56,7 +62,7 @@ export function createPersistence({ storage, createId, onStatusChange }) {
     } catch {
       if (readGeneration !== generation) return format.parse(undefined);
       lockedKeys.add(key);
-      onStatusChange({ hasUnreadableData: true });
+      reportFailedRead();
     }
     return value;
   }
@@ -66,7 +72,7 @@ export function createPersistence({ storage, createId, onStatusChange }) {
     try {
       return await storage.getAllKeys();
     } catch {
-      onStatusChange({ hasUnreadableData: true });
+      reportFailedRead();
       return null;
     }
   }
@@ -115,6 +121,7 @@ export function createPersistence({ storage, createId, onStatusChange }) {
       await storage.multiRemove(await storage.getAllKeys());
       pendingWrites.clear();
       lockedKeys.clear();
+      hasFailedRead = false;
       generation++;
     });
   }
@@ -128,6 +135,7 @@ export function createPersistence({ storage, createId, onStatusChange }) {
     removeValues,
     getGeneration: () => generation,
     removeAllValues,
+    hasFailedRead: () => hasFailedRead,
     isLocked: (key) => lockedKeys.has(key),
   };
 }

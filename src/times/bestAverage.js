@@ -27,12 +27,14 @@ function canReachAverage(results, size, bestMs) {
 }
 
 /**
- * Returns the first lowest average of `size` consecutive results as `{ ms, startIndex }`, unrounded,
- * or null if there are fewer. The newest blocks come first, because they tend to rule out the rest.
+ * Steps that return the first lowest average of `size` consecutive results as `{ ms, startIndex }`,
+ * unrounded, or null if there are fewer. The newest blocks come first, because they tend to rule out
+ * the rest.
  */
-export function findBestAverage(results, size) {
+export function* findBestAverage(results, size) {
   let best = null;
   for (let end = results.length; end >= size; end -= WINDOWS_PER_BLOCK) {
+    yield 1 - end / results.length;
     const start = Math.max(0, end - (WINDOWS_PER_BLOCK + size - 1));
     const block = results.slice(start, end);
     if (best && !canReachAverage(block, size, best.ms)) continue;

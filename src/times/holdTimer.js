@@ -55,8 +55,9 @@ function cancelTouch(state) {
 function handleRelease(state, { timestamp, clockOffsetMs }) {
   const { phase, readyAtMs, inspectionStartMs } = state;
   if (phase === 'pressed') return { phase: 'inspecting', inspectionStartMs: timestamp };
-  if ((phase !== 'holding' && phase !== 'ready') || timestamp < readyAtMs)
+  if ((phase !== 'holding' && phase !== 'ready') || timestamp < readyAtMs) {
     return cancelTouch(state);
+  }
   return {
     ...IDLE_STATE,
     phase: 'running',

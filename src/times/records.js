@@ -1,11 +1,12 @@
 import { computeCurrentAverageMs, findLowestIndex } from './averages';
 import { findBestAverage } from './bestAverage';
 import { getResultMs, roundAverageMs } from './results';
+import { runSteps } from './steps';
 import { selectSolves } from './timeEntry';
 
 const RECORD_SIZES = { ao5: 5, ao12: 12 };
 const RECENT_COUNT = 12;
-export const ENTRIES_PER_BATCH = 20000;
+export const ENTRIES_PER_BATCH = 4000;
 const EMPTY_RECORDS = { count: 0, recent: [], best: { single: null, ao5: null, ao12: null } };
 
 function getLowest(previousMs, lowestMs) {
@@ -19,16 +20,16 @@ function extendRecords(records, newSolves) {
   const results = solves.map(getResultMs);
   const best = { single: getLowest(records.best.single, results[findLowestIndex(results)]) };
   for (const [name, size] of Object.entries(RECORD_SIZES)) {
-    const lowestMs = getLowest(records.best[name], findBestAverage(results, size)?.ms);
+    const lowestMs = getLowest(records.best[name], runSteps(findBestAverage(results, size))?.ms);
     best[name] = lowestMs === null ? null : roundAverageMs(lowestMs);
   }
   return { count: records.count + newSolves.length, recent: solves.slice(-RECENT_COUNT), best };
 }
 
-function countCommonEntries(first, second, maxCount) {
-  let count = 0;
-  while (count < maxCount && first[count] === second[count]) count++;
-  return count;
+function hasSamePrefix(first, second, length) {
+  let index = 0;
+  while (index < length && first[index] === second[index]) index++;
+  return index === length;
 }
 
 /** Returns the latest solve's `{ single, ao5, ao12 }`. */
@@ -48,34 +49,40 @@ function listBeatenRecords(results, { best }) {
 }
 
 /**
- * Returns `summarize(times, latestEntry?)`, which gives the Timer's figures for one session:
+ * Returns `summarizeTimes(times, latestEntry?)`, whose steps give the Timer's figures for one session:
  * `{ count, bestMs, ao5Ms, ao12Ms }`, and in `puzzleRecords` and `sessionRecords` the names of the
  * records that `latestEntry` beat. It caches the records before `latestEntry`, so that recording
- * or editing that entry does not process the history again. A call adds at most
- * `ENTRIES_PER_BATCH` entries to that cache, and returns null if another call is needed.
+ * or editing that entry does not process the history again.
  */
 export function createSessionSummarizer({ puzzleId, sessionId }) {
   const emptyCache = { times: [], length: 0, puzzle: EMPTY_RECORDS, session: EMPTY_RECORDS };
-  let cache = emptyCache;
+  let lastCache = emptyCache;
 
-  function updateCache(times, targetLength) {
-    const isReusable =
-      cache.length <= targetLength &&
-      countCommonEntries(cache.times, times, cache.length) === cache.length;
-    const base = isReusable ? cache : emptyCache;
-    const length = Math.min(targetLength, base.length + ENTRIES_PER_BATCH);
+  function extendCache(base, times, length) {
     const solves = selectSolves(times.slice(base.length, length), { puzzleId });
     const sessionSolves = selectSolves(solves, { puzzleId, sessionId });
     const puzzle = extendRecords(base.puzzle, solves);
     const isSameList = base.session === base.puzzle && sessionSolves.length === solves.length;
     const session = isSameList ? puzzle : extendRecords(base.session, sessionSolves);
-    cache = { times, length, puzzle, session };
+    return { times, length, puzzle, session };
   }
 
-  return function summarizeTimes(times, latestEntry) {
-    const targetLength = latestEntry ? times.lastIndexOf(latestEntry) : times.length;
-    updateCache(times, targetLength);
-    if (cache.length < targetLength) return null;
+  /** Steps that return the cache of the first `length` entries of `times`. */
+  function* updateCache(times, length) {
+    const isReusable =
+      lastCache.length <= length && hasSamePrefix(lastCache.times, times, lastCache.length);
+    let cache = isReusable ? lastCache : emptyCache;
+    while (cache.length < length) {
+      cache = extendCache(cache, times, Math.min(length, cache.length + ENTRIES_PER_BATCH));
+      lastCache = cache;
+      if (cache.length < length) yield cache.length / length;
+    }
+    return cache;
+  }
+
+  return function* summarizeTimes(times, latestEntry) {
+    const earlierCount = latestEntry ? times.lastIndexOf(latestEntry) : times.length;
+    const cache = yield* updateCache(times, earlierCount);
     const laterSolves = selectSolves(times.slice(cache.length), { puzzleId, sessionId });
     const session = extendRecords(cache.session, laterSolves);
     const { ao5, ao12 } = getCurrentResults(session);

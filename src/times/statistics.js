@@ -1,38 +1,42 @@
 import { computeAverageAt, computeMeanMs, findLowestIndex } from './averages';
 import { findBestAverage } from './bestAverage';
 import { getResultMs, roundAverageMs } from './results';
+import { forEachBatch } from './steps';
 
 export const AVERAGE_SIZES = [3, 5, 12, 50, 100];
-/** From this many entries, screens show a loading state before they compute statistics. */
-export const LONG_HISTORY_COUNT = 20000;
-
-function roundAverage({ ms, startIndex }) {
-  return { ms: roundAverageMs(ms), startIndex };
-}
-
-function computeAverages(results, size) {
-  const startIndex = results.length - size;
-  if (startIndex < 0) return { current: null, best: null };
-  return {
-    current: roundAverage({ ms: computeAverageAt(results, size, startIndex), startIndex }),
-    best: roundAverage(findBestAverage(results, size)),
-  };
-}
+const HEADLINE_SIZES = [5, 12];
 
 /**
- * Returns the statistics of date-ordered `solves`. `getAverages(size)` computes one size on first
- * use and returns `{ current, best }`, which are each `{ ms, startIndex }`, or null
- * with fewer than `size` solves.
+ * Steps that return `{ [size]: { current, best } }` for each of `sizes`. Both averages are
+ * `{ ms, entries }`, or null with fewer than `size` solves.
  */
-export function computeStatistics(solves) {
-  const results = solves.map(getResultMs);
+export function* computeAverages({ solves, results }, sizes) {
+  const averages = {};
+  for (const size of sizes) {
+    const createAverage = (startIndex) => ({
+      ms: roundAverageMs(computeAverageAt(results, size, startIndex)),
+      entries: solves.slice(startIndex, startIndex + size),
+    });
+    const best = yield* findBestAverage(results, size);
+    averages[size] = {
+      current: best && createAverage(results.length - size),
+      best: best && createAverage(best.startIndex),
+    };
+  }
+  return averages;
+}
+
+/** Steps that return the statistics of date-ordered `solves`, with the `averages` of 5 and 12. */
+export function* computeStatistics(solves) {
+  const results = [];
+  yield* forEachBatch(solves, (batch) => results.push(...batch.map(getResultMs)));
   const bestIndex = findLowestIndex(results);
-  const averagesBySize = {};
   return {
+    solves,
     results,
-    bestIndex,
+    bestSolve: solves[bestIndex],
     bestMs: results[bestIndex] ?? null,
     meanMs: computeMeanMs(results),
-    getAverages: (size) => (averagesBySize[size] ??= computeAverages(results, size)),
+    averages: yield* computeAverages({ solves, results }, HEADLINE_SIZES),
   };
 }

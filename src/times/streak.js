@@ -18,8 +18,8 @@ function hasTimerSolve(times, start, end) {
   return false;
 }
 
-/** Counts the consecutive local days with a timer solve that end `today` or the day before. */
-export function computeStreak(times, today) {
+/** Steps that count the consecutive local days with a timer solve, ending `today` or the day before. */
+export function* computeStreak(times, today) {
   let end = findDayStart(times, addDays(today, 1));
   let dayCount = 0;
   for (let age = 0, day = startOfDay(today); ; age++, day = startOfDay(day.getTime() - 1)) {
@@ -27,5 +27,6 @@ export function computeStreak(times, today) {
     if (hasTimerSolve(times, start, end)) dayCount++;
     else if (age > 0) return dayCount;
     end = start;
+    yield 1 - end / (times.length || 1);
   }
 }

@@ -2,8 +2,6 @@ import { MAX_SOLVE_MS, PENALTIES } from './results';
 
 /** The longest scramble or note. It keeps every stored chunk below Android's read limit. */
 export const MAX_TEXT_LENGTH = 20000;
-/** The longest note that can be typed. */
-export const MAX_NOTE_LENGTH = 500;
 
 // The form of `Date.toISOString`, in which text order is date order.
 const TIMESTAMP_PATTERN =
@@ -58,4 +56,16 @@ export function selectSolves(times, { puzzleId, sessionId }) {
 
 export function selectFreePlayResults(times, puzzleId) {
   return times.filter((entry) => entry.source === 'freeplay' && entry.puzzleId === puzzleId);
+}
+
+/** Returns a Map of the number of entries by `sessionId`. */
+export function countEntriesBySession(times) {
+  const counts = new Map();
+  // A session's entries come in runs, so the Map is updated once for each run.
+  for (let start = 0, end = 0; start < times.length; start = end) {
+    const { sessionId } = times[start];
+    while (end < times.length && times[end].sessionId === sessionId) end++;
+    counts.set(sessionId, (counts.get(sessionId) ?? 0) + end - start);
+  }
+  return counts;
 }

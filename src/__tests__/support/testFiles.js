@@ -1,6 +1,8 @@
 /** Returns a result of `pickFile`. */
 export function createPickedFile(name, text) {
-  return { name, size: Buffer.byteLength(text), readText: async () => text, release: jest.fn() };
+  const bytes = new Uint8Array(Buffer.from(text));
+  const readBytes = (start, length) => bytes.subarray(start, start + length);
+  return { name, size: bytes.length, readBytes, release: jest.fn() };
 }
 
 /** An in-memory `files` service. Its picker is cancelled, and `sharedFiles` lists what was shared. */

@@ -34,8 +34,9 @@ export default function ImportPreview({ stage, onChoose, onConfirm, onClose }) {
       return { label: 'Choose the puzzle', onPress: () => setEditedSession(undecidedSession) };
     }
     if (isBackup) return { label: 'Restore backup', onPress: onConfirm };
-    if (newCount === 0)
+    if (newCount === 0) {
       return { label: 'Nothing new to import', variant: 'secondary', onPress: onClose };
+    }
     return { label: `Import ${formatCount(newCount, 'solve')}`, onPress: onConfirm };
   }
 

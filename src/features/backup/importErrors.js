@@ -1,10 +1,14 @@
-export const MAX_FILE_MEGABYTES = 100;
+// Hermes's longest string has 256 × 2^20 characters.
+const MAX_FILE_MEGABYTES = 250;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1000 * 1000;
 
 const MAX_QUOTED_LENGTH = 30;
 
 const MESSAGES = {
-  tooLarge: () => `This file is over ${MAX_FILE_MEGABYTES} MB, the most that can be imported.`,
+  tooLarge: () =>
+    `This file is over ${MAX_FILE_MEGABYTES} MB. Only a Quarterturn backup can be larger.`,
+  notText: () =>
+    'This is not UTF-8 text. Unzip it if it is an archive, or save it from your spreadsheet as “CSV UTF-8”.',
   empty: () => 'This file is empty. Export it again from your timer.',
   unrecognised: () =>
     'This is not a file from Quarterturn, csTimer, Twisty Timer or CubeTime. If you edited it, keep its column names and save it as UTF-8 text.',

@@ -1,5 +1,5 @@
+import { forEachBatch, scaleProgress } from '../../times/steps';
 import { UNKNOWN_DATE } from './formats/solveCollector';
-import { forEachBatch, scaleProgress } from './steps';
 
 const SECONDS_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 

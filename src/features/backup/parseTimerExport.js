@@ -1,23 +1,14 @@
+import { runSteps } from '../../times/steps';
 import { isBackup, readBackup } from './formats/backupFile';
 import { isCsTimerJson, readCsTimerJson } from './formats/csTimerJson';
+import { parseJsonFile } from './formats/jsonText';
 import { readTable } from './formats/readTable';
 import { ImportError } from './importErrors';
-import { runSteps } from './steps';
 
 const JSON_START_PATTERN = /^\s*\{/;
-const KNOWN_JSON_KEY_PATTERN = /"(?:quarterturn|session\d+|properties)"/;
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    if (!KNOWN_JSON_KEY_PATTERN.test(text.slice(0, 1000))) throw new ImportError('unrecognised');
-    throw new ImportError(text.trimEnd().endsWith('}') ? 'damaged' : 'truncated');
-  }
-}
 
 function* readJson(text) {
-  const json = parseJson(text);
+  const json = parseJsonFile(text);
   yield 0;
   if (isBackup(json)) return yield* readBackup(json);
   if (isCsTimerJson(json)) return yield* readCsTimerJson(json);

@@ -1,23 +1,12 @@
 import { useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStoreApi } from '../../store/useAppStore';
-import { ImportError, MAX_FILE_BYTES } from './importErrors';
+import { ImportError } from './importErrors';
 import { createImportRecords, createPreview } from './importPlan';
-import { readTimerExport } from './parseTimerExport';
+import { openFile } from './openFile';
 
-const READING_TITLE = 'Reading the file';
-const IMPORTING_TITLE = 'Importing';
 const READ_FAILURE_MESSAGE =
-  'This file could not be opened. Save it on this phone as UTF-8 text, then choose it again.';
-
-async function readPickedFile(pickedFile) {
-  try {
-    if (pickedFile.size > MAX_FILE_BYTES) throw new ImportError('tooLarge');
-    return { name: pickedFile.name, text: await pickedFile.readText() };
-  } finally {
-    pickedFile.release();
-  }
-}
+  'This file could not be opened. Save it on this phone, check that there is free space, then choose it again.';
 
 /**
  * Owns an import. `stage` is null or has a `name`:
@@ -38,8 +27,7 @@ export function useImport(runTask) {
 
   async function openPreview({ runPhase }, file, dateOrder) {
     try {
-      const steps = readTimerExport(file.text, file.name, { dateOrder });
-      const parsedFile = await runPhase(READING_TITLE, steps);
+      const parsedFile = await runPhase('Reading the file', file.read({ dateOrder }));
       const previewSteps = createPreview(parsedFile, store.getState().times);
       const preview = await runPhase('Comparing with your times', previewSteps);
       setStage({ name: 'preview', fileName: file.name, preview, choices: {} });
@@ -53,8 +41,12 @@ export function useImport(runTask) {
     const pickedFile = await files.pickFile();
     if (!pickedFile) return;
     setStage(null);
-    task.showProgress(READING_TITLE);
-    await openPreview(task, await readPickedFile(pickedFile));
+    try {
+      const read = await task.runPhase('Opening the file', openFile(pickedFile));
+      await openPreview(task, { name: pickedFile.name, read });
+    } finally {
+      pickedFile.release();
+    }
   }
 
   async function importPreview({ signal, runPhase, showProgress }) {
@@ -63,7 +55,7 @@ export function useImport(runTask) {
     const steps = createImportRecords(preview, { choices, storedSessions, createId });
     const records = await runPhase('Preparing your times', steps);
     const { result, cancel } = importData(records, {
-      onProgress: (fraction) => showProgress(IMPORTING_TITLE, fraction),
+      onProgress: (fraction) => showProgress('Importing', fraction),
     });
     signal.addEventListener('abort', cancel);
     const { timeCount } = await result;

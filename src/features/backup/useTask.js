@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { CancellationError } from '../../solvers/search/job';
-import { runStepsInSlices } from './steps';
+import { runStepsInSlices, waitForEventLoop } from '../../store/stepSlices';
 
 /**
  * Runs one task at a time, and cancels it when the screen closes. `progress` is null or
@@ -19,10 +19,11 @@ export function useTask() {
     const { signal } = controllerRef.current;
     const showProgress = (title, fraction = 0) => setProgress({ title, fraction });
 
-    function runPhase(title, steps) {
+    async function runPhase(title, steps) {
       showProgress(title);
+      await waitForEventLoop();
       return runStepsInSlices(steps, {
-        signal,
+        isCancelled: () => signal.aborted,
         onProgress: (fraction) => showProgress(title, fraction),
       });
     }

@@ -4,17 +4,17 @@ import Dialog from '../../components/Dialog';
 import Touchable from '../../components/Touchable';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { computeAverageMs, getAverageName, getDroppedIndices } from '../../times/averages';
+import { getAverageName, getDroppedIndices } from '../../times/averages';
 import { formatEntry, formatTime } from '../../times/results';
 import { AVERAGE_KINDS } from './AverageRow';
 
 /** The solves of one average, with the dropped ones in parentheses. */
-export default function AverageDialog({ kind, entries, onOpenEntry, onClose }) {
+export default function AverageDialog({ kind, average: { ms, entries }, onOpenEntry, onClose }) {
   const { colors } = useTheme();
   const droppedIndices = getDroppedIndices(entries);
   const name = `${AVERAGE_KINDS[kind]} ${getAverageName(entries.length)}`;
   return (
-    <Dialog title={`${name}: ${formatTime(computeAverageMs(entries))}`} onClose={onClose}>
+    <Dialog title={`${name}: ${formatTime(ms)}`} onClose={onClose}>
       {droppedIndices.length > 0 && (
         <AppText variant="secondary">Times in parentheses do not count.</AppText>
       )}
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   position: { minWidth: 24 },
-  time: { minWidth: 68, fontVariant: ['tabular-nums'] },
+  time: { minWidth: '32%', fontVariant: ['tabular-nums'] },
   scramble: { flex: 1, fontSize: 14 },
 });

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
@@ -6,20 +5,14 @@ import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getAverageName } from '../../times/averages';
 import { formatTime } from '../../times/results';
-import { LONG_HISTORY_COUNT } from '../../times/statistics';
 
 export const AVERAGE_KINDS = { current: 'Current', best: 'Best' };
 
-/**
- * The current and best average of `size`. With a long history they follow in a deferred render, in
- * which React yields between rows.
- */
-export default function AverageRow({ statistics, size, onOpenAverage }) {
+/** The current and best average of `size`. `averages` is undefined while it is computed. */
+export default function AverageRow({ averages, size, onOpenAverage }) {
   const { colors } = useTheme();
-  const isLong = statistics.results.length >= LONG_HISTORY_COUNT;
-  const averages = useDeferredValue(statistics, isLong ? null : statistics)?.getAverages(size);
 
-  function renderCell(size, kind) {
+  function renderCell(kind) {
     const average = averages?.[kind];
     const text = averages ? formatTime(average?.ms ?? null) : '…';
     return (
@@ -45,7 +38,7 @@ export default function AverageRow({ statistics, size, onOpenAverage }) {
   return (
     <View style={[styles.row, { borderColor: colors.border }]}>
       <AppText style={styles.column}>{getAverageName(size)}</AppText>
-      {Object.keys(AVERAGE_KINDS).map((kind) => renderCell(size, kind))}
+      {Object.keys(AVERAGE_KINDS).map(renderCell)}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { AVERAGE_SIZES } from '../../times/statistics';
 import AverageRow, { AVERAGE_KINDS } from './AverageRow';
 
 /** The current and best average of each size. `onOpenAverage` receives `{ size, kind }`. */
-export default function AverageTable({ statistics, onOpenAverage }) {
+export default function AverageTable({ averages, onOpenAverage }) {
   return (
     <Section title="Averages">
       <View style={styles.row}>
@@ -20,7 +20,7 @@ export default function AverageTable({ statistics, onOpenAverage }) {
         {AVERAGE_SIZES.map((size) => (
           <AverageRow
             key={size}
-            statistics={statistics}
+            averages={averages[size]}
             size={size}
             onOpenAverage={onOpenAverage}
           />

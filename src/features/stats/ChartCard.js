@@ -1,14 +1,17 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
+import { useSteps } from '../../components/timing/useSteps';
 import { formatCount } from '../../puzzles/text';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getAverageName } from '../../times/averages';
 import { DNF } from '../../times/results';
-import TimeChart, { SINGLES_OPACITY } from './TimeChart';
+import { selectChartPoints } from './chartLayout';
+import TimeChart, { CHART_HEIGHT, SINGLES_OPACITY } from './TimeChart';
+import UpdatingIndicator from './UpdatingIndicator';
 
 const RECENT_COUNT = 100;
 
@@ -23,6 +26,11 @@ export default function ChartCard({ statistics: { results } }) {
   const solveCount = showsAll ? results.length : Math.min(results.length, RECENT_COUNT);
   const startIndex = results.length - solveCount;
   const averageSize = chooseAverageSize(solveCount);
+  const createSteps = useCallback(
+    () => selectChartPoints(results, averageSize, startIndex),
+    [results, averageSize, startIndex],
+  );
+  const { result: points, isPending } = useSteps(createSteps);
   const hasAverage = results.length >= averageSize;
   const title = `${showsAll ? 'All' : 'Last'} ${formatCount(solveCount, 'solve')}`;
   const legend = [
@@ -50,9 +58,10 @@ export default function ChartCard({ statistics: { results } }) {
           ))}
         </View>
       </View>
-      {results.slice(startIndex).some((ms) => ms !== DNF) ? (
-        <View accessible role="img" aria-label={`Chart: ${title}`}>
-          <TimeChart results={results} averageSize={averageSize} startIndex={startIndex} />
+      {results.findLastIndex((ms) => ms !== DNF) >= startIndex ? (
+        <View accessible role="img" aria-label={`Chart: ${title}`} style={styles.chart}>
+          {points && <TimeChart {...points} />}
+          {isPending && <UpdatingIndicator />}
         </View>
       ) : (
         <AppText color="mutedText">Finish a solve without a DNF to start the chart.</AppText>
@@ -63,6 +72,7 @@ export default function ChartCard({ statistics: { results } }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: 2 },
+  chart: { height: CHART_HEIGHT },
   header: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',

@@ -1,16 +1,13 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Section from '../../components/Section';
 import { formatCount, formatNumber } from '../../puzzles/text';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { computeHistogram } from './histogram';
 
-/** A histogram of `results`, one bar per range of times. */
-export default function Distribution({ results }) {
+/** One bar for each of the `bins` from `computeHistogram`. */
+export default function Distribution({ bins }) {
   const { colors } = useTheme();
-  const bins = useMemo(() => computeHistogram(results), [results]);
   const maxCount = Math.max(...bins.map(({ count }) => count));
   if (bins.length === 0) return null;
   return (

@@ -1,39 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import DialogWindow from '../../components/DialogWindow';
 import Notice from '../../components/Notice';
 import SegmentedControl from '../../components/SegmentedControl';
 import { openSolution } from '../../components/solving/openSolution';
+import { useSteps } from '../../components/timing/useSteps';
 import { SPACING } from '../../theme/tokens';
-import { findLowestIndex } from '../../times/averages';
-import { getResultMs } from '../../times/results';
-import { computeStatistics } from '../../times/statistics';
 import AverageDialog from './AverageDialog';
 import AverageTable from './AverageTable';
 import ChartCard from './ChartCard';
 import Distribution from './Distribution';
 import { EMPTY_TITLE } from './EmptyStats';
 import PracticeCalendar from './PracticeCalendar';
+import { computeAnalysis } from './statsData';
 import SummaryGrid from './SummaryGrid';
 import TimeDialog from './TimeDialog';
 import TimeList from './TimeList';
+import UpdatingIndicator from './UpdatingIndicator';
+import { useTimeEntry } from './useTimeEntry';
 
 const NO_ENTRIES = [];
 
-/** The statistics of `solves` and the lists of them and of `races`. One of the two has entries. */
+/** Shows a result of `computeStatsData` that has solves, races or both. */
 export default function StatsContent({
   initialTab = 'times',
-  solves,
-  races,
-  streak,
+  data: { statistics, races, bestRace, streak },
+  isUpdating,
   today,
   onDelete,
   onOpenTimer,
 }) {
   const navigation = useNavigation();
-  const statistics = useMemo(() => computeStatistics(solves), [solves]);
+  const { solves, bestSolve } = statistics;
   const [chosenTab, setChosenTab] = useState(initialTab);
   const [openAverage, setOpenAverage] = useState(null);
   const [openEntryId, setOpenEntryId] = useState(null);
@@ -44,10 +44,11 @@ export default function StatsContent({
     races.length > 0 && { value: 'races', label: 'Free play', entries: races },
   ].filter(Boolean);
   const tab = tabs.find(({ value }) => value === chosenTab) ?? tabs[0];
-  const bestSolve = solves[statistics.bestIndex];
-  const isOpenEntry = ({ id }) => id === openEntryId;
-  const openEntry = openEntryId && (races.find(isOpenEntry) ?? solves.findLast(isOpenEntry));
-  const average = openAverage && statistics.getAverages(openAverage.size)[openAverage.kind];
+  const createAnalysisSteps = useCallback(() => computeAnalysis(statistics), [statistics]);
+  const analysis = useSteps(tab.value === 'analysis' ? createAnalysisSteps : null);
+  const averages = { ...analysis.result?.averages, ...statistics.averages };
+  const average = openAverage && averages[openAverage.size]?.[openAverage.kind];
+  const openEntry = useTimeEntry(openEntryId);
   const showEntry = ({ id }) => setOpenEntryId(id);
 
   function closeDialogs() {
@@ -83,8 +84,8 @@ export default function StatsContent({
       )}
       {tab.value === 'analysis' && (
         <>
-          <AverageTable statistics={statistics} onOpenAverage={setOpenAverage} />
-          <Distribution results={statistics.results} />
+          <AverageTable averages={averages} onOpenAverage={setOpenAverage} />
+          {analysis.result && <Distribution bins={analysis.result.bins} />}
           <PracticeCalendar solves={solves} today={today} />
         </>
       )}
@@ -100,13 +101,12 @@ export default function StatsContent({
     <>
       <TimeList
         entries={tab.entries}
-        bestEntry={
-          tab.value === 'races' ? races[findLowestIndex(races.map(getResultMs))] : bestSolve
-        }
+        bestEntry={tab.value === 'races' ? bestRace : bestSolve}
         today={today}
         header={header}
         onOpen={showEntry}
       />
+      {(isUpdating || analysis.isPending) && <UpdatingIndicator />}
       {(openEntry || average) && (
         <DialogWindow>
           {openEntry ? (
@@ -120,7 +120,7 @@ export default function StatsContent({
           ) : (
             <AverageDialog
               kind={openAverage.kind}
-              entries={solves.slice(average.startIndex, average.startIndex + openAverage.size)}
+              average={average}
               onOpenEntry={showEntry}
               onClose={() => setOpenAverage(null)}
             />

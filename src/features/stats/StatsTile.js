@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import Badge from '../../components/Badge';
 import HubCard from '../../components/HubCard';
+import { useFocusedTimes } from '../../components/timing/useFocusedTimes';
+import { useSteps } from '../../components/timing/useSteps';
 import { useAppStore } from '../../store/useAppStore';
 import { TILE_COLORS } from '../../theme/tokens';
 import { computeStreak } from '../../times/streak';
 import StreakBadge from './StreakBadge';
-import { useFocusedTimes } from './useFocusedTimes';
 import { useToday } from './useToday';
 
 export default function StatsTile() {
@@ -14,7 +15,8 @@ export default function StatsTile() {
   const isHistoryLoaded = useAppStore((store) => store.isHistoryLoaded);
   const times = useFocusedTimes();
   const today = useToday();
-  const streak = useMemo(() => computeStreak(times, today), [times, today]);
+  const createSteps = useCallback(() => computeStreak(times, today), [times, today]);
+  const { result: streak } = useSteps(isHistoryLoaded ? createSteps : null);
   return (
     <HubCard
       title="Stats"
@@ -23,7 +25,7 @@ export default function StatsTile() {
       color={TILE_COLORS.stats}
       onPress={() => navigation.navigate('Stats')}
     >
-      {isHistoryLoaded ? (
+      {streak !== null ? (
         <StreakBadge dayCount={streak} />
       ) : (
         <Badge tone="neutral" icon="fire" label="Streak: …" />

@@ -18,7 +18,7 @@ export default function SummaryGrid({ statistics, streak, onOpenBest, onOpenAver
   const filledStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
 
   function renderAverage(size) {
-    const { best } = statistics.getAverages(size);
+    const { best } = statistics.averages[size];
     const label = `Best ${getAverageName(size)}`;
     return (
       <Card

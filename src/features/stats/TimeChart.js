@@ -1,29 +1,24 @@
-import { useMemo } from 'react';
 import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { FONTS } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { chooseTicks, selectChartPoints, splitAtGaps } from './chartLayout';
+import { chooseTicks, splitAtGaps } from './chartLayout';
 import { formatMark } from './timeScale';
 import { useCardWidth } from './useCardWidth';
 
 export const SINGLES_OPACITY = 0.5;
-const HEIGHT = 140;
+export const CHART_HEIGHT = 140;
 const MARGIN = 8;
 const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 7;
 const MAX_DOTTED_COUNT = 25;
 
-/** Draws the `results` from `startIndex` and their rolling average of `averageSize`. A DNF is a gap. */
-export default function TimeChart({ results, averageSize, startIndex }) {
+/** Draws a result of `selectChartPoints`. A DNF is a gap. */
+export default function TimeChart({ singles, averages, startIndex, lastIndex }) {
   const { colors } = useTheme();
   const width = useCardWidth();
-  const { singles, averages } = useMemo(
-    () => selectChartPoints(results, averageSize, startIndex),
-    [results, averageSize, startIndex],
-  );
   const ticks = chooseTicks([...singles, ...averages]);
   const left = MARGIN + CHARACTER_WIDTH * Math.max(0, ...ticks.map((ms) => formatMark(ms).length));
-  const indexRange = results.length - 1 - startIndex;
+  const indexRange = lastIndex - startIndex;
 
   function getX(index) {
     const fraction = indexRange > 0 ? (index - startIndex) / indexRange : 0.5;
@@ -32,7 +27,7 @@ export default function TimeChart({ results, averageSize, startIndex }) {
 
   function getY(ms) {
     const fraction = Math.min(1, (ms - ticks[0]) / (ticks.at(-1) - ticks[0]));
-    return HEIGHT - MARGIN - fraction * (HEIGHT - 2 * MARGIN);
+    return CHART_HEIGHT - MARGIN - fraction * (CHART_HEIGHT - 2 * MARGIN);
   }
 
   function renderSeries(points, { testID, strokeWidth, opacity, hasDots }) {
@@ -60,7 +55,7 @@ export default function TimeChart({ results, averageSize, startIndex }) {
   }
 
   return (
-    <Svg width={width} height={HEIGHT}>
+    <Svg width={width} height={CHART_HEIGHT}>
       {ticks.map((ms) => (
         <G key={ms} transform={`translate(0 ${getY(ms)})`}>
           <Line x1={left} x2={width} stroke={colors.border} strokeDasharray="3 3" />

@@ -4,16 +4,16 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import SegmentedControl from '../../components/SegmentedControl';
-import TextField from '../../components/TextField';
+import NoteDialog from '../../components/timing/NoteDialog';
 import ScrambleDiagram from '../../components/timing/ScrambleDiagram';
 import { getPuzzle } from '../../puzzles/catalog';
 import { formatCount } from '../../puzzles/text';
 import { useAppStore } from '../../store/useAppStore';
 import { SPACING } from '../../theme/tokens';
 import { formatEntry } from '../../times/results';
-import { MAX_NOTE_LENGTH } from '../../times/timeEntry';
 import { getScrambleState } from './scrambleState';
 import { formatDayAndTime } from './timeRows';
 
@@ -24,33 +24,21 @@ const PENALTY_OPTIONS = [
   { value: 'dnf', label: 'DNF' },
 ];
 
-/** Shows and edits one entry. The note is saved when its field or the dialog is left. */
+/** Shows and edits one entry. It must be inside a DialogWindow, which its NoteDialog shares. */
 export default function TimeDialog({ entry, today, onDelete, onShowSolution, onClose }) {
   const updateTime = useAppStore((store) => store.updateTime);
   const session = useAppStore((store) => store.sessions.find(({ id }) => id === entry.sessionId));
-  const savedNote = entry.note ?? '';
-  const [note, setNote] = useState(savedNote);
+  const [isEditingNote, setIsEditingNote] = useState(false);
+  const scramble = entry.scramble.trim();
   const puzzle = getPuzzle(entry.puzzleId);
-  const state = useMemo(() => getScrambleState(puzzle, entry.scramble), [puzzle, entry.scramble]);
+  const state = useMemo(() => getScrambleState(puzzle, scramble), [puzzle, scramble]);
   const details = [
     formatDayAndTime(new Date(entry.createdAt), today),
     session?.name ?? 'Free play',
     entry.turnCount !== undefined && formatCount(entry.turnCount, 'turn'),
   ];
 
-  function saveNote() {
-    if (note !== savedNote) updateTime(entry.id, { note });
-  }
-
-  function closeDialog() {
-    saveNote();
-    onClose();
-  }
-
-  function showSolution() {
-    saveNote();
-    onShowSolution(state);
-  }
+  if (isEditingNote) return <NoteDialog entry={entry} onClose={() => setIsEditingNote(false)} />;
 
   const actions = (
     <View style={styles.actions}>
@@ -58,20 +46,20 @@ export default function TimeDialog({ entry, today, onDelete, onShowSolution, onC
         icon="trash-can-outline"
         label="Delete solve"
         color="error"
-        onPress={() => onDelete({ ...entry, note })}
+        onPress={() => onDelete(entry)}
       />
       <Button
         compact
         label="Show a solution"
         disabled={!state}
         style={styles.mainAction}
-        onPress={showSolution}
+        onPress={() => onShowSolution(state)}
       />
     </View>
   );
 
   return (
-    <Dialog title={formatEntry(entry)} actions={actions} onClose={closeDialog}>
+    <Dialog title={formatEntry(entry)} actions={actions} onClose={onClose}>
       <AppText variant="secondary" style={styles.details}>
         {details.filter(Boolean).join(' · ')}
       </AppText>
@@ -81,18 +69,15 @@ export default function TimeDialog({ entry, today, onDelete, onShowSolution, onC
         value={entry.penalty}
         onChange={(penalty) => updateTime(entry.id, { penalty })}
       />
-      <TextField
-        label="Note"
-        placeholder="Add a note"
-        returnKeyType="done"
-        maxLength={Math.max(MAX_NOTE_LENGTH, savedNote.length)}
-        value={note}
-        onChangeText={setNote}
-        onBlur={saveNote}
+      <ListRow
+        icon={entry.note ? 'note-text-outline' : 'note-edit-outline'}
+        label={entry.note || 'Add a note'}
+        color={entry.note ? undefined : 'primary'}
+        onPress={() => setIsEditingNote(true)}
       />
-      {entry.scramble.trim() !== '' && (
+      {scramble !== '' && (
         <AppText selectable variant="notation">
-          {entry.scramble.trim()}
+          {scramble}
         </AppText>
       )}
       {state ? (
@@ -101,7 +86,7 @@ export default function TimeDialog({ entry, today, onDelete, onShowSolution, onC
         <Notice
           tone="neutral"
           message={
-            entry.scramble.trim() === ''
+            scramble === ''
               ? 'No scramble was saved with this solve.'
               : `This is not ${puzzle.name} notation that Quarterturn can read, so it has no picture or solution.`
           }

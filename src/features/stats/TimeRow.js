@@ -7,6 +7,8 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { formatEntry } from '../../times/results';
 import { COLUMN_COUNT } from './timeRows';
 
+const MARK_SIZE = 15;
+
 /** One row of the time list. `onOpen` receives an entry. */
 export default function TimeRow({ entries, bestEntry, onOpen }) {
   function renderEntry(entry) {
@@ -20,20 +22,20 @@ export default function TimeRow({ entries, bestEntry, onOpen }) {
         style={styles.card}
         onPress={() => onOpen(entry)}
       >
-        <View style={styles.result}>
-          {isBest && <Icon name="trophy" size={14} color="success" />}
-          <AppText
-            adjustsFontSizeToFit
-            variant="strong"
-            numberOfLines={1}
-            color={(isDnf && 'error') || (isBest && 'success') || 'text'}
-            style={styles.time}
-          >
-            {formatEntry(entry)}
-          </AppText>
-          {entry.note ? <Icon name="note-text-outline" size={14} color="mutedText" /> : null}
-        </View>
+        <AppText
+          adjustsFontSizeToFit
+          variant="strong"
+          numberOfLines={1}
+          color={(isDnf && 'error') || (isBest && 'success') || 'text'}
+          style={styles.time}
+        >
+          {formatEntry(entry)}
+        </AppText>
         {turns && <AppText variant="secondary">{turns}</AppText>}
+        <View style={styles.marks}>
+          {isBest && <Icon name="trophy" size={MARK_SIZE} color="success" />}
+          {entry.note ? <Icon name="note-text" size={MARK_SIZE} color="mutedText" /> : null}
+        </View>
       </Card>
     );
   }
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: 4,
   },
-  result: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
-  time: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  // On the card's edge, the marks leave its whole width to a long time.
+  marks: { position: 'absolute', top: -6, right: 4, flexDirection: 'row' },
+  time: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

@@ -24,10 +24,10 @@ function selectExtremes(results, start, end) {
 }
 
 /**
- * Returns the `{ index, ms }` points of the singles and of the rolling average, for the results from
- * `startIndex`. A long range is reduced to buckets.
+ * Steps that return the `{ index, ms }` points of the `singles` and of the rolling `averages`, for
+ * the results from `startIndex` to `lastIndex`. A long range is reduced to buckets.
  */
-export function selectChartPoints(results, averageSize, startIndex) {
+export function* selectChartPoints(results, averageSize, startIndex) {
   const bucketSize = Math.ceil((results.length - startIndex) / MAX_BUCKET_COUNT);
   const singles = [];
   const averages = [];
@@ -35,10 +35,12 @@ export function selectChartPoints(results, averageSize, startIndex) {
     const index = Math.min(start + bucketSize, results.length) - 1;
     singles.push(...selectExtremes(results, start, index + 1));
     const windowStart = index + 1 - averageSize;
-    if (windowStart >= 0)
+    if (windowStart >= 0) {
       averages.push({ index, ms: computeAverageAt(results, averageSize, windowStart) });
+    }
+    yield (index + 1 - startIndex) / (results.length - startIndex);
   }
-  return { singles, averages };
+  return { singles, averages, startIndex, lastIndex: results.length - 1 };
 }
 
 /** Returns round times, in ascending order, that span `points`. Empty if all are DNFs. */

@@ -23,9 +23,10 @@ export default function SessionDialog({ puzzleId, sessionId, onSelectPuzzle, onC
 
   function getNameError(name) {
     if (name === '') return 'Enter a name.';
-    const isTaken = store
-      .getState()
-      .sessions.some((s) => s.puzzleId === puzzleId && s.name === name && s.id !== session?.id);
+    const otherSessions = store.getState().sessions.filter(({ id }) => id !== session?.id);
+    const isTaken = otherSessions.some(
+      (other) => other.puzzleId === puzzleId && other.name === name,
+    );
     return isTaken ? 'This puzzle already has a session with that name.' : null;
   }
 
@@ -36,7 +37,7 @@ export default function SessionDialog({ puzzleId, sessionId, onSelectPuzzle, onC
           title={session ? 'Rename session' : 'New session'}
           label="Name"
           initialText={session?.name}
-          maxLength={MAX_NAME_LENGTH}
+          maxLength={Math.max(MAX_NAME_LENGTH, session?.name.length ?? 0)}
           getError={getNameError}
           onSave={(name) =>
             session ? renameSession(session.id, name) : switchSession(createSession(puzzleId, name))

@@ -5,6 +5,7 @@ import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import HoldSurface, { PHASE_COLORS } from '../../components/timing/HoldSurface';
+import NoteDialog from '../../components/timing/NoteDialog';
 import TimeDigits from '../../components/timing/TimeDigits';
 import { useHoldTimer } from '../../components/timing/useHoldTimer';
 import { useUndoableDelete } from '../../components/timing/useUndoableDelete';
@@ -16,7 +17,6 @@ import { DEFAULT_SESSION_NAME } from '../../store/times/sessions';
 import { useAppStore } from '../../store/useAppStore';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { formatEntry, formatTime } from '../../times/results';
-import { MAX_NOTE_LENGTH } from '../../times/timeEntry';
 import ManualEntryDialog, { TOO_LONG_MESSAGE } from './ManualEntryDialog';
 import RecordBadge from './RecordBadge';
 import ScrambleDialog from './ScrambleDialog';
@@ -24,7 +24,6 @@ import ScrambleText from './ScrambleText';
 import SessionDialog from './SessionDialog';
 import SolveActions from './SolveActions';
 import SummaryCard from './SummaryCard';
-import TextDialog from './TextDialog';
 import { useScramble } from './useScramble';
 import { useTimerSession } from './useTimerSession';
 
@@ -48,8 +47,9 @@ export default function TimerScreen({ navigation, route }) {
   const [dialogName, setDialogName] = useState(null);
   const [wasTooLong, setWasTooLong] = useState(false);
   const [areaSize, handleLayout] = useLayoutSize(windowSize);
+  const isScramblePending = !scramble.moves && !scramble.hasFailed;
   const timer = useHoldTimer({
-    disabled: !scramble.moves && !scramble.hasFailed,
+    disabled: isScramblePending,
     hasInspection,
     onStop: saveSolve,
     onTooLong() {
@@ -65,7 +65,7 @@ export default function TimerScreen({ navigation, route }) {
     ? { tone: 'error', message: TOO_LONG_MESSAGE, onDismiss: () => setWasTooLong(false) }
     : undoNotice;
   const hasRecord = summary && summary.puzzleRecords.length + summary.sessionRecords.length > 0;
-  const hint = (
+  const hint = !isScramblePending && (
     <AppText variant="secondary">
       {hasInspection ? 'Tap to start inspection' : 'Hold until green, then let go'}
     </AppText>
@@ -159,16 +159,7 @@ export default function TimerScreen({ navigation, route }) {
       {dialogName === 'manualEntry' && (
         <ManualEntryDialog onSave={(ms) => saveSolve({ ms })} onClose={closeDialog} />
       )}
-      {dialogName === 'note' && (
-        <TextDialog
-          title={formatEntry(latestEntry)}
-          label="Note"
-          initialText={latestEntry.note}
-          maxLength={MAX_NOTE_LENGTH}
-          onSave={(note) => updateTime(latestEntry.id, { note })}
-          onClose={closeDialog}
-        />
-      )}
+      {dialogName === 'note' && <NoteDialog entry={latestEntry} onClose={closeDialog} />}
       {dialogName === 'scramble' && (
         <ScrambleDialog puzzle={puzzle} scramble={scramble} onClose={closeDialog} />
       )}

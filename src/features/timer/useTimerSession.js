@@ -1,8 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useFocusedTimes } from '../../components/timing/useFocusedTimes';
+import { useSteps } from '../../components/timing/useSteps';
 import { getCurrentSession } from '../../store/times/sessions';
 import { useAppStore } from '../../store/useAppStore';
 import { createSessionSummarizer } from '../../times/records';
-import { useSessionSummary } from './useSessionSummary';
 
 // Before a puzzle's first solve it has no session, and this id matches no entry.
 const NO_SESSION_ID = 'none';
@@ -13,7 +14,7 @@ const NO_SESSION_ID = 'none';
  */
 export function useTimerSession(puzzleId) {
   const session = useAppStore((store) => getCurrentSession(store, puzzleId));
-  const times = useAppStore((store) => store.times);
+  const times = useFocusedTimes();
   const isHistoryLoaded = useAppStore((store) => store.isHistoryLoaded);
   const recordStoreSolve = useAppStore((store) => store.recordSolve);
   const [recordedEntry, setRecordedEntry] = useState(null);
@@ -26,15 +27,19 @@ export function useTimerSession(puzzleId) {
         : undefined,
     [times, recordedEntry, sessionId],
   );
-  const summarize = useMemo(
+  const summarizeTimes = useMemo(
     () => createSessionSummarizer({ puzzleId, sessionId }),
     [puzzleId, sessionId],
   );
-  const summary = useSessionSummary(summarize, isHistoryLoaded ? times : null, latestEntry);
+  const createSteps = useCallback(
+    () => summarizeTimes(times, latestEntry),
+    [summarizeTimes, times, latestEntry],
+  );
+  const { result, isPending } = useSteps(isHistoryLoaded ? createSteps : null);
 
   return {
     session,
-    summary,
+    summary: isPending ? null : result,
     latestEntry,
     recordSolve: (solve) => setRecordedEntry(recordStoreSolve({ puzzleId, ...solve })),
     clearLatestEntry: () => setRecordedEntry(null),

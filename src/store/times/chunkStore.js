@@ -1,10 +1,10 @@
+import { findDuplicates, sortByDate } from '../../times/dateOrder';
 import {
   CHUNK_FORMAT,
   getChunkIndex,
   getChunkKey,
   getUnnumberedChunkKey,
   selectChunkKeys,
-  selectNewItems,
   splitIntoChunks,
 } from './chunks';
 
@@ -28,8 +28,16 @@ export function createChunkStore({ persistence, createId }) {
     return splitIntoChunks([...chunk.entries, entry]).length === 1;
   }
 
+  /** Removes the entries for which `isKept(entry)` is false. */
+  function filterEntries(isKept) {
+    for (const chunk of chunks) {
+      if (!chunk.entries.every(isKept)) writeChunk(chunk, chunk.entries.filter(isKept));
+    }
+  }
+
   return {
     reserveKey,
+    filterEntries,
     hasChunk: (key) => chunks.some((chunk) => chunk.key === key),
     addChunks: (newChunks) => chunks.push(...newChunks),
 
@@ -39,18 +47,17 @@ export function createChunkStore({ persistence, createId }) {
     },
 
     /**
-     * Removes the entries of `chunk` whose id is in the set `ids`, and adds the other ids to it. A
-     * backup restored while a chunk was unreadable leaves a second copy of its entries.
+     * Adds the chunks that were read at launch, and returns their entries in date order. A backup
+     * restored while a chunk was unreadable leaves a second copy of its entries, which is removed.
      */
-    removeDuplicates(chunk, ids) {
-      const entries = selectNewItems(chunk.entries, ids);
-      if (entries.length < chunk.entries.length) writeChunk(chunk, entries);
-    },
-
-    /** Adds the chunks that were read at launch, and returns their entries. */
     addStoredChunks(storedChunks) {
       chunks = [...storedChunks, ...chunks];
-      return [].concat(...storedChunks.map((chunk) => chunk.entries));
+      const entries = sortByDate([].concat(...storedChunks.map((chunk) => chunk.entries)));
+      const duplicates = findDuplicates(entries);
+      if (duplicates.size === 0) return entries;
+      const isKept = (entry) => !duplicates.has(entry);
+      filterEntries(isKept);
+      return entries.filter(isKept);
     },
 
     addEntry(entry) {
@@ -58,19 +65,10 @@ export function createChunkStore({ persistence, createId }) {
       writeChunk(chunks.at(-1), [...chunks.at(-1).entries, entry]);
     },
 
-    replaceEntry(entry, newEntry) {
+    /** Puts `newEntries`, which may be none, in place of `entry`. */
+    replaceEntry(entry, newEntries) {
       const chunk = chunks.findLast(({ entries }) => entries.includes(entry));
-      writeChunk(
-        chunk,
-        chunk.entries.map((item) => (item === entry ? newEntry : item)),
-      );
-    },
-
-    /** Removes the entries for which `isKept(entry)` is false. */
-    filterEntries(isKept) {
-      for (const chunk of chunks) {
-        if (!chunk.entries.every(isKept)) writeChunk(chunk, chunk.entries.filter(isKept));
-      }
+      writeChunk(chunk, chunk.entries.toSpliced(chunk.entries.indexOf(entry), 1, ...newEntries));
     },
   };
 }

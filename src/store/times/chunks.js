@@ -54,8 +54,3 @@ export function splitIntoChunks(entries) {
   });
   return lists;
 }
-
-/** Returns the `items` whose id is not in the set `ids`, and adds their ids to it. */
-export function selectNewItems(items, ids) {
-  return items.filter(({ id }) => !ids.has(id) && ids.add(id));
-}

@@ -1,19 +1,12 @@
 import { CancellationError } from '../../solvers/search/job';
-import { mergeByDate, sortByDate } from '../../times/dateOrder';
-import { isValidSession, isValidTimeEntry } from '../../times/timeEntry';
+import { mergeByDate } from '../../times/dateOrder';
+import { runStepsInSlices } from '../stepSlices';
 import { createTaskQueue } from '../taskQueue';
-import { CHUNK_FORMAT, selectChunkKeys, selectNewItems, splitIntoChunks } from './chunks';
+import { CHUNK_FORMAT, selectChunkKeys, splitIntoChunks } from './chunks';
 import { createChunkStore } from './chunkStore';
 import { findMarkers, getMarkerKey, MARKER_FORMAT } from './importMarker';
+import { selectNewRecords } from './newRecords';
 import { createMissingSessions } from './sessions';
-
-// All sessions share one stored value, which has to stay below Android's read limit.
-const MAX_SESSIONS_TEXT_LENGTH = 600000;
-
-function checkRecords(name, records, isValid) {
-  const index = records.findIndex((record) => !isValid(record));
-  if (index >= 0) throw new TypeError(`${name}[${index}] is not a valid record`);
-}
 
 /**
  * Returns the long-running operations on the history: the load and imports, one at a time.
@@ -52,18 +45,15 @@ export function createHistory({ set, get, persistence, services }, updateSession
     const markers = findMarkers(keys ?? []);
     const uncommittedKeys = markers.flatMap((marker) => marker.chunkKeys);
     const storedChunks = [];
-    const entryIds = new Set();
     for (const key of selectChunkKeys(keys ?? [])) {
       if (uncommittedKeys.includes(key) || chunkStore.hasChunk(key)) continue;
       const entries = await persistence.readValue(key, CHUNK_FORMAT);
       if (!isCurrent()) return;
-      const chunk = { key, entries };
-      chunkStore.removeDuplicates(chunk, entryIds);
-      storedChunks.push(chunk);
+      storedChunks.push({ key, entries });
     }
     const entries = chunkStore.addStoredChunks(storedChunks);
     if (keys) setUsedKeys([...keys, ...uncommittedKeys]);
-    set({ times: mergeByDate(sortByDate(entries), get().times) });
+    set({ times: mergeByDate(entries, get().times) });
 
     for (const marker of markers) {
       await rollBackImport(marker, await persistence.readValue(marker.key, MARKER_FORMAT));
@@ -74,19 +64,6 @@ export function createHistory({ set, get, persistence, services }, updateSession
     set({ isHistoryLoaded: true });
   }
 
-  function selectNewRecords({ sessions, times }) {
-    checkRecords('sessions', sessions, isValidSession);
-    checkRecords('times', times, isValidTimeEntry);
-    const getIds = (records) => new Set(records.map(({ id }) => id));
-    const newTimes = sortByDate(selectNewItems(times, getIds(get().times)));
-    const newSessions = selectNewItems(sessions, getIds(get().sessions));
-    newSessions.push(...createMissingSessions([...get().sessions, ...newSessions], newTimes));
-    if (JSON.stringify([get().sessions, newSessions]).length > MAX_SESSIONS_TEXT_LENGTH) {
-      throw new RangeError(`${newSessions.length} more sessions do not fit in one stored value`);
-    }
-    return { newTimes, newSessions };
-  }
-
   async function writeImport(records, { onProgress, isCancelled }) {
     function checkCancelled() {
       if (isCancelled() || !isCurrent()) throw new CancellationError();
@@ -94,7 +71,11 @@ export function createHistory({ set, get, persistence, services }, updateSession
 
     checkCancelled();
     if (!hasKeyList) throw new Error('Cannot import, because the stored keys could not be listed');
-    const { newTimes, newSessions } = selectNewRecords(records);
+    const steps = selectNewRecords(records, get());
+    const { times: newTimes, sessions: newSessions } = await runStepsInSlices(steps, {
+      isCancelled,
+    });
+    checkCancelled();
     const chunks = splitIntoChunks(newTimes).map((entries) => ({
       key: chunkStore.reserveKey(),
       entries,

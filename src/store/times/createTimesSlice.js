@@ -37,9 +37,14 @@ export function createTimesSlice(context) {
     return entry;
   }
 
-  function filterEntries(isKept) {
-    history.chunkStore.filterEntries(isKept);
-    set({ times: get().times.filter(isKept) });
+  /** Puts the list `getNewEntries(entry)` in place of the entry of `entryId`, if there is one. */
+  function replaceEntry(entryId, getNewEntries) {
+    const { times } = get();
+    const index = times.findLastIndex(({ id }) => id === entryId);
+    if (index < 0) return;
+    const newEntries = getNewEntries(times[index]);
+    history.chunkStore.replaceEntry(times[index], newEntries);
+    set({ times: times.slice(0, index).concat(newEntries, times.slice(index + 1)) });
   }
 
   const actions = {
@@ -53,7 +58,9 @@ export function createTimesSlice(context) {
     /** Deletes a session and its solves, once all of them are loaded. */
     deleteSession: (sessionId) =>
       history.enqueueTask(() => {
-        filterEntries((entry) => entry.sessionId !== sessionId);
+        const isKept = (entry) => entry.sessionId !== sessionId;
+        history.chunkStore.filterEntries(isKept);
+        set({ times: get().times.filter(isKept) });
         updateSessions((sessions) => sessions.filter(({ id }) => id !== sessionId));
       }),
 
@@ -73,22 +80,16 @@ export function createTimesSlice(context) {
     },
 
     /** `changes` holds `penalty`, `note` or both. */
-    updateTime(entryId, changes) {
-      const times = get().times.slice();
-      const index = times.findLastIndex(({ id }) => id === entryId);
-      if (index < 0) return;
-      const entry = checkEntry({ ...times[index], ...changes });
-      history.chunkStore.replaceEntry(times[index], entry);
-      times[index] = entry;
-      set({ times });
-    },
+    updateTime: (entryId, changes) =>
+      replaceEntry(entryId, (entry) => [checkEntry({ ...entry, ...changes })]),
 
-    deleteTime: (entryId) => filterEntries(({ id }) => id !== entryId),
+    deleteTime: (entryId) => replaceEntry(entryId, () => []),
 
     /** Undoes `deleteTime`, unless the entry's session has been deleted since. */
     restoreTime(entry) {
       const { sessions, times } = get();
-      const hasSession = entry.source !== 'timer' || sessions.some((s) => s.id === entry.sessionId);
+      const hasSession =
+        entry.source !== 'timer' || sessions.some(({ id }) => id === entry.sessionId);
       if (hasSession && !times.some(({ id }) => id === entry.id)) addEntry(entry);
     },
 

@@ -8,6 +8,7 @@ import {
 } from '../averages';
 import { DNF } from '../results';
 import { AVERAGE_SIZES, computeStatistics } from '../statistics';
+import { runSteps } from '../steps';
 import { createEntries } from './support/entries';
 
 it.each([
@@ -50,12 +51,14 @@ it.each(AVERAGE_SIZES)('matches sorting each window of %i results', (size) => {
 });
 
 it('excludes DNFs from the mean', () => {
-  expect(computeStatistics(createEntries([10, 'DNF', 13])).meanMs).toBe(11500);
+  expect(runSteps(computeStatistics(createEntries([10, 'DNF', 13]))).meanMs).toBe(11500);
 });
 
 it('locates the best and the current average', () => {
-  const averages = computeStatistics(createEntries([20, 10, 11, 12, 30])).getAverages(3);
+  const solves = createEntries([20, 10, 11, 12, 13, 14, 30, 31]);
 
-  expect(averages.best).toEqual({ ms: 11000, startIndex: 1 });
-  expect(averages.current).toEqual({ ms: 17670, startIndex: 2 });
+  expect(runSteps(computeStatistics(solves)).averages[5]).toEqual({
+    best: { ms: 12000, entries: solves.slice(0, 5) },
+    current: { ms: 19000, entries: solves.slice(3) },
+  });
 });

@@ -3,6 +3,7 @@ import { computeRollingAverages, findLowestIndex } from '../averages';
 import { findBestAverage } from '../bestAverage';
 import { DNF } from '../results';
 import { AVERAGE_SIZES } from '../statistics';
+import { runSteps } from '../steps';
 
 const RESULT_COUNT = 3000;
 
@@ -19,10 +20,13 @@ describe.each([
     const averages = computeRollingAverages(results, size);
     const startIndex = findLowestIndex(averages);
 
-    expect(findBestAverage(results, size)).toEqual({ ms: averages[startIndex], startIndex });
+    expect(runSteps(findBestAverage(results, size))).toEqual({
+      ms: averages[startIndex],
+      startIndex,
+    });
   });
 });
 
 it('finds no average among too few results', () => {
-  expect(findBestAverage([1000, 2000], 3)).toBeNull();
+  expect(runSteps(findBestAverage([1000, 2000], 3))).toBeNull();
 });

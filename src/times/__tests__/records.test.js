@@ -1,11 +1,17 @@
-import { createSessionSummarizer } from '../records';
+import { createSessionSummarizer, ENTRIES_PER_BATCH } from '../records';
+import { runSteps } from '../steps';
 import { createEntries, SESSION } from './support/entries';
 
 const FILTER = { puzzleId: SESSION.puzzleId, sessionId: SESSION.id };
 
+function createSummarizer() {
+  const summarizeTimes = createSessionSummarizer(FILTER);
+  return (times, latestEntry) => runSteps(summarizeTimes(times, latestEntry));
+}
+
 function summarizeLatest(results) {
   const times = createEntries(results);
-  return createSessionSummarizer(FILTER)(times, times.at(-1));
+  return createSummarizer()(times, times.at(-1));
 }
 
 it('counts only the timer solves of the session', () => {
@@ -31,18 +37,28 @@ it('tells a session record from a puzzle record', () => {
 
 it('gives the same figures solve by solve as all at once', () => {
   const times = createEntries(Array.from({ length: 40 }, (_, index) => 10 + ((index * 7) % 11)));
-  const summarize = createSessionSummarizer(FILTER);
+  const summarize = createSummarizer();
 
   times.forEach((entry, index) => {
     const history = times.slice(0, index + 1);
-    expect(summarize(history, entry)).toEqual(createSessionSummarizer(FILTER)(history, entry));
+    expect(summarize(history, entry)).toEqual(createSummarizer()(history, entry));
   });
 });
 
 it('follows an edit of an earlier solve', () => {
   const [first, second] = createEntries([10, 12]);
-  const summarize = createSessionSummarizer(FILTER);
+  const summarize = createSummarizer();
   summarize([first, second], second);
 
   expect(summarize([{ ...first, penalty: 'dnf' }, second], second).bestMs).toBe(12000);
+});
+
+it('finds an average that spans two batches', () => {
+  const [slow, fast, latest] = createEntries([20, 10, 10]);
+  const times = [...Array(ENTRIES_PER_BATCH - 2).fill(slow), ...Array(4).fill(fast), latest];
+
+  expect(createSummarizer()(times, latest)).toMatchObject({
+    ao5Ms: 10000,
+    puzzleRecords: ['ao12'],
+  });
 });

@@ -1,10 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { runSteps } from '../steps';
 import { computeStreak } from '../streak';
 import { createEntries } from './support/entries';
 
 const TODAY = new Date(2024, 5, 10, 9);
+
+const countStreak = (times, today) => runSteps(computeStreak(times, today));
 
 function createEntryOnDay(day, hour = 12, fields = {}) {
   return createEntries([{ createdAt: new Date(2024, 5, day, hour).toISOString(), ...fields }])[0];
@@ -16,8 +19,9 @@ function computeStreakInZone(timeZone, timestamps, now) {
   const times = timestamps.map((createdAt) => ({ createdAt, source: 'timer' }));
   const script = `
     require('node:module').register(${getUrl('../../../scripts/sourceModuleHooks.mjs')});
-    import(${getUrl('../streak.js')}).then(({ computeStreak }) =>
-      process.stdout.write(String(computeStreak(${JSON.stringify(times)}, new Date('${now}')))));
+    Promise.all([import(${getUrl('../streak.js')}), import(${getUrl('../steps.js')})]).then(
+      ([{ computeStreak }, { runSteps }]) => process.stdout.write(
+        String(runSteps(computeStreak(${JSON.stringify(times)}, new Date('${now}'))))));
   `;
   const env = { ...process.env, TZ: timeZone };
   return Number(execFileSync(process.execPath, ['--no-warnings', '-e', script], { env }));
@@ -32,15 +36,15 @@ it.each([
 ])('counts %s', (_, days, expectedStreak) => {
   const times = days.map((day) => createEntryOnDay(day));
 
-  expect(computeStreak(times, TODAY)).toBe(expectedStreak);
+  expect(countStreak(times, TODAY)).toBe(expectedStreak);
 });
 
 it('counts calendar days, not periods of 24 hours', () => {
-  expect(computeStreak([createEntryOnDay(9, 23), createEntryOnDay(10, 0)], TODAY)).toBe(2);
+  expect(countStreak([createEntryOnDay(9, 23), createEntryOnDay(10, 0)], TODAY)).toBe(2);
 });
 
 it('ignores free-play results', () => {
-  expect(computeStreak([createEntryOnDay(10, 8, { source: 'freeplay' })], TODAY)).toBe(0);
+  expect(countStreak([createEntryOnDay(10, 8, { source: 'freeplay' })], TODAY)).toBe(0);
 });
 
 it.each([

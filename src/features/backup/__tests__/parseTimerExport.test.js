@@ -172,6 +172,7 @@ it.each([
   ['is not a file from', '{"name":"a package"}'],
   ['has no “Date” column', 'No.;Time;Comment;Scramble\n1;10.00;;R'],
   ['holds no solves', CSTIMER_HEADER],
+  ['saved the date as the number', `${CSTIMER_HEADER}1;10.00;;R;45352.77\n`],
   ['spreadsheet has rounded the date', `${TWISTY_HEADER}333,Normal,9000,1.7E+12,R,0,\n`],
 ])('rejects a file with the message "%s"', (expectedMessage, text) => {
   expect(() => parseTimerExport(text)).toThrow(expectedMessage);

@@ -133,6 +133,19 @@ describe('the csTimer export', () => {
     expect(text).toMatch(/^\{"session1":\[\[\[2000,12345\],"R U","",1704067200\]\],/);
   });
 
+  describe('with markup in a session name', () => {
+    const sessions = [{ ...SESSION, name: 'Sub <10> & R&amp;D' }];
+    const text = exportText(writeCsTimerJson, { sessions, times: createEntries([10]) });
+
+    it('escapes it, because csTimer shows the name as HTML', () => {
+      expect(text).toContain('Sub &lt;10&gt; &amp; R&amp;amp;D');
+    });
+
+    it('reads it back unchanged', () => {
+      expect(parseTimerExport(text).sessions[0].name).toBe(sessions[0].name);
+    });
+  });
+
   it('keeps the puzzle of every session', () => {
     const puzzleIds = listPuzzles().map(({ id }) => id);
     const sessions = puzzleIds.map((id) => ({ ...SESSION, id, puzzleId: id }));

@@ -1,7 +1,8 @@
 import { isPlainObject } from '../../../store/storedFormat';
 import { PLUS_TWO_MS } from '../../../times/results';
+import { forEachBatch, scaleProgress } from '../../../times/steps';
 import { createFieldError, ImportError, RowError } from '../importErrors';
-import { forEachBatch, scaleProgress } from '../steps';
+import { parseJsonPart } from './jsonText';
 import { findPuzzleId, getScrambleType } from './puzzleCodes';
 import { createSolveCollector, READING_PROGRESS, UNKNOWN_DATE } from './solveCollector';
 
@@ -14,6 +15,7 @@ const SESSION_KEY_PATTERN = /^session(\d+)$/;
 const CUBETIME_NAME_PREFIX = 'CubeTime Export - ';
 const DNF_CODE = -1;
 const PENALTY_CODES = { none: 0, plus2: PLUS_TWO_MS, dnf: DNF_CODE };
+const HTML_CHARACTERS = { amp: '&', lt: '<', gt: '>', nbsp: ' ' };
 
 export function isCsTimerJson(json) {
   return Object.keys(json).some((key) => SESSION_KEY_PATTERN.test(key));
@@ -21,11 +23,16 @@ export function isCsTimerJson(json) {
 
 /** csTimer stores some values as JSON text inside the JSON. */
 function parseNestedJson(value) {
-  try {
-    return typeof value === 'string' ? JSON.parse(value) : value;
-  } catch {
-    throw new ImportError('damaged');
-  }
+  return typeof value === 'string' ? parseJsonPart(value) : value;
+}
+
+// csTimer holds a session's name as HTML, but a comment as plain text.
+function escapeHtml(text) {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+}
+
+function unescapeHtml(html) {
+  return html.replace(/&(amp|lt|gt|nbsp);/g, (entity, name) => HTML_CHARACTERS[name]);
 }
 
 function listSessions(json) {
@@ -36,7 +43,7 @@ function listSessions(json) {
     const solves = parseNestedJson(json[key]) ?? [];
     if (!Array.isArray(solves)) throw new ImportError('damaged');
     const details = isPlainObject(detailsByNumber?.[number]) ? detailsByNumber[number] : {};
-    const name = String(details.name ?? '').replace(CUBETIME_NAME_PREFIX, '');
+    const name = unescapeHtml(String(details.name ?? '')).replace(CUBETIME_NAME_PREFIX, '');
     const code = details.puzzleId ?? details.opt?.scrType ?? details.scr ?? details.scrType;
     return {
       key,
@@ -125,7 +132,8 @@ export function* writeCsTimerJson({ sessions, times }, write) {
   for (const [index, { id, name, puzzleId }] of sessions.entries()) {
     const rank = index + 1;
     const solves = solvesBySessionId.get(id);
-    sessionData[rank] = { name, opt: { scrType: getScrambleType(puzzleId) }, rank, puzzleId };
+    const opt = { scrType: getScrambleType(puzzleId) };
+    sessionData[rank] = { name: escapeHtml(name), opt, rank, puzzleId };
     write(`"session${rank}":[`);
     const steps = forEachBatch(solves, (batch, startIndex) =>
       write(`${startIndex > 0 ? ',' : ''}${batch.map(formatSolve).join(',')}`),

@@ -1,4 +1,4 @@
-import { createFieldError } from '../importErrors';
+import { createFieldError, RowError } from '../importErrors';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(.*)$/;
@@ -7,6 +7,8 @@ const DAY_AND_NAME_PATTERN = /^(\d\d?)[-. ]+([a-z]{3})[a-z]*[-., ]+(\d{4}|\d\d)\
 const NAME_AND_DAY_PATTERN = /^([a-z]{3})[a-z]*[. ]+(\d\d?)[, ]+(\d{4})(.*)$/i;
 const CLOCK_PATTERN =
   /^(?:[T,\s]+(\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*([ap]m)?\s*(Z|UTC|GMT|([+-])(\d\d):?(\d\d)?)?)?$/i;
+// A spreadsheet's count of days since 1900.
+const SERIAL_DATE_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
 const MONTH_COUNT = 12;
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -76,11 +78,18 @@ export function createLocalTimeConverter() {
   };
 }
 
+function createDateError(text) {
+  if (!SERIAL_DATE_PATTERN.test(text)) return createFieldError('date', text);
+  return new RowError(
+    `A spreadsheet has saved the date as the number ${text}. Format that column as date and time.`,
+  );
+}
+
 /** Returns the epoch milliseconds of `text`, in local time unless it has a zone. Throws a RowError. */
 export function parseDateText(text, { dateOrder, toEpochMs }) {
   const date = splitDate(text, dateOrder);
   const clock = date && CLOCK_PATTERN.exec(date[3]);
-  if (!clock) throw createFieldError('date', text);
+  if (!clock) throw createDateError(text);
 
   const year = Number(date[0]) + (date[0].length === 2 ? 2000 : 0);
   const monthIndex = date[1] - 1;

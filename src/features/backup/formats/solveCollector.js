@@ -1,8 +1,8 @@
 import { sortByDate } from '../../../times/dateOrder';
 import { MAX_SOLVE_MS } from '../../../times/results';
+import { forEachBatch, scaleProgress } from '../../../times/steps';
 import { MAX_TEXT_LENGTH } from '../../../times/timeEntry';
 import { RowError } from '../importErrors';
-import { forEachBatch, scaleProgress } from '../steps';
 
 /** The date of a solve that has none, and follows no dated solve in its session. */
 export const UNKNOWN_DATE = '1970-01-01T00:00:00.000Z';
@@ -86,8 +86,9 @@ export function createSolveCollector() {
       if (!group) return;
       group.lastDate = createdAt;
       const { session } = group;
-      if (session.createdAt === null || createdAt < session.createdAt)
+      if (session.createdAt === null || createdAt < session.createdAt) {
         session.createdAt = createdAt;
+      }
     },
 
     /** Records a RowError, and rethrows any other `error`. */

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { listPuzzles } from '../../../puzzles/catalog';
 import { memoizeFunction } from '../../../puzzles/memoizeFunction';
+import { forEachBatch } from '../../../times/steps';
 import { createFieldError } from '../importErrors';
-import { forEachBatch } from '../steps';
 import { parseDuration, parseInteger, parsePenalty } from './cellValues';
 import { readCsvRows } from './csvRows';
 import { findPuzzleId } from './puzzleCodes';

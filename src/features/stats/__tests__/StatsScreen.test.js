@@ -76,6 +76,7 @@ it('opens on the tab that the route names', async () => {
 it('saves a note when its dialog closes', async () => {
   const { storage } = await renderStats([10]);
   await pressButton('10.00, best');
+  fireEvent.press(screen.getByText('Add a note'));
   fireEvent.changeText(screen.getByLabelText('Note'), 'OLL skip');
 
   await pressButton('Close');

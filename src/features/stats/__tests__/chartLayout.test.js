@@ -1,7 +1,8 @@
 import { DNF } from '../../../times/results';
+import { runSteps } from '../../../times/steps';
 import { chooseTicks, selectChartPoints, splitAtGaps } from '../chartLayout';
 
-const toPoints = (results) => selectChartPoints(results, 5, 0).singles;
+const toPoints = (results) => runSteps(selectChartPoints(results, 5, 0)).singles;
 
 it('leaves a gap at a DNF', () => {
   const runs = splitAtGaps(toPoints([1000, 2000, DNF, 3000]));
@@ -10,7 +11,7 @@ it('leaves a gap at a DNF', () => {
 });
 
 it('ends the rolling average at the last solve', () => {
-  const { averages } = selectChartPoints([1000, 2000, 3000, 4000], 3, 0);
+  const { averages } = runSteps(selectChartPoints([1000, 2000, 3000, 4000], 3, 0));
 
   expect(averages).toEqual([
     { index: 2, ms: 2000 },

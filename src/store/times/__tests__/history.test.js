@@ -90,6 +90,18 @@ it('gives solves a session again when the sessions are damaged', async () => {
   expect((await launchStore(storage))().sessions).toMatchObject([{ id: SESSION.id }]);
 });
 
+it('keeps one copy of solves that were restored while their chunk was unreadable', async () => {
+  const entries = createManyEntries(3);
+  const storage = createAndroidStorage(entries);
+  storage.items.set('times:1', storage.items.get('times'));
+
+  const getState = await launchStore(storage);
+  await getState().flushWrites();
+
+  expect(getState().times).toEqual(entries);
+  expect(readStoredData(storage, 'times:1')).toEqual([]);
+});
+
 describe('a new solve destroys nothing', () => {
   const entries = createManyEntries(700);
 

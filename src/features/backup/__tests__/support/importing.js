@@ -1,8 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { runSteps } from '../../../../times/steps';
+import { createPickedFile } from '../../../../__tests__/support/testFiles';
 import { createImportRecords, createPreview } from '../../importPlan';
+import { openFile } from '../../openFile';
 import { parseTimerExport } from '../../parseTimerExport';
-import { runSteps } from '../../steps';
 
 let idCount = 0;
 
@@ -14,6 +16,12 @@ export function parseFixture(name) {
   return parseTimerExport(readFixture(name), name);
 }
 
+/** Reads a result of `createPickedFile` as the screen does. */
+export function readPickedFile(pickedFile) {
+  const readFile = runSteps(openFile(pickedFile));
+  return runSteps(readFile());
+}
+
 /** Returns the text that the steps `writeFile` produce for the store's `state`. */
 export function exportText(writeFile, state) {
   const parts = [];
@@ -23,7 +31,8 @@ export function exportText(writeFile, state) {
 
 /** Imports `text` as the screen does, and resolves to the added counts. */
 export function importText(getState, text, choices = {}) {
-  const preview = runSteps(createPreview(parseTimerExport(text), getState().times));
+  const file = readPickedFile(createPickedFile('times.txt', text));
+  const preview = runSteps(createPreview(file, getState().times));
   const options = {
     choices,
     storedSessions: getState().sessions,

@@ -1,12 +1,9 @@
-import { CancellationError } from '../../solvers/search/job';
-
 /**
  * Long work is written as "steps": a generator that yields its progress, from 0 to 1, after each
  * few milliseconds of work, and returns its result.
  */
 
 const BATCH_SIZE = 500;
-const SLICE_MS = 30;
 
 /** Steps that call `processBatch(batch, startIndex)` on consecutive parts of `items`. */
 export function* forEachBatch(items, processBatch) {
@@ -28,20 +25,4 @@ export function runSteps(steps) {
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;
-}
-
-/**
- * Runs `steps` in slices, each after a turn of the event loop so that the screen can update.
- * Rejects with a CancellationError once the AbortSignal `signal` is aborted.
- */
-export async function runStepsInSlices(steps, { signal, onProgress }) {
-  for (;;) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    if (signal.aborted) throw new CancellationError();
-    const endMs = Date.now() + SLICE_MS;
-    let step = steps.next();
-    while (!step.done && Date.now() < endMs) step = steps.next();
-    if (step.done) return step.value;
-    onProgress(step.value);
-  }
 }
