@@ -28,8 +28,10 @@ export const listLastEdgeMoves = () =>
 const WING_COLUMN = 1;
 const MIDGE_COLUMN = 2;
 
+export const createWingOrbit = () => createOrbit(REFERENCE_SIZE, 0, WING_COLUMN);
+
 export function listWingTargets(moves) {
-  return listSlotTargets(createOrbit(REFERENCE_SIZE, 0, WING_COLUMN), moves);
+  return listSlotTargets(createWingOrbit(), moves);
 }
 
 export function listMidgeTargets(moves) {

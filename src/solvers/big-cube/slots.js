@@ -48,17 +48,19 @@ export function listRingOrbits(size, layer) {
   return columns.map((column) => createOrbit(size, layer, column));
 }
 
+/** Returns the slot to which a `permutation` of the stickers sends each slot of the orbit. */
+export function getSlotTargets({ stickerIndices }, permutation) {
+  return invertPermutation(
+    stickerIndices.map((stickerIndex) => stickerIndices.indexOf(permutation[stickerIndex])),
+  );
+}
+
 /**
  * Returns `targets[moveIndex][slot]`, the slot to which each move sends each slot. The identity
  * follows the last move, so that every table can also score a state without moving it.
  */
-export function listSlotTargets({ size, stickerIndices }, moves) {
-  const { getMovePermutation } = getCubePuzzle(size);
-  const targetLists = moves.map(({ name }) => {
-    const permutation = getMovePermutation(name);
-    return invertPermutation(
-      stickerIndices.map((stickerIndex) => stickerIndices.indexOf(permutation[stickerIndex])),
-    );
-  });
+export function listSlotTargets(orbit, moves) {
+  const { getMovePermutation } = getCubePuzzle(orbit.size);
+  const targetLists = moves.map(({ name }) => getSlotTargets(orbit, getMovePermutation(name)));
   return [...targetLists, createRange(SLOT_COUNT)];
 }

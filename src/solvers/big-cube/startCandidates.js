@@ -1,5 +1,6 @@
 import { getPuzzle } from '../../puzzles/catalog';
 import { CENTER_STICKERS, FACE_CODES } from '../cube/cubeLayout';
+import { listFaceRotations } from './rotations';
 import { getCubePuzzle, getStickerFace } from './slots';
 
 /** The three rotations about a corner, which give each axis the role of each other. */
@@ -29,9 +30,9 @@ function chooseFaceColors(size, state) {
   const countMatches = (colors) =>
     centerIndices.filter((index) => state.stickers[index] === colors[getStickerFace(size, index)])
       .length;
-  const arrangements = getPuzzle('333')
-    .getRotations()
-    .map((rotation) => CENTER_STICKERS.map((i) => faceColors[getStickerFace(3, rotation[i])]));
+  const arrangements = listFaceRotations().map((sourceFaces) =>
+    sourceFaces.map((face) => faceColors[face]),
+  );
   const matchCounts = arrangements.map(countMatches);
   return arrangements[matchCounts.indexOf(Math.max(...matchCounts))];
 }

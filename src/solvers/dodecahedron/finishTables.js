@@ -21,7 +21,7 @@ const KEY_SEED = 1;
 const NO_KEY = -1;
 const PERIMETER_START_FRACTION = 0.1;
 /** The perimeter build polls once for each subtree of this height. */
-const POLL_HEIGHT = 4;
+const POLL_HEIGHT = 3;
 
 /**
  * Returns the last step, which solves every piece of `faceCodes`. Its search follows three groups of
@@ -74,36 +74,46 @@ function buildPerimeter(step, moveTables, keyTables, job) {
   const bitmap = new Uint8Array(bitCount / 8);
   const pollLength = radius - POLL_HEIGHT;
   const branchCount = (turnCount - 1) * powerCount;
-  const lastMoveCount = (isAlternating ? 1 : turnCount) * powerCount;
-  const expectedPollCount = lastMoveCount * branchCount ** (pollLength - 2);
+  const lastTurnCount = isAlternating ? 1 : turnCount;
+  const expectedPollCount = lastTurnCount * branchCount ** (pollLength - 2);
   let pollCount = 0;
 
-  function markTurns(first, second, third, length, previousTurn) {
+  /**
+   * Marks the turns that can follow each move of `turn`, whose results start at these rows of the move
+   * tables. Most marks are at the last `length`, where this form needs no call for each.
+   */
+  function markSuccessors(firstRow, secondRow, thirdRow, turn, length) {
     if (length === pollLength) {
       job.checkCancelled();
       job.reportProgress(pollCount++ / expectedPollCount);
     }
-    for (let turn = 0; turn < turnCount; turn++) {
-      if (turn === previousTurn) continue;
-      const firstEntry = first * turnCount + turn;
-      const secondEntry = second * turnCount + turn;
-      const thirdEntry = third * turnCount + turn;
-      const bit = firstKeys[firstEntry] ^ secondKeys[secondEntry] ^ thirdKeys[thirdEntry] ^ length;
-      bitmap[bit >> 3] |= 1 << (bit & 7);
-      if (length === radius) continue;
+    for (let nextTurn = 0; nextTurn < turnCount; nextTurn++) {
+      if (nextTurn === turn) continue;
       for (let power = 0; power < powerCount; power++) {
-        markTurns(
-          firstMoves[firstEntry * powerCount + power],
-          secondMoves[secondEntry * powerCount + power],
-          thirdMoves[thirdEntry * powerCount + power],
+        const first = firstMoves[firstRow + power] * turnCount + nextTurn;
+        const second = secondMoves[secondRow + power] * turnCount + nextTurn;
+        const third = thirdMoves[thirdRow + power] * turnCount + nextTurn;
+        const bit = firstKeys[first] ^ secondKeys[second] ^ thirdKeys[third] ^ length;
+        bitmap[bit >> 3] |= 1 << (bit & 7);
+        if (length === radius) continue;
+        markSuccessors(
+          first * powerCount,
+          second * powerCount,
+          third * powerCount,
+          nextTurn,
           length + 1,
-          turn,
         );
       }
     }
   }
 
-  markTurns(0, 0, 0, 1, getExcludedTurn(step, 1));
+  for (let turn = 0; turn < turnCount; turn++) {
+    if (turn === getExcludedTurn(step, 1)) continue;
+    const bit = firstKeys[turn] ^ secondKeys[turn] ^ thirdKeys[turn] ^ 1;
+    bitmap[bit >> 3] |= 1 << (bit & 7);
+    const row = turn * powerCount;
+    markSuccessors(row, row, row, turn, 2);
+  }
   return bitmap;
 }
 

@@ -1,6 +1,7 @@
 import { CORNER_MODULUS, CORNER_NAMES, EDGE_MODULUS, EDGE_NAMES } from '../cube/cubeLayout';
 import { FACE_MOVES, FACE_TURNS, getMoveCube } from '../cube/cubeMoves';
 import { findMappedSlot, mapFaces } from '../cube/cubeSymmetry';
+import { buildConjugationTable } from '../search/conjugationTable';
 import {
   getBinomial,
   rankCombination,
@@ -11,13 +12,7 @@ import {
 import { buildMoveTable } from '../search/moveTable';
 import { createSolvedOrbit, invertPermutation, multiplyOrbits } from '../search/orbit';
 import { buildPerimeter } from './perimeter';
-import {
-  buildClassTables,
-  buildConjugationTable,
-  listMoveImages,
-  listSymmetries,
-  SYMMETRY_COUNT,
-} from './symmetryTables';
+import { buildClassTables, listMoveImages, listSymmetries, SYMMETRY_COUNT } from './symmetryTables';
 
 export const PHASE_1_RADIUS = 7;
 

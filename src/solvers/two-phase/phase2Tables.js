@@ -1,11 +1,12 @@
 import { FACE_MOVES, getMoveCube } from '../cube/cubeMoves';
+import { buildConjugationTable } from '../search/conjugationTable';
 import { buildPermutationMoveTable } from '../search/moveTable';
 import { invertPermutation } from '../search/orbit';
 import { buildPruningTable } from '../search/pruningTable';
 import { getTables } from '../search/tableStore';
 import { buildPerimeter } from './perimeter';
 import { FIRST_SLICE_EDGE } from './phase1Tables';
-import { buildClassTables, buildConjugationTable, listMoveImages } from './symmetryTables';
+import { buildClassTables, listMoveImages } from './symmetryTables';
 
 export const PHASE_2_RADIUS = 8;
 export const EXTENDED_PHASE_2_RADIUS = 9;

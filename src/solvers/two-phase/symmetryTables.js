@@ -32,39 +32,6 @@ export function listMoveImages(moves) {
 }
 
 /**
- * Returns the image of each coordinate value under each symmetry, at `value * 16 + symmetry`.
- *
- * Every symmetry fixes the solved value 0, and the image of a value after a move is the value's
- * image after the move's image, so one traversal of `moveTable` yields all of them.
- */
-export function buildConjugationTable(moveTable, moveImages, job) {
-  const moveCount = moveImages.length;
-  const size = moveTable.length / moveCount;
-  const table = new Uint16Array(size * SYMMETRY_COUNT);
-  const isVisited = new Uint8Array(size);
-  const queue = [0];
-  isVisited[0] = 1;
-
-  for (let queueIndex = 0; queue.length < size; queueIndex++) {
-    if (queueIndex % VALUES_PER_POLL === 0) job.checkCancelled();
-    const value = queue[queueIndex];
-    for (let move = 0; move < moveCount; move++) {
-      const nextValue = moveTable[value * moveCount + move];
-      if (isVisited[nextValue]) continue;
-      isVisited[nextValue] = 1;
-      queue.push(nextValue);
-      const images = moveImages[move];
-      const row = value * SYMMETRY_COUNT;
-      const nextRow = nextValue * SYMMETRY_COUNT;
-      for (let symmetry = 0; symmetry < SYMMETRY_COUNT; symmetry++) {
-        table[nextRow + symmetry] = moveTable[table[row + symmetry] * moveCount + images[symmetry]];
-      }
-    }
-  }
-  return table;
-}
-
-/**
  * Groups the values of a coordinate into symmetry classes, each represented by its least value.
  * - `representatives[value]` is that least value.
  * - `symmetryMasks[value]` has a bit for each symmetry that maps `value` to it.

@@ -1,7 +1,11 @@
 import { CancellationError, createJob } from '../../search/job';
+import { listLastEdgeMoves } from '../edgeSlots';
+import { listMoveImages } from '../rotations';
 import { solvers } from '../solvers';
+import { buildRingCoordinate } from '../stages/edgePass';
 import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
-import { buildSingleCosts, getCost } from '../tables/costTables';
+import { getCost } from '../tables/cost';
+import { buildPairCosts, buildSingleCosts } from '../tables/pairCosts';
 
 // A counter modulo 12, to which each move adds one of these steps.
 const MODULUS = 12;
@@ -42,6 +46,18 @@ describe('a cost table', () => {
 
   it('treats every entry that the goal moves reach as a goal', () => {
     expect(getCounterCost(6, { maxDistance: 5, goalMoveIndices: [2] })).toBe(0);
+  });
+
+  it('is the same with and without the use of rotations', () => {
+    const moves = listLastEdgeMoves();
+    const pair = ['U', 'RF'].map((faceCodes) =>
+      buildRingCoordinate({ hasMidges: false, faceCodes, moves }, createJob()),
+    );
+    const moveImages = listMoveImages(moves, 'U');
+
+    const costs = buildPairCosts(pair, { moveImages, maxDistance: 9 }, createJob());
+
+    expect(costs).toEqual(buildPairCosts(pair, { maxDistance: 9 }, createJob()));
   });
 });
 

@@ -4,9 +4,10 @@
  * together, so the edge pass that finishes the inner ring finishes the bars too.
  */
 import { ALL_AXES, listBlockMoves, listMoveIndices, NO_AXES } from '../blockMoves';
+import { listMoveImages } from '../rotations';
 import { createOrbit } from '../slots';
 import { buildCenterCoordinate, readCenterIndex } from '../tables/centerCoordinate';
-import { buildPairCosts } from '../tables/costTables';
+import { buildPairCosts } from '../tables/pairCosts';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createPairCostStage } from './createStage';
 
@@ -49,7 +50,9 @@ function createBuilders(size, axes) {
     for (const { name, orbits } of parts) {
       builders[name] = (job) => buildCenterCoordinate({ orbits, faceCodes, moves }, job);
     }
-    builders[costsName] = (job, tables) => buildPairCosts(getPair(tables, parts), options, job);
+    const moveImages = listMoveImages(moves, faceCodes);
+    builders[costsName] = (job, tables) =>
+      buildPairCosts(getPair(tables, parts), { ...options, moveImages }, job);
   }
   return builders;
 }

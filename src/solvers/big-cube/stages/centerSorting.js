@@ -13,7 +13,7 @@ import { ALL_AXES, isSecondHalfTurn, listBlockMoves, NO_AXES } from '../blockMov
 import { readSolvedEdgeSlots } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, getRanking, moveMask, readMask } from '../masks';
 import { createOrbit, listSlotTargets, REFERENCE_SIZE } from '../slots';
-import { buildMaskCosts } from '../tables/costTables';
+import { buildMaskCosts } from '../tables/maskCosts';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createStage } from './createStage';
 
@@ -66,7 +66,7 @@ export const getCenterTableSet = memoizeFunction((kind) => {
     const moves = listBlockMoves([ALL_AXES, round.wideAxes]);
     const maskMoves = createRoundMaskMoves(round, orbit, moves, 1);
     const { maxDistance } = round;
-    return buildMaskCosts({ maskMoves, goalMask: getGoalMask(round), maxDistance }, job);
+    return buildMaskCosts({ orbit, maskMoves, goalMask: getGoalMask(round), maxDistance }, job);
   }
   return defineTableSet({
     id: `${kind}-centers`,

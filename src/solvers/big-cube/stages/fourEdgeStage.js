@@ -16,10 +16,12 @@ import {
   listWingTargets,
 } from '../edgeSlots';
 import { getBitCounts } from '../masks';
+import { listMoveImages } from '../rotations';
 import { listRingOrbits } from '../slots';
 import { readCenterIndex } from '../tables/centerCoordinate';
 import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
-import { buildPairCosts, getCost } from '../tables/costTables';
+import { getCost } from '../tables/cost';
+import { buildPairCosts } from '../tables/pairCosts';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createCoordinateMover, createStage, listLowestIndices } from './createStage';
 import {
@@ -52,7 +54,8 @@ function createBuilders(hasMidges) {
   const wingTargets = listWingTargets(moves);
   const midgeTargets = listMidgeTargets(moves);
   const goalMoveIndices = listMoveIndices(moves, listLastEdgeMoves());
-  const centerOptions = { goalMoveIndices, maxDistance: MAX_CENTER_DISTANCE };
+  const sharedOptions = { goalMoveIndices, moveImages: listMoveImages(moves, 'U') };
+  const centerOptions = { ...sharedOptions, maxDistance: MAX_CENTER_DISTANCE };
   const { equatorSlots, partnerSlots } = getEdgeSlots();
   const [solvedKey, otherSolvedKey] = equatorSlots.map((slot) =>
     packEdge({ high: slot, low: partnerSlots[slot], midge: slot }, hasMidges),
@@ -71,7 +74,7 @@ function createBuilders(hasMidges) {
     right: (job) => buildRingCoordinate({ hasMidges, faceCodes: 'R', moves }, job),
     edgeCosts(job, { edge }) {
       const solvedIndex = findKeyIndex(edge, otherSolvedKey);
-      const options = { goalMoveIndices, solvedIndex, maxDistance: MAX_EDGE_PAIR_DISTANCE };
+      const options = { ...sharedOptions, solvedIndex, maxDistance: MAX_EDGE_PAIR_DISTANCE };
       return buildPairCosts([edge, edge], options, job);
     },
     frontCosts: (job, { front, edge }) => buildPairCosts([front, edge], centerOptions, job),

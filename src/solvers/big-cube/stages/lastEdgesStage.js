@@ -10,6 +10,7 @@ import { getPermutationParity } from '../../../puzzles/geometry/permutations';
 import { memoizeFunction } from '../../../puzzles/memoizeFunction';
 import { getEdgeSlots, listLastEdgeMoves, listMidgeTargets, listWingTargets } from '../edgeSlots';
 import { createMaskMoves, getFaceMask, moveMask, readMask } from '../masks';
+import { listMoveImages } from '../rotations';
 import {
   createOrbit,
   getCubePuzzle,
@@ -20,7 +21,7 @@ import {
 } from '../slots';
 import { readCenterIndex } from '../tables/centerCoordinate';
 import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
-import { buildPairCosts } from '../tables/costTables';
+import { buildPairCosts } from '../tables/pairCosts';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createPairCostStage } from './createStage';
 import { buildRingCoordinate, getPassName, readOrientedEdges, scaleMoves } from './edgePass';
@@ -30,9 +31,7 @@ const MAX_DISTANCE = 9;
 const SIDE_FACES = 'RF';
 
 // A matching's key is eight octal digits: digit `i` is the edge with the mate of the piece in edge `i`.
-const LAST_EDGE_COUNT = 8;
 const DIGIT_BIT_COUNT = 3;
-const DIGIT_MASK = 0b111;
 const SOLVED_MATCHING = 0o76543210;
 
 /** Returns `targets[moveIndex][edge]` for the pieces of `kind` in the last eight edges. */
@@ -43,22 +42,33 @@ function listEdgeTargets(kind, moves) {
   return targetLists.map((targets) => slots.map((slot) => lastEdgeIndices[targets[slot]]));
 }
 
+/** Returns, for each group of up to three digits of a key, what one move makes of their values. */
+function createDigitTables(targets, mateTargets) {
+  const createTable = (start, end) =>
+    targets
+      .slice(start, end)
+      .reduce(
+        (table, target) =>
+          mateTargets.flatMap((mate) =>
+            table.map((digits) => digits | (mate << (DIGIT_BIT_COUNT * target))),
+          ),
+        [0],
+      );
+  return { low: createTable(0, 3), middle: createTable(3, 6), high: createTable(6, 8) };
+}
+
 // Each feature is `{ build(moves, job), readIndex(coordinate, { stickers, pass, edges }) }`.
 
 function defineMatching(kind, mateKind) {
   return {
     build(moves, job) {
-      const targetLists = listEdgeTargets(kind, moves);
       const mateTargetLists = listEdgeTargets(mateKind, moves);
+      const digitTables = listEdgeTargets(kind, moves).map((targets, moveIndex) =>
+        createDigitTables(targets, mateTargetLists[moveIndex]),
+      );
       function getNextKey(key, moveIndex) {
-        const targets = targetLists[moveIndex];
-        const mateTargets = mateTargetLists[moveIndex];
-        let nextKey = 0;
-        for (let edge = 0; edge < LAST_EDGE_COUNT; edge++) {
-          const mateEdge = (key >> (DIGIT_BIT_COUNT * edge)) & DIGIT_MASK;
-          nextKey |= mateTargets[mateEdge] << (DIGIT_BIT_COUNT * targets[edge]);
-        }
-        return nextKey;
+        const { low, middle, high } = digitTables[moveIndex];
+        return low[key & 0o777] | middle[(key >> 9) & 0o777] | high[key >> 18];
       }
       return buildCoordinate({ solvedKey: SOLVED_MATCHING, moves, getNextKey }, job);
     },
@@ -147,6 +157,7 @@ const getCostsName = (pair) => pair.join('-');
 
 function createBuilders(hasMidges) {
   const moves = listLastEdgeMoves();
+  const options = { moveImages: listMoveImages(moves, 'U'), maxDistance: MAX_DISTANCE };
   const builders = {};
   for (const name of listFeatureNames(hasMidges)) {
     builders[name] = (job) => FEATURES[name].build(moves, job);
@@ -154,7 +165,7 @@ function createBuilders(hasMidges) {
   for (const pair of listPairs(hasMidges)) {
     builders[getCostsName(pair)] = (job, tables) => {
       const coordinates = pair.map((name) => tables[name]);
-      return buildPairCosts(coordinates, { maxDistance: MAX_DISTANCE }, job);
+      return buildPairCosts(coordinates, options, job);
     };
   }
   return builders;

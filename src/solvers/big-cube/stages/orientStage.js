@@ -11,6 +11,7 @@ import { memoizeFunction } from '../../../puzzles/memoizeFunction';
 import { createRange } from '../../search/coordinates';
 import { listMoveIndices } from '../blockMoves';
 import {
+  createWingOrbit,
   getEdgeSlots,
   listFourEdgeMoves,
   listMidgeTargets,
@@ -21,7 +22,9 @@ import { createMask, createMaskMoves, getBitCounts, getRanking, moveMask } from 
 import { listRingOrbits, SLOT_COUNT } from '../slots';
 import { readCenterIndex } from '../tables/centerCoordinate';
 import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
-import { buildMaskCosts, buildSingleCosts, getCost } from '../tables/costTables';
+import { getCost } from '../tables/cost';
+import { buildMaskCosts } from '../tables/maskCosts';
+import { buildSingleCosts } from '../tables/pairCosts';
 import { defineTableSet, readTables } from '../tables/tableSets';
 import { createStage, listLowestIndices } from './createStage';
 import {
@@ -52,9 +55,9 @@ const WING_TABLE_SET = defineTableSet({
   version: 1,
   createBuilders: () => ({
     wingCosts(job) {
-      const goalMask = getEdgeSlots().highMask;
+      const goal = { orbit: createWingOrbit(), goalMask: getEdgeSlots().highMask };
       const maxDistance = MAX_WING_DISTANCE;
-      return buildMaskCosts({ maskMoves: createWingMoves(), goalMask, maxDistance }, job);
+      return buildMaskCosts({ ...goal, maskMoves: createWingMoves(), maxDistance }, job);
     },
   }),
 });

@@ -13,6 +13,7 @@ export function buildCoordinate({ solvedKey, moves, getNextKey }, job) {
   const keys = [solvedKey];
   const indicesByKey = new Map([[solvedKey, 0]]);
   const transitions = [];
+  let entryCount = 0;
 
   for (let index = 0; index < keys.length; index++) {
     if (index % KEYS_PER_POLL === 0) job.checkCancelled();
@@ -23,9 +24,9 @@ export function buildCoordinate({ solvedKey, moves, getNextKey }, job) {
         nextIndex = keys.push(nextKey) - 1;
         indicesByKey.set(nextKey, nextIndex);
       }
-      transitions.push(nextIndex);
+      transitions[entryCount++] = nextIndex;
     }
-    transitions.push(index);
+    transitions[entryCount++] = index;
   }
 
   const sortedKeys = new Float64Array(keys).sort();

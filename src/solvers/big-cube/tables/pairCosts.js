@@ -1,51 +1,8 @@
-/**
- * A cost table holds, for part of a state, a cost that grows with its distance from the goal. The
- * breadth-first search stops at `maxDistance`, and all further entries count as one move more.
- */
-import { getRanking } from '../masks';
+import { buildConjugationTable } from '../../search/conjugationTable';
+import { createRange } from '../../search/coordinates';
+import { getCost } from './cost';
 
-const MASKS_PER_POLL = 2048;
 const ROWS_PER_POLL = 16;
-
-/** The exponent makes a sum of costs favor progress on the part that is furthest from its goal. */
-export function getCost(distance) {
-  return Math.ceil(4 * distance ** 1.5);
-}
-
-/** Returns the costs of reaching `goalMask` with `maskMoves`, indexed by rank (see masks.js). */
-export function buildMaskCosts({ maskMoves, goalMask, maxDistance }, job) {
-  const { low, middle, high } = maskMoves;
-  const { lowRanks, highRanks, count } = getRanking(goalMask);
-  const moveCount = low[0].length - 1;
-  const unvisited = getCost(maxDistance + 1);
-  const costs = new Uint8Array(count).fill(unvisited);
-  costs[highRanks[goalMask >> 12] + lowRanks[goalMask & 0xfff]] = 0;
-
-  let frontier = [goalMask];
-  for (let distance = 1; distance <= maxDistance; distance++) {
-    const cost = getCost(distance);
-    const nextFrontier = [];
-    for (let index = 0; index < frontier.length; index++) {
-      if (index % MASKS_PER_POLL === 0) {
-        job.checkCancelled();
-        job.reportProgress((distance - 1 + index / frontier.length) / maxDistance);
-      }
-      const mask = frontier[index];
-      const lowRow = low[mask & 0xff];
-      const middleRow = middle[(mask >> 8) & 0xff];
-      const highRow = high[mask >> 16];
-      for (let move = 0; move < moveCount; move++) {
-        const nextMask = lowRow[move] | middleRow[move] | highRow[move];
-        const rank = highRanks[nextMask >> 12] + lowRanks[nextMask & 0xfff];
-        if (costs[rank] !== unvisited) continue;
-        costs[rank] = cost;
-        if (distance < maxDistance) nextFrontier.push(nextMask);
-      }
-    }
-    frontier = nextFrontier;
-  }
-  return costs;
-}
 
 /** Returns the costs of one coordinate. `options` is as for `buildPairCosts`. */
 export function buildSingleCosts(coordinate, options, job) {
@@ -57,10 +14,11 @@ export function buildSingleCosts(coordinate, options, job) {
 /**
  * Returns the costs of two coordinates, indexed by `firstIndex * second.keys.length + secondIndex`.
  * The goals are the entry `solvedIndex` and all that the moves `goalMoveIndices` reach from it, which
- * are normally the moves of the next stage.
+ * are normally the moves of the next stage. `moveImages`, from `listMoveImages`, speeds up the build;
+ * its rotations must keep the goals.
  */
 export function buildPairCosts([first, second], options, job) {
-  const { goalMoveIndices = [], solvedIndex = 0, maxDistance } = options;
+  const { goalMoveIndices = [], solvedIndex = 0, moveImages, maxDistance } = options;
   const unvisited = getCost(maxDistance + 1);
   const table = {
     costs: new Uint8Array(first.keys.length * second.keys.length).fill(unvisited),
@@ -69,6 +27,7 @@ export function buildPairCosts([first, second], options, job) {
     rowLength: second.keys.length,
     columnCount: first.transitions.length / first.keys.length,
     unvisited,
+    ...buildRotationTables(first, second, moveImages, job),
   };
 
   let frontierSize = markGoals(table, solvedIndex, goalMoveIndices);
@@ -80,6 +39,25 @@ export function buildPairCosts([first, second], options, job) {
     unvisitedCount -= frontierSize;
   }
   return table.costs;
+}
+
+/** Returns the images of both coordinates, and the rows that no rotation maps to an earlier one. */
+function buildRotationTables(first, second, moveImages, job) {
+  const columnCount = first.transitions.length / first.keys.length;
+  const images = moveImages ?? createRange(columnCount).map((move) => [move]);
+  const rotationCount = images[0].length;
+  const firstImages = buildConjugationTable(first.transitions, images, job);
+  const secondImages = buildConjugationTable(second.transitions, images, job);
+  const isCovered = new Uint8Array(first.keys.length);
+  const searchedRows = [];
+  for (let row = 0; row < isCovered.length; row++) {
+    if (isCovered[row]) continue;
+    searchedRows.push(row);
+    for (let rotation = 0; rotation < rotationCount; rotation++) {
+      isCovered[firstImages[row * rotationCount + rotation]] = 1;
+    }
+  }
+  return { firstImages, secondImages, rotationCount, searchedRows };
 }
 
 /** Returns the number of goals. */
@@ -101,41 +79,50 @@ function markGoals(table, solvedIndex, goalMoveIndices) {
 }
 
 /**
- * Marks the entries at `distance + 1` and returns their number. Once most entries are visited, it is
- * faster to go backward: from each unvisited entry, look for one neighbor at `distance`.
+ * Marks the entries at `distance + 1` and returns about their number. Once most entries are visited,
+ * it is faster to go backward: from each unvisited entry, look for one neighbor at `distance`.
  */
 function expandFrontier(table, distance, isBackward, job) {
   const { costs, firstMoves, secondMoves, rowLength, columnCount, unvisited } = table;
+  const { firstImages, secondImages, rotationCount, searchedRows } = table;
   const moveCount = columnCount - 1;
   const frontierCost = getCost(distance);
   const nextCost = getCost(distance + 1);
   const sourceCost = isBackward ? unvisited : frontierCost;
+  const neighborCost = isBackward ? frontierCost : unvisited;
   const neighborOffsets = new Array(moveCount).fill(0);
   let markedCount = 0;
 
-  for (let first = 0; first * rowLength < costs.length; first++) {
-    if (first % ROWS_PER_POLL === 0) job.checkCancelled();
+  function markRotatedEntries(first, second) {
+    let firstEntry = first * rotationCount;
+    let secondEntry = second * rotationCount;
+    for (const end = firstEntry + rotationCount; firstEntry < end; firstEntry++, secondEntry++) {
+      costs[firstImages[firstEntry] * rowLength + secondImages[secondEntry]] = nextCost;
+    }
+    markedCount += rotationCount;
+  }
+
+  searchedRows.forEach((first, rowIndex) => {
+    if (rowIndex % ROWS_PER_POLL === 0) job.checkCancelled();
     const row = costs.subarray(first * rowLength, (first + 1) * rowLength);
     let second = row.indexOf(sourceCost);
-    if (second === -1) continue;
+    if (second === -1) return;
+    const firstRow = first * columnCount;
     for (let move = 0; move < moveCount; move++) {
-      neighborOffsets[move] = firstMoves[first * columnCount + move] * rowLength;
+      neighborOffsets[move] = firstMoves[firstRow + move] * rowLength;
     }
     for (; second !== -1; second = row.indexOf(sourceCost, second + 1)) {
       const secondRow = second * columnCount;
       for (let move = 0; move < moveCount; move++) {
-        const neighbor = neighborOffsets[move] + secondMoves[secondRow + move];
+        const nextSecond = secondMoves[secondRow + move];
+        if (costs[neighborOffsets[move] + nextSecond] !== neighborCost) continue;
         if (isBackward) {
-          if (costs[neighbor] !== frontierCost) continue;
-          row[second] = nextCost;
-          markedCount++;
+          markRotatedEntries(first, second);
           break;
         }
-        if (costs[neighbor] !== unvisited) continue;
-        costs[neighbor] = nextCost;
-        markedCount++;
+        markRotatedEntries(firstMoves[firstRow + move], nextSecond);
       }
     }
-  }
+  });
   return markedCount;
 }
