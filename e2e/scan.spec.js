@@ -35,3 +35,18 @@ test('six photos with warm light, noise and a logo play to "Solved"', async ({ p
   expect(drafts['333'].state).toEqual({ ...physicalState, source: 'scan' });
   expect(puzzle.isSolved(puzzle.applyMoves(physicalState, moves))).toBe(true);
 });
+
+test('a scan that starts on another face survives a restart', async ({ page }) => {
+  await openScan(page);
+  await tapButton(page, 'Simulate previous face');
+  await scanFaces(page, 1);
+
+  await page.reload();
+  await tapButton(page, 'Continue · 3×3 scan');
+  await tapButton(page, 'Carry on scanning');
+  await scanFaces(page, 5);
+
+  await expect(page.getByTestId('entry-net')).toBeVisible();
+  const { drafts } = JSON.parse((await readStorage(page)).entry).data;
+  expect(drafts['333'].state.stickers).toEqual(getSimulatedStickers());
+});

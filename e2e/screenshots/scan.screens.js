@@ -19,8 +19,8 @@ test('flow', async ({ page, captureScreen }) => {
   await tapButton(page, 'Looks right');
   await scanFaces(page, 1);
   await captureScreen('scan-turn');
-  await tapButton(page, 'Back');
-  await captureScreen('scan-leave');
+  await tapButton(page, 'Type colours instead');
+  await captureScreen('scan-type-instead');
   await tapButton(page, 'Carry on scanning');
   await scanFaces(page, 2);
   await tapButton(page, 'Turn torch on');
@@ -47,6 +47,36 @@ test('retake prompts', async ({ page, captureScreen }) => {
   }
   await tapButton(page, 'Continue anyway');
   await captureScreen('scan-continued');
+});
+
+test('another order, then a restart', async ({ page, captureScreen }) => {
+  await openScan(page);
+  await scanFaces(page, 1);
+  await tapButton(page, 'Simulate next face');
+  await tapButton(page, 'Take photo');
+  await waitForButton(page, 'Looks right');
+  await captureScreen('scan-out-of-order');
+  await tapButton(page, 'Looks right');
+  await page.reload();
+  await waitForButton(page, 'Continue · 3×3 scan');
+  await captureScreen('scan-home');
+  await tapButton(page, 'Continue · 3×3 scan');
+  await waitForButton(page, 'Start again');
+  await captureScreen('scan-resume');
+});
+
+test('an unsolvable cube', async ({ page, captureScreen }) => {
+  await openScan(page);
+  await tapButton(page, 'Take photo');
+  await tapButton(page, /^Top left/);
+  await page.getByRole('radio', { checked: false }).first().click();
+  await tapButton(page, 'Looks right');
+  await scanFaces(page, 5);
+  await waitForButton(page, 'Solve');
+  await captureScreen('scan-unsolvable');
+  await tapButton(page, 'Scan with camera');
+  await waitForButton(page, 'Start again');
+  await captureScreen('scan-resume-unsolvable');
 });
 
 test('denied', async ({ page, context, captureScreen }) => {

@@ -12,22 +12,32 @@ export function getBrightness([red, green, blue]) {
   return Math.max(red, green, blue);
 }
 
+function getChroma(rgb) {
+  return getBrightness(rgb) - Math.min(...rgb);
+}
+
+export function getSaturation(rgb) {
+  return getChroma(rgb) / Math.max(getBrightness(rgb), 1);
+}
+
 /** Returns `[saturation * cos(hue), saturation * sin(hue), weighted log of brightness]`. */
 export function getColorPoint(rgb) {
   const maxChannel = getBrightness(rgb);
-  const chroma = maxChannel - Math.min(...rgb);
-  const hue = (getHueSector(rgb, maxChannel, chroma) * Math.PI) / 3;
-  const brightness = Math.max(maxChannel, 1);
-  const saturation = chroma / brightness;
+  const hue = (getHueSector(rgb, maxChannel, getChroma(rgb)) * Math.PI) / 3;
+  const saturation = getSaturation(rgb);
   return [
     saturation * Math.cos(hue),
     saturation * Math.sin(hue),
-    BRIGHTNESS_WEIGHT * Math.log(brightness),
+    BRIGHTNESS_WEIGHT * Math.log(Math.max(maxChannel, 1)),
   ];
 }
 
 export function getDistance(a, b) {
   return Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+}
+
+export function getChannelDifference(a, b) {
+  return Math.max(Math.abs(a[0] - b[0]), Math.abs(a[1] - b[1]), Math.abs(a[2] - b[2]));
 }
 
 export function getMedian(values) {

@@ -15,3 +15,16 @@ export function rotateCells(cells, turnCount = 1) {
     turnCount - 1,
   );
 }
+
+/** Returns the `[x, y]` of the middle of `cell`, in cells from the top left of the grid. */
+export function getCellMiddle(cell) {
+  return [(cell % GRID_SIZE) + 0.5, Math.floor(cell / GRID_SIZE) + 0.5];
+}
+
+/** Returns the color of an RGBA image of the grid at `x`, `y`, which are in cells. */
+export function readPixel({ width, height, data }, x, y) {
+  const column = Math.floor((x * width) / GRID_SIZE);
+  const row = Math.floor((y * height) / GRID_SIZE);
+  const offset = 4 * (row * width + column);
+  return [data[offset], data[offset + 1], data[offset + 2]];
+}

@@ -1,5 +1,6 @@
-import { getBrightness, getMedian, getMedianColor } from './colorSpace';
-import { CELL_INDICES, CENTER_CELL, GRID_SIZE } from './faceGrid';
+import { getBrightness, getChannelDifference, getMedian, getMedianColor } from './colorSpace';
+import { countSeams } from './countSeams';
+import { CELL_INDICES, CENTER_CELL, getCellMiddle, readPixel } from './faceGrid';
 
 // Radii are distances from the middle of a cell, as a ratio of its side.
 const CELL_REGION = { minRadius: 0, maxRadius: 0.28 };
@@ -14,21 +15,6 @@ const MIN_STICKER_PIXEL_RATIO = 0.25;
 const HIGHLIGHT_MIN_CONTRAST = 70;
 /** Keeps sensor noise on a dark sticker from counting as texture. */
 const MIN_DEVIATION_DIVISOR = 100;
-const SEAM_BRIGHTNESS_RATIO = 0.8;
-const SEAM_CONTRAST_RATIO = 0.3;
-const SEAM_STEP_COUNT = 24;
-
-/** `x` and `y` are in cells from the top left of the grid. */
-function readPixel({ width, height, data }, x, y) {
-  const column = Math.floor((x * width) / GRID_SIZE);
-  const row = Math.floor((y * height) / GRID_SIZE);
-  const offset = 4 * (row * width + column);
-  return [data[offset], data[offset + 1], data[offset + 2]];
-}
-
-function getCellMiddle(cell) {
-  return [(cell % GRID_SIZE) + 0.5, Math.floor(cell / GRID_SIZE) + 0.5];
-}
 
 function readRegion(image, cell, { minRadius, maxRadius }) {
   const [x, y] = getCellMiddle(cell);
@@ -45,10 +31,6 @@ function readRegion(image, cell, { minRadius, maxRadius }) {
 
 function getMinChannel(rgb) {
   return Math.min(rgb[0], rgb[1], rgb[2]);
-}
-
-function getChannelDifference(a, b) {
-  return Math.max(Math.abs(a[0] - b[0]), Math.abs(a[1] - b[1]), Math.abs(a[2] - b[2]));
 }
 
 /** Returns `pixels` without the white ones, if the rest show a sticker of another color. */
@@ -79,38 +61,12 @@ function sampleCell(image, cell) {
   };
 }
 
-/** Returns true if the line between two cells crosses a dark gap or a sharp change of color. */
-function hasSeam(image, cells, [fromCell, toCell]) {
-  const [fromX, fromY] = getCellMiddle(fromCell);
-  const [toX, toY] = getCellMiddle(toCell);
-  const [fromRgb, toRgb] = [cells[fromCell].rgb, cells[toCell].rgb];
-  const brightness = Math.min(getBrightness(fromRgb), getBrightness(toRgb));
-  if (getChannelDifference(fromRgb, toRgb) > SEAM_CONTRAST_RATIO * brightness) return true;
-  for (let step = SEAM_STEP_COUNT / 4; step <= (3 * SEAM_STEP_COUNT) / 4; step++) {
-    const fraction = step / SEAM_STEP_COUNT;
-    const rgb = readPixel(
-      image,
-      fromX + (toX - fromX) * fraction,
-      fromY + (toY - fromY) * fraction,
-    );
-    if (getBrightness(rgb) < SEAM_BRIGHTNESS_RATIO * brightness) return true;
-  }
-  return false;
-}
-
-function listAdjacentCells() {
-  return CELL_INDICES.flatMap((cell) => [
-    ...(cell % GRID_SIZE > 0 ? [[cell - 1, cell]] : []),
-    ...(cell >= GRID_SIZE ? [[cell - GRID_SIZE, cell]] : []),
-  ]);
-}
-
 /**
  * Samples an RGBA `image` of the grid. Returns the nine `cells` by rows, each
  * `{ rgb, highlightRatio, relativeDeviation }`, and the `seamCount` out of 12 between them.
  */
 export function samplePhoto(image) {
   const cells = CELL_INDICES.map((cell) => sampleCell(image, cell));
-  const seamCount = listAdjacentCells().filter((pair) => hasSeam(image, cells, pair)).length;
-  return { cells, seamCount };
+  const samples = cells.map(({ rgb }) => rgb);
+  return { cells, seamCount: countSeams(image, samples) };
 }

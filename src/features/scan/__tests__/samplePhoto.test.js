@@ -1,4 +1,4 @@
-import { LIGHTS } from '../../../../dev/cubePhotos';
+import { BODIES, LIGHTS } from '../../../../dev/cubePhotos';
 import { findPhotoProblem } from '../findPhotoProblem';
 import { samplePhoto } from '../samplePhoto';
 import { createPhoto } from './support/captures';
@@ -30,4 +30,20 @@ it.each([
   ['an empty table', null, LIGHTS.even, 'noCube'],
 ])('finds the problem of %s', (_, codes, light, expectedCause) => {
   expect(findPhotoProblem(samplePhoto(createPhoto(codes, light)))).toBe(expectedCause);
+});
+
+it.each(['stickerless', 'white'])('accepts a solved face of a cube with a %s body', (bodyName) => {
+  const photo = createPhoto('FFFFFFFFF', LIGHTS.even, { body: BODIES[bodyName] });
+
+  expect(findPhotoProblem(samplePhoto(photo))).toBeNull();
+});
+
+it('finds no cube in colors that change gradually', () => {
+  const size = 72;
+  const data = new Uint8ClampedArray(4 * size * size);
+  for (let pixel = 0; pixel < size * size; pixel++) {
+    data.set([100 + 2 * (pixel % size), 100 + 2 * (pixel / size), 150], 4 * pixel);
+  }
+
+  expect(findPhotoProblem(samplePhoto({ width: size, height: size, data }))).toBe('noCube');
 });

@@ -32,8 +32,8 @@ export function createSamples(stickers) {
 }
 
 /** `codes` is a string or an array of nine face codes, or null for no cube. */
-export function createPhoto(codes, light = LIGHTS.even, seed = 1) {
-  return drawCubePhoto(codes, { light, size: PHOTO_SIZE, random: createRandom(seed) });
+export function createPhoto(codes, light = LIGHTS.even, { seed = 1, body } = {}) {
+  return drawCubePhoto(codes, { light, body, size: PHOTO_SIZE, random: createRandom(seed) });
 }
 
 /** Returns the photos of the six steps of a scan. */
@@ -42,7 +42,7 @@ export function createScanPhotos(stickers, light, seed = 1) {
     createPhoto(
       stickerIndices.map((index) => stickers[index]),
       light,
-      [seed, step],
+      { seed: [seed, step] },
     ),
   );
 }
