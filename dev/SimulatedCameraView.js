@@ -78,7 +78,7 @@ export default function SimulatedCameraView({ ref, enableTorch, style, onCameraR
       <View style={styles.controls}>
         {controls.map(({ label, text, onPress }) => (
           <Touchable key={label} aria-label={label} style={styles.control} onPress={onPress}>
-            <AppText variant="caption" allowFontScaling={false}>
+            <AppText variant="caption" allowFontScaling={false} numberOfLines={1}>
               {text}
             </AppText>
           </Touchable>
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     backgroundColor: 'rgba(0, 0, 0, 0.55)',
   },
-  control: { paddingHorizontal: 12, paddingVertical: 4 },
+  control: { paddingHorizontal: 8, paddingVertical: 4 },
 });

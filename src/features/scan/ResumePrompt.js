@@ -16,7 +16,7 @@ export default function ResumePrompt({ scan, onResume, onRestart }) {
   const { state } = createPartialDraft(createSession(scan.faces).faces);
   const progressText = isUnfinishedScan(scan)
     ? `You have scanned ${scan.faces.length} of 6 faces.`
-    : 'Your last scan did not make a real cube. You can retake or rotate any face.';
+    : 'Your last scan did not fit together. You can retake any face.';
   return (
     <Screen header={<TopBar title="Scan your cube" />}>
       <EmptyState

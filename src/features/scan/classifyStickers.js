@@ -22,6 +22,24 @@ function mergeReadings(readings, assignedCodes) {
   return { stickers, lowConfidenceIndices };
 }
 
+/** Returns true if more than nine stickers can only have one color, which no layout mends. */
+function hasExcessColor(plausibleCosts) {
+  const clearCosts = plausibleCosts.filter((costs) => costs.filter(Number.isFinite).length === 1);
+  return FACE_CODES.some(
+    (_, color) =>
+      clearCosts.filter((costs) => Number.isFinite(costs[color])).length > STICKERS_PER_FACE,
+  );
+}
+
+function findMovedLayout(plausibleCosts) {
+  if (hasExcessColor(plausibleCosts)) return null;
+  return (
+    findLayout(plausibleCosts, [SCANNED_FACE_ORDER], findLegalStickers) ??
+    findLayout(plausibleCosts, [SCANNED_FACE_ORDER], findAssembledStickers) ??
+    findLayout(plausibleCosts, listFaceOrders(), findLegalStickers)
+  );
+}
+
 function describeLayout(readings, { faceOrder, turnCounts, sourceIndices, stickers }) {
   const movedReadings = sourceIndices.map((index) => readings[index]);
   return {
@@ -61,10 +79,7 @@ export function classifyStickers(rgbSamples, corrections = {}) {
   const legalStickers = findLegalStickers(plausibleCosts);
   if (legalStickers) return describeScannedLayout(legalStickers);
 
-  const layout =
-    findLayout(plausibleCosts, [SCANNED_FACE_ORDER], findLegalStickers) ??
-    findLayout(plausibleCosts, [SCANNED_FACE_ORDER], findAssembledStickers) ??
-    findLayout(plausibleCosts, listFaceOrders(), findLegalStickers);
+  const layout = findMovedLayout(plausibleCosts);
   if (layout) return describeLayout(readings, layout);
 
   return describeScannedLayout(findAssembledStickers(readings.map(({ costs }) => costs)));

@@ -17,7 +17,7 @@ function describeProblem({ cause, duplicateId }, holdText, palette) {
 }
 
 function getReviewHint({ faceId, uncertainFlags }, isOutOfOrder) {
-  if (isOutOfOrder) return `Any order works. If the centre is not {${faceId}}, tap it.`;
+  if (isOutOfOrder) return `Any order works. Not {${faceId}}? Tap the centre.`;
   const flagCount = uncertainFlags.filter(Boolean).length;
   if (flagCount === 0) return 'Tap a sticker to correct it.';
   const markedText = flagCount === 1 ? 'the marked sticker' : `the ${flagCount} marked stickers`;

@@ -37,7 +37,7 @@ function describeChange({ rotatedFaceCodes, isReordered }) {
 function describeResult(result, palette) {
   const hasFlags = result.lowConfidenceIndices.length > 0;
   const change = describeChange(result);
-  if (!change) return hasFlags ? null : 'All six faces are scanned. Check them, then tap Solve.';
+  if (!change) return hasFlags ? null : 'Scan complete. Check it, then tap Solve.';
   return formatColorText(hasFlags ? `${change} Check the highlighted stickers.` : change, palette);
 }
 

@@ -38,7 +38,7 @@ describe('a face that the guide did not ask for', () => {
   it('is reviewed as the face of its center', () => {
     expect(describeStep(addPhoto(scanPhotos([WHITE]), RED, PALETTE), PALETTE)).toEqual({
       title: 'Check the red face',
-      hint: 'Any order works. If the centre is not red, tap it.',
+      hint: 'Any order works. Not red? Tap the centre.',
     });
   });
 
