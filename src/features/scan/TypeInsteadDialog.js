@@ -16,8 +16,7 @@ export default function TypeInsteadDialog({ faceCount, onKeep, onDiscard, onCanc
       }
     >
       <AppText color="mutedText">
-        You have scanned {faceCount} of 6 faces. Keeping the scan replaces any colours you entered
-        before.
+        You have scanned {faceCount} of 6 faces. You can keep them and type the rest.
       </AppText>
     </Dialog>
   );
