@@ -8,7 +8,7 @@ const EXPORT_DIRECTORY_NAME = 'exports';
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 /** Deletes the last export, and any picked file that an interrupted import has left. */
-function deleteExports() {
+function deleteCachedFiles() {
   for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
@@ -44,10 +44,10 @@ export const deviceFiles = {
 
   /**
    * Returns `{ append(text), share() }` for a new file. On Android the receiving app may read it
-   * after `share` has resolved, so it stays until the next export or `deleteExports`.
+   * after `share` has resolved, so it stays until the next export or `deleteCachedFiles`.
    */
   createExport({ name, mimeType }) {
-    deleteExports();
+    deleteCachedFiles();
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true });
     return {
@@ -56,5 +56,5 @@ export const deviceFiles = {
     };
   },
 
-  deleteExports,
+  deleteCachedFiles,
 };

@@ -18,6 +18,6 @@ export function createTestFiles() {
         share: async () => void sharedFiles.push({ name, mimeType, text: parts.join('') }),
       };
     },
-    deleteExports: jest.fn(),
+    deleteCachedFiles: jest.fn(),
   };
 }

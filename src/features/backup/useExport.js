@@ -58,7 +58,7 @@ export function useExport(runTask) {
     try {
       await runPhase('Making the file', writeFile(state, file.append));
     } catch (error) {
-      files.deleteExports();
+      files.deleteCachedFiles();
       throw error;
     }
     showProgress('Choose where to save it', 1);

@@ -14,7 +14,7 @@ export default function DeleteDataRow() {
     setStatus('idle');
     try {
       await deleteAllData();
-      files.deleteExports();
+      files.deleteCachedFiles();
       setStatus('deleted');
     } catch {
       setStatus('failed');

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     padding: 4,
   },
   // On the card's edge, the marks leave its whole width to a long time.
-  marks: { position: 'absolute', top: -6, right: 4, flexDirection: 'row' },
+  marks: { position: 'absolute', top: -7, right: 0, flexDirection: 'row' },
   time: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText';
 import ScrambleStatus from '../../components/timing/ScrambleStatus';
 import { MAX_FONT_SCALE } from '../../theme/tokens';
@@ -13,16 +13,17 @@ export default function ScrambleText({ scramble, width, height }) {
   if (scramble.hasFailed || !scramble.moves) return <ScrambleStatus scramble={scramble} />;
 
   const maxFontSize = FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
-  const { lines, ...fontStyle } = layOutScramble(scramble.moves, { width, height, maxFontSize });
+  const { lines, ...textStyle } = layOutScramble(scramble.moves, { width, height, maxFontSize });
   return (
     <AppText
       testID="scramble"
       variant="notation"
-      align="center"
       allowFontScaling={false}
-      style={fontStyle}
+      style={[styles.text, textStyle]}
     >
       {lines.join('\n')}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ text: { alignSelf: 'center' } });

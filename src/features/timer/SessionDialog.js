@@ -36,6 +36,8 @@ export default function SessionDialog({ puzzleId, sessionId, onSelectPuzzle, onC
         <TextDialog
           title={session ? 'Rename session' : 'New session'}
           label="Name"
+          placeholder="One-handed"
+          autoCorrect={false}
           initialText={session?.name}
           maxLength={Math.max(MAX_NAME_LENGTH, session?.name.length ?? 0)}
           getError={getNameError}

@@ -28,15 +28,16 @@ function computeMaxLineLength(width, fontSize) {
 }
 
 /**
- * Returns `{ lines, fontSize, lineHeight, letterSpacing }` for the largest monospaced text in which
- * `moves` fit. Breaking the lines here keeps a move such as "R--" or "(1,-2)" in one piece. Each row
- * of a Megaminx scramble takes one line, or two where one would be too small to read.
+ * Returns `{ lines, ...textStyle }` for the largest monospaced text in which `moves` fit. Breaking the
+ * lines here keeps a move such as "R--" or "(1,-2)" in one piece. The rows of a Megaminx scramble
+ * align in columns, and each takes one line, or two where one would be too small to read.
  */
 export function layOutScramble(moves, { width, height, maxFontSize }) {
   const rows = wrapMoves(moves, Infinity);
   const rowLength = Math.max(...rows.map((row) => row.length));
   const fitsWholeRows = rowLength <= computeMaxLineLength(width, MIN_READABLE_FONT_SIZE);
   const rowLineLength = fitsWholeRows ? rowLength : HALF_ROW_LENGTH;
+  const textAlign = rows.length > 1 ? 'left' : 'center';
 
   for (let fontSize = Math.round(maxFontSize); ; fontSize--) {
     const maxLineLength = computeMaxLineLength(width, fontSize);
@@ -49,7 +50,13 @@ export function layOutScramble(moves, { width, height, maxFontSize }) {
     );
     const fits = lineLength <= maxLineLength && lineHeight >= minLineHeight;
     if (fits || fontSize <= MIN_FONT_SIZE) {
-      return { lines, fontSize, letterSpacing, lineHeight: Math.max(lineHeight, minLineHeight) };
+      return {
+        lines,
+        fontSize,
+        letterSpacing,
+        textAlign,
+        lineHeight: Math.max(lineHeight, minLineHeight),
+      };
     }
   }
 }

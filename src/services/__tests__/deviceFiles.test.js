@@ -79,7 +79,7 @@ it('deletes the previous export at the next one', async () => {
 it('deletes the last export on request', async () => {
   const file = await shareFile('times.csv');
 
-  deviceFiles.deleteExports();
+  deviceFiles.deleteCachedFiles();
 
   expect(file.exists).toBe(false);
 });
@@ -88,7 +88,7 @@ it('deletes a copy that an interrupted import left', () => {
   const file = new File(Paths.cache, 'DocumentPicker', 'copy.json');
   file.create({ intermediates: true });
 
-  deviceFiles.deleteExports();
+  deviceFiles.deleteCachedFiles();
 
   expect(file.exists).toBe(false);
 });

@@ -50,7 +50,7 @@ it('reports an export that cannot be written, and deletes the partial file', asy
   await pressText('For a spreadsheet');
 
   await findText(/could not be made/);
-  expect(files.deleteExports).toHaveBeenCalled();
+  expect(files.deleteCachedFiles).toHaveBeenCalled();
 });
 
 it('warns that an export is incomplete, even after the storage notice is dismissed', async () => {
@@ -130,5 +130,5 @@ it('deletes the exported file with all other data', async () => {
   await pressText('Delete everything');
 
   await findText('All your data has been deleted.');
-  expect(files.deleteExports).toHaveBeenCalled();
+  expect(files.deleteCachedFiles).toHaveBeenCalled();
 });
