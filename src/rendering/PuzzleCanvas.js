@@ -9,6 +9,7 @@ import { createSceneRenderer } from './sceneRenderer';
 export default function PuzzleCanvas({ puzzleScene, frameStore, viewController, size, scale }) {
   const isFocused = useIsFocused();
   const [frameLoop] = useState(() => createFrameLoop(createSceneRenderer));
+  const [layout, setLayout] = useState(null);
 
   useEffect(() => {
     if (!isFocused) return undefined;
@@ -37,6 +38,9 @@ export default function PuzzleCanvas({ puzzleScene, frameStore, viewController, 
     };
   }, [frameLoop, frameStore, isFocused, puzzleScene, viewController]);
 
+  // GLView can clear its surface when it commits a layout, so the frame must follow that commit.
+  useEffect(() => frameLoop.requestFrame(), [frameLoop, layout]);
+
   useEffect(() => () => frameLoop.setContext(null), [frameLoop]);
 
   return (
@@ -44,7 +48,7 @@ export default function PuzzleCanvas({ puzzleScene, frameStore, viewController, 
       style={{ width: size, height: size, transform: [{ scale }] }}
       msaaSamples={0}
       onContextCreate={frameLoop.setContext}
-      onLayout={frameLoop.requestFrame}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
     />
   );
 }
