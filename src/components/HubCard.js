@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, TILE_COLORS } from '../theme/tokens';
 import AppText from './AppText';
 import Card from './Card';
@@ -6,6 +6,8 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const ICON_TILE_SIZE = 50;
+// In a narrower window, or with larger text, a shortcut needs the card's whole width.
+const MIN_INDENTED_WIDTH = 370;
 
 /**
  * A full-width card that opens a feature. `children` is a status under the description.
@@ -13,6 +15,8 @@ const ICON_TILE_SIZE = 50;
  * behave differently across platforms.
  */
 export default function HubCard({ title, description, icon, color, shortcut, onPress, children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isIndented = width / fontScale >= MIN_INDENTED_WIDTH;
   return (
     <Card style={styles.card}>
       <Touchable style={styles.button} onPress={onPress}>
@@ -26,7 +30,7 @@ export default function HubCard({ title, description, icon, color, shortcut, onP
         </View>
         <Icon name="chevron-right" color="mutedText" />
       </Touchable>
-      {shortcut && <View style={styles.shortcut}>{shortcut}</View>}
+      {shortcut && <View style={[styles.shortcut, isIndented && styles.indented]}>{shortcut}</View>}
     </Card>
   );
 }
@@ -45,9 +49,10 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap, marginTop: 4 },
   shortcut: {
     alignItems: 'flex-start',
-    marginTop: -SPACING.card,
-    paddingLeft: ICON_TILE_SIZE + 2 * SPACING.card,
+    marginTop: -SPACING.smallGap,
+    paddingLeft: SPACING.card,
     paddingRight: SPACING.smallGap,
     paddingBottom: 6,
   },
+  indented: { marginTop: -SPACING.card, paddingLeft: ICON_TILE_SIZE + 2 * SPACING.card },
 });
