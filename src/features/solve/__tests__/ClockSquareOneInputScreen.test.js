@@ -1,21 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../__tests__/support/pressing';
-import { renderApp } from '../../../__tests__/support/renderApp';
-import { createManualSolver } from '../../../__tests__/support/testSolver';
-
-async function renderInput(puzzleId, draft) {
-  await renderApp({
-    route: 'Input',
-    params: { puzzleId },
-    documents: { entry: { drafts: draft ? { [puzzleId]: draft } : {} } },
-    services: { solver: createManualSolver() },
-  });
-  const area = screen.queryByTestId('square-area');
-  if (area) fireEvent(area, 'layout', { nativeEvent: { layout: { width: 320, height: 320 } } });
-}
+import { renderInput } from './support/renderInput';
 
 function renderTopLayer(sq1Order) {
-  return renderInput('sq1', { state: { puzzleId: 'sq1', sq1Order }, faceIndex: 1 });
+  return renderInput('sq1', { draft: { state: { puzzleId: 'sq1', sq1Order }, faceIndex: 1 } });
 }
 
 describe('Clock', () => {
@@ -40,7 +28,7 @@ describe('Clock', () => {
 
   it('opens the side that has blank dials after a refused Solve', async () => {
     const dials = [...new Array(13).fill(0), null, 0, 0, 0, 0];
-    await renderInput('clock', { state: { puzzleId: 'clock', dials } });
+    await renderInput('clock', { draft: { state: { puzzleId: 'clock', dials } } });
 
     await pressButton('Solve');
     await pressButton('Carry on');

@@ -5,15 +5,13 @@ import { getPuzzleColors } from '../../../../rendering/stickerColors';
 import { useTheme } from '../../../../theme/useTheme';
 
 const BLANK_STICKER_COLOR = '#4a4e58';
-// A narrower body needs sharper corners to stay behind the corner stickers.
-const BODY_CORNER_RATIO_PER_POINT = 0.028;
 const MARKED_STICKER_COLOR = '#ffffff';
 const MARK_FILL_RATIO = 0.75;
 
 /** Draws a layout from createFaceLayout in the colours of `codes`, one per sticker. */
 export default function FaceDrawing({ size, layout, codes, palette, markedIndices }) {
   const { colors, isDark } = useTheme();
-  const { bodyMargin, markWidth } = layout.frame;
+  const { bodyMargin, markWidth, cornerRatio } = layout.frame;
 
   function getHex(stickerIndex) {
     return palette[codes[stickerIndex]]?.hex;
@@ -23,11 +21,7 @@ export default function FaceDrawing({ size, layout, codes, palette, markedIndice
     <View aria-hidden style={styles.drawing}>
       <Svg {...size} strokeLinejoin="round" strokeLinecap="round">
         <Path
-          d={createStickerPath(
-            layout.outline,
-            -bodyMargin,
-            bodyMargin * BODY_CORNER_RATIO_PER_POINT,
-          )}
+          d={createStickerPath(layout.outline, -bodyMargin, cornerRatio)}
           fill={getPuzzleColors(isDark).body}
           stroke={colors.border}
         />

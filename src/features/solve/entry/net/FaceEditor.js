@@ -2,10 +2,9 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLayoutSize } from '../../../../components/useLayoutSize';
-import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
 import FaceDrawing from './FaceDrawing';
-import { createFaceLayout } from './faceLayout';
+import { BLEED, createFaceLayout } from './faceLayout';
 import StickerLabel from './StickerLabel';
 import { createStrokeTracker } from './stroke';
 
@@ -82,4 +81,6 @@ export default function FaceEditor({
   );
 }
 
-const styles = StyleSheet.create({ editor: { flex: 1, marginHorizontal: -SPACING.screen } });
+const styles = StyleSheet.create({
+  editor: { flex: 1, marginHorizontal: -BLEED.horizontal, marginVertical: -BLEED.vertical },
+});

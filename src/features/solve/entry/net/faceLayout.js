@@ -6,10 +6,12 @@ import {
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../../theme/tokens';
 import { listPaintableIndices } from './painting';
 
-// All in points. Outwards from the face, a frame is the body's margin, a gap and the neighbour
-// marks. The view is as wide as the screen; `sidePadding` keeps the frame away from its sides.
-const REGULAR_FRAME = { bodyMargin: 5, gap: 4, markWidth: 8, sidePadding: SPACING.screen };
-const THIN_FRAME = { bodyMargin: 1, gap: 1, markWidth: 4, sidePadding: 0 };
+// All in points. The view extends by BLEED into the screen's padding and the gaps above and below
+// it. Only a face with small stickers uses that space.
+export const BLEED = { horizontal: SPACING.screen, vertical: 6 };
+// Outwards from the face, a frame is the body's margin, a gap and the neighbour marks.
+const REGULAR_FRAME = { bodyMargin: 5, gap: 4, markWidth: 8, cornerRatio: 0.14 };
+const THIN_FRAME = { bodyMargin: 1, gap: 1, markWidth: 4, cornerRatio: 0.08 };
 const MAX_FACE_SIZE = 420;
 const MARK_END_INSET = 7;
 const EDGE_TOLERANCE = 0.5;
@@ -27,27 +29,32 @@ function measureBounds(polygon) {
 }
 
 /** Returns the largest scale at which `bounds` and `frame` fit in `size`. */
-function getFittingScale(bounds, size, { bodyMargin, gap, markWidth, sidePadding }) {
+function getFittingScale(bounds, size, { bodyMargin, gap, markWidth }) {
   const frameSize = 2 * (bodyMargin + gap + markWidth);
   return Math.min(
-    Math.min(size.width - frameSize - 2 * sidePadding, MAX_FACE_SIZE) / bounds.width,
+    Math.min(size.width - frameSize, MAX_FACE_SIZE) / bounds.width,
     Math.min(size.height - frameSize, MAX_FACE_SIZE) / bounds.height,
   );
 }
 
 /**
- * Centres `outline` in `size`, and returns its `frame` and `projectPoint`. The frame is thin if the
- * regular one would leave one of `touchPolygons` smaller than a touch target.
+ * Centres `outline` in `size`, and returns its `frame` and `projectPoint`. To give `touchPolygons`
+ * the area of a touch target, the face grows into the bleed, and then its frame becomes thin.
  */
 function fitFace(outline, touchPolygons, size) {
   const bounds = measureBounds(outline);
-  const minInradius = Math.min(...touchPolygons.map((polygon) => measurePolygon(polygon).inradius));
-  const targetScale = TOUCH_TARGET_SIZE / (2 * minInradius);
-  const regularScale = getFittingScale(bounds, size, REGULAR_FRAME);
-  const thinScale = Math.min(getFittingScale(bounds, size, THIN_FRAME), targetScale);
-  const scale = Math.max(regularScale, thinScale);
+  const areas = touchPolygons.map((polygon) => Math.abs(measurePolygon(polygon).signedArea));
+  const targetScale = TOUCH_TARGET_SIZE / Math.sqrt(Math.min(...areas));
+  const innerSize = {
+    width: size.width - 2 * BLEED.horizontal,
+    height: size.height - 2 * BLEED.vertical,
+  };
+  const scale = Math.max(
+    getFittingScale(bounds, innerSize, REGULAR_FRAME),
+    Math.min(getFittingScale(bounds, size, THIN_FRAME), targetScale),
+  );
   return {
-    frame: thinScale > regularScale ? THIN_FRAME : REGULAR_FRAME,
+    frame: scale > getFittingScale(bounds, size, REGULAR_FRAME) ? THIN_FRAME : REGULAR_FRAME,
     projectPoint: ([x, y]) => [
       size.width / 2 + (x - bounds.x) * scale,
       size.height / 2 + (y - bounds.y) * scale,

@@ -1,5 +1,5 @@
-import { getPuzzle, listPuzzles } from '../../../../puzzles/catalog';
-import { describeTurn } from '../net/describeTurn';
+import { getPuzzle, listPuzzles } from '../../../../../puzzles/catalog';
+import { describeTurn } from '../describeTurn';
 
 it.each([
   ['F', 'R', 'Turn the whole puzzle to the left'],

@@ -1,4 +1,4 @@
-import { createStrokeTracker } from '../net/stroke';
+import { createStrokeTracker } from '../stroke';
 
 const SIDE = 30;
 const STICKER_ROW = Array.from({ length: 7 }, (_, index) => ({

@@ -1,5 +1,5 @@
-import { getPuzzle } from '../../../../puzzles/catalog';
-import { findFaceIndex } from '../net/faces';
+import { getPuzzle } from '../../../../../puzzles/catalog';
+import { findFaceIndex } from '../faces';
 
 const gear = getPuzzle('gear');
 const [MIDDLE_TOOTH_INDEX] = gear.geometry.slices[0].sampleIndices;

@@ -1,6 +1,6 @@
-import { getPuzzle, listPuzzles } from '../../../../puzzles/catalog';
-import { containsPoint } from '../../../../rendering/polygons';
-import { createFaceLayout } from '../net/faceLayout';
+import { getPuzzle, listPuzzles } from '../../../../../puzzles/catalog';
+import { containsPoint } from '../../../../../rendering/polygons';
+import { createFaceLayout } from '../faceLayout';
 
 const SIZE = { width: 320, height: 190 };
 const TOLERANCE = 0.01;

@@ -1,5 +1,5 @@
-import { getPuzzle } from '../../../../puzzles/catalog';
-import { getExpectedCount, getFillIndices, paintStickers } from '../net/painting';
+import { getPuzzle } from '../../../../../puzzles/catalog';
+import { getExpectedCount, getFillIndices, paintStickers } from '../painting';
 
 const GEOMETRY = { stickers: [{}, {}, {}] };
 const FACE = { stickerIndices: [0, 1, 2], centerStickerIndex: 1 };

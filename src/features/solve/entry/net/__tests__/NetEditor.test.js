@@ -1,19 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { pressButton } from '../../../../__tests__/support/pressing';
-import { renderApp } from '../../../../__tests__/support/renderApp';
-import { createManualSolver } from '../../../../__tests__/support/testSolver';
-
-async function renderInput(puzzleId) {
-  await renderApp({
-    route: 'Input',
-    params: { puzzleId },
-    services: { solver: createManualSolver() },
-  });
-  const layoutEvent = { nativeEvent: { layout: { width: 300, height: 300 } } };
-  await act(async () => fireEvent(screen.getByTestId('face-editor'), 'layout', layoutEvent));
-}
+import { pressButton } from '../../../../../__tests__/support/pressing';
+import { renderInput } from '../../../__tests__/support/renderInput';
 
 /** Sends the gesture `states` of one touch on the first sticker of a 3×3. */
 function touchFirstSticker(states) {
