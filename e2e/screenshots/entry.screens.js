@@ -2,7 +2,7 @@ import { createScrambledState } from '../../src/puzzles/__tests__/support/states
 import { getPuzzle, listPuzzles } from '../../src/puzzles/catalog';
 import { waitForAnimation } from '../support/animation';
 import { openApp, openInput, openTile, tapButton } from '../support/app';
-import { openDraft, paintSticker } from '../support/entry';
+import { openDraft, paintSticker, showOverview } from '../support/entry';
 import { test } from '../support/fixtures';
 
 const cube = getPuzzle('333');
@@ -63,6 +63,13 @@ test('flagged, with letters', async ({ page, captureScreen }) => {
   const draft = { state: SCRAMBLED_STATE, flaggedIndices: [18, 23, 40] };
   await showDraft(page, draft, { settings: { showLetters: true } });
   await captureScreen('entry-flagged');
+});
+
+test('other colours', async ({ page, captureScreen }) => {
+  await openDraft(page, { state: SCRAMBLED_STATE });
+  await showOverview(page);
+  await tapButton(page, 'My colours are different');
+  await captureScreen('entry-colors');
 });
 
 test('earlier entries', async ({ page, captureScreen }) => {

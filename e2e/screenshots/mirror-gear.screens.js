@@ -2,7 +2,7 @@ import { createStateAfter } from '../../src/puzzles/__tests__/support/states';
 import { getPuzzle } from '../../src/puzzles/catalog';
 import { waitForAnimation } from '../support/animation';
 import { openApp, openInput, tapButton } from '../support/app';
-import { openDraft } from '../support/entry';
+import { openDraft, showOverview } from '../support/entry';
 import { test } from '../support/fixtures';
 
 const SCRAMBLES = {
@@ -21,9 +21,7 @@ for (const puzzleId of Object.keys(SCRAMBLES)) {
     await openDraft(page, { state: createScrambledState(puzzleId) });
     await waitForAnimation(page);
     await captureScreen(`${puzzleId}-filled`);
-    // On a very short screen, the overview that holds the picture starts hidden.
-    const overviewButton = page.getByRole('button', { name: 'Show overview' });
-    if (await overviewButton.isVisible()) await overviewButton.tap();
+    await showOverview(page);
     await tapButton(page, 'Enlarge the 3D picture');
     await waitForAnimation(page);
     await captureScreen(`${puzzleId}-compare`);

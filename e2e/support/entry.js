@@ -30,6 +30,12 @@ export async function openDraft(page, draft, { settings = {}, earlierStates = []
   await page.getByRole('button', { name: 'Clear' }).waitFor();
 }
 
+/** Shows the overview, which starts hidden on a very short screen. */
+export async function showOverview(page) {
+  const button = page.getByRole('button', { name: 'Show overview' });
+  if (await button.isVisible()) await button.tap();
+}
+
 /** Sets one sticker of the enlarged face. */
 export async function paintSticker(page, stickerIndex, colorCode) {
   await page.getByTestId(`color-${colorCode}`).tap();

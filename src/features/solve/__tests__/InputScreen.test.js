@@ -95,6 +95,15 @@ describe('editing', () => {
     expect(screen.getByLabelText('red, 9 of 9')).toBeOnTheScreen();
   });
 
+  it('opens the color scheme for a puzzle with other colors', async () => {
+    await renderInput('333');
+
+    await pressButton('My colours are different');
+    await pressButton('Change colours');
+
+    expect(screen.getByText('Face colours')).toBeOnTheScreen();
+  });
+
   it('shows letters when the setting is on', async () => {
     await renderInput('333', {
       draft: { state: SCRAMBLED_STATE },

@@ -8,6 +8,7 @@ import { useLayoutSize } from '../../../../components/useLayoutSize';
 import { createFrameStore } from '../../../../rendering/frameStore';
 import PuzzleView from '../../../../rendering/PuzzleView';
 import { useViewController } from '../../../../rendering/viewController';
+import ColorMatchButton from './ColorMatchButton';
 import ShapePreviewButton from './ShapePreviewButton';
 
 /**
@@ -67,7 +68,11 @@ export default function NetOverview({
             onPress={onHide}
           />
         )}
-        {(puzzle.hasHeights || puzzle.hasTilts) && <ShapePreviewButton {...viewProps} />}
+        {puzzle.hasHeights || puzzle.hasTilts ? (
+          <ShapePreviewButton {...viewProps} />
+        ) : (
+          <ColorMatchButton puzzle={puzzle} />
+        )}
       </View>
     </Card>
   );

@@ -5,12 +5,18 @@ import Button from '../../../../components/Button';
 import { MIDDLE_INDEX, MIDDLE_SHAPES, parseOrder } from '../../../../puzzles/square-one/layers';
 import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
+import ColorMatchDialog from '../ColorMatchDialog';
 import StepGuide from '../StepGuide';
-import ColorMatchDialog from './ColorMatchDialog';
 import { updateLayer } from './editLayer';
 import MiddleOption from './MiddleOption';
 
 const HINT = 'Turn the top and bottom until the right half is free to flip, and leave them there.';
+const COLOR_MATCH_PARAGRAPHS = [
+  'Hold a short part of the middle layer facing you, on the left. That half shows your Front, ' +
+    'Left and Back colours. The fourth colour in the middle layer is Right.',
+  'Now find the corner whose sides read Front, then Left, going clockwise as you look at its ' +
+    'flat end. That end is Top, and the last colour is Bottom.',
+];
 
 /** Shows how to hold the puzzle, and asks for the shape of its middle layer. */
 export default function MiddleStep({ puzzle, state, markedIndices, notice, onEdit }) {
@@ -46,7 +52,13 @@ export default function MiddleStep({ puzzle, state, markedIndices, notice, onEdi
           onPress={() => setIsDialogOpen(true)}
         />
       </ScrollView>
-      {isDialogOpen && <ColorMatchDialog puzzle={puzzle} onClose={() => setIsDialogOpen(false)} />}
+      {isDialogOpen && (
+        <ColorMatchDialog
+          puzzle={puzzle}
+          paragraphs={COLOR_MATCH_PARAGRAPHS}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
     </>
   );
 }
