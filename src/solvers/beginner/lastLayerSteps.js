@@ -39,7 +39,7 @@ function countPositionedCorners(targets) {
   return TOP_CORNERS.filter((slotName) => targets[slotName] === slotName).length;
 }
 
-/** The steps that solve the last layer. planStage.js describes their fields. */
+/** The steps that put the last layer's pieces in their slots. planStage.js describes their fields. */
 export const LAST_LAYER_STEPS = [
   {
     ...createSlotFields(TOP_EDGES, isSlotOriented),
@@ -94,6 +94,10 @@ export const LAST_LAYER_STEPS = [
       },
     ],
   },
+];
+
+/** The steps that finish the cube. The lower layers are scrambled from the first twist to the last. */
+export const TWIST_STEPS = [
   {
     name: 'Twist',
     group: 'oll',

@@ -2,66 +2,60 @@
  * The layer-by-layer procedure of the lessons: set the cube up until it shows a known case, apply
  * that case's algorithm, and repeat. The lessons leave the order of a step's pieces open, so a beam
  * search chooses it. See docs/solvers/beginner.md.
- *
- * A candidate is `{ plans, stickers, moveCount, pendingGroups }`: its stages so far, the cube after
- * them, and the groups of pieces that the current step has yet to solve.
  */
 import { getPuzzle } from '../../puzzles/catalog';
 import { findRotationToBottom } from '../cube/cubeOrientation';
 import { createJob } from '../search/job';
-import { selectBeam } from '../search/selectBeam';
 import { joinStages } from '../solutionStages';
 import { FIRST_LAYER_STEPS } from './firstLayerSteps';
-import { LAST_LAYER_STEPS } from './lastLayerSteps';
-import { applyMoves } from './moves';
-import { planStage } from './planStage';
-import { findLocation, getExpectedPiece, getStickerIndices } from './slots';
+import { LAST_LAYER_STEPS, TWIST_STEPS } from './lastLayerSteps';
+import { applyMoves, listTurns } from './moves';
+import { searchSteps } from './searchSteps';
+import {
+  BOTTOM_CORNERS,
+  findLocation,
+  getExpectedPiece,
+  getStickerIndices,
+  isSlotSolved,
+  MIDDLE_EDGES,
+  TOP_CORNERS,
+  TOP_EDGES,
+} from './slots';
 
-const BEAM_WIDTH = 6;
+const STEPS_BEFORE_TWIST = [...FIRST_LAYER_STEPS, ...LAST_LAYER_STEPS];
+const ALL_STEPS = [...STEPS_BEFORE_TWIST, ...TWIST_STEPS];
 
-/** Returns the pieces of each stage of `step`. */
-function listPieceGroups(step, stickers) {
-  const pieces = step.slotNames.map((slotName) => getExpectedPiece(stickers, slotName));
-  return step.isPerPiece ? pieces.map((piece) => [piece]) : [pieces];
+function areSlotsSolved(stickers, slotNames) {
+  return slotNames.every((slotName) => isSlotSolved(stickers, slotName));
+}
+
+/** Tests for scrambled lower layers under a top layer that has its corners and its edge order. */
+function mayBeBetweenTwists(stickers) {
+  const isInTopLayer = (slotName) =>
+    findLocation(stickers, getExpectedPiece(stickers, slotName)).includes('U');
+  return (
+    !areSlotsSolved(stickers, [...BOTTOM_CORNERS, ...MIDDLE_EDGES]) &&
+    TOP_CORNERS.every(isInTopLayer) &&
+    listTurns('U').some((turn) => areSlotsSolved(applyMoves(stickers, turn), TOP_EDGES))
+  );
 }
 
 /**
- * Returns the groups that the lessons allow next: one that is already solved, so that the moves
- * start at the stage reached; otherwise those in the top layer; otherwise all.
+ * Returns the plans for a cube that is between two twists, or null for any other. The remaining
+ * twists restore it only in the rotation in which the first was made.
  */
-function listNextGroups(step, { stickers, pendingGroups }) {
-  const solvedGroup = pendingGroups.find((pieces) => step.isDone(step.inspect(stickers, pieces)));
-  if (solvedGroup) return [solvedGroup];
-  const topGroups = pendingGroups.filter(([piece]) => findLocation(stickers, piece).includes('U'));
-  return topGroups.length > 0 ? topGroups : pendingGroups;
-}
-
-function listChildren(step, candidate, stageNumber) {
-  const { stickers, pendingGroups } = candidate;
-  const plans = listNextGroups(step, candidate).map((pieces) => planStage(step, stickers, pieces));
-  return plans.map((plan) => ({
-    plans: [...candidate.plans, { ...plan, step, stageNumber }],
-    stickers: plan.stickers,
-    moveCount: candidate.moveCount + getPuzzle('333').countMoves(plan.moves),
-    pendingGroups: pendingGroups.filter((pieces) => pieces !== plan.pieces),
-  }));
-}
-
-/** Returns the plans of the shortest solve found for `stickers`, which have the cross center down. */
-function searchPlans(stickers, job) {
-  let beam = [{ plans: [], stickers, moveCount: 0 }];
-  for (const step of [...FIRST_LAYER_STEPS, ...LAST_LAYER_STEPS]) {
-    beam = beam.map((candidate) => ({
-      ...candidate,
-      pendingGroups: listPieceGroups(step, candidate.stickers),
-    }));
-    for (let stageNumber = 1; beam[0].pendingGroups.length > 0; stageNumber++) {
-      job.checkCancelled();
-      const children = beam.flatMap((candidate) => listChildren(step, candidate, stageNumber));
-      beam = selectBeam(children, BEAM_WIDTH, ({ moveCount }) => moveCount);
-    }
+function planRemainingTwists(startStickers, job) {
+  if (!mayBeBetweenTwists(startStickers)) return null;
+  for (const rotation of listTurns('y')) {
+    const { plans, stickers } = searchSteps(TWIST_STEPS, applyMoves(startStickers, rotation), job);
+    if (!getPuzzle('333').isSolved({ stickers })) continue;
+    const firstPlan = plans.find(({ moves }) => moves.length > 0);
+    const skippedPlans = searchSteps(STEPS_BEFORE_TWIST, stickers, job).plans;
+    return [...skippedPlans, ...plans].map((plan) =>
+      plan === firstPlan ? { ...plan, moves: [...rotation, ...plan.moves] } : plan,
+    );
   }
-  return beam[0].plans;
+  return null;
 }
 
 function createHoldStage(crossColorCode, moves) {
@@ -88,7 +82,9 @@ export function solveBeginner(state, crossColorCode, job = createJob()) {
   const isSolved = getPuzzle('333').isSolved(state);
   const holdMoves = isSolved ? [] : findRotationToBottom(state, crossColorCode);
   const holdStages = holdMoves.length > 0 ? [createHoldStage(crossColorCode, holdMoves)] : [];
-  const pieceStages = searchPlans(applyMoves(state.stickers, holdMoves), job)
+  const stickers = applyMoves(state.stickers, holdMoves);
+  const plans = planRemainingTwists(stickers, job) ?? searchSteps(ALL_STEPS, stickers, job).plans;
+  const pieceStages = plans
     .filter(({ step, moves }) => !step.isAlignment || moves.length > 0)
     .map((plan) => createPieceStage(plan, state.stickers));
   return joinStages([...holdStages, ...pieceStages]);

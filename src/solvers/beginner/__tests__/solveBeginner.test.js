@@ -148,6 +148,21 @@ it('skips the stages that the cube has already passed', () => {
   }
 });
 
+it.each(['', 'y', 'y2', 'x'])('continues between two twists, after rotation "%s"', (rotation) => {
+  const state = createStateAfter(
+    puzzle,
+    `z2 ${ALGORITHMS.twistFromRight} U' ${ALGORITHMS.twistFromFront} U ${ALGORITHMS.twistFromFront} ${rotation}`,
+  );
+
+  const { moves, stages } = solveBeginner(state, 'U');
+
+  const lessonIds = stages
+    .filter(({ name, skipped }) => name !== 'Hold' && !skipped)
+    .map(({ lessonId }) => lessonId);
+  expect(new Set(lessonIds)).toEqual(new Set(['last-corners']));
+  expect(puzzle.isSolved(puzzle.applyMoves(state, moves))).toBe(true);
+});
+
 it('turns a misaligned first layer instead of rebuilding it', () => {
   expect(solveScramble('U').moves).toEqual(['z2', "D'"]);
 });
