@@ -50,6 +50,7 @@ test('progress survives a restart and is cleared by "Delete all data"', async ({
 test('a pattern ends with its name and leads back to solved', async ({ page }) => {
   await openLearn(page);
   await tapButton(page, 'Patterns');
+  await expect(page.getByRole('button', { name: /, \d+ moves$/ })).toHaveCount(15);
   await tapButton(page, 'Checkerboard, 6 moves');
 
   await playToSolved(page, 'Checkerboard');

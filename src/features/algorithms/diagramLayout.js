@@ -8,6 +8,7 @@ const ARROW_END_GAP = 0.1;
 const ARROWHEAD_LENGTH = 0.36;
 const ARROWHEAD_HALF_WIDTH = 0.2;
 const CENTER_ROW = 2;
+const BLANK_DIAGRAM = '... ..... ..... ..... ...';
 
 /** The direction of each side colour's centre in a diagram. */
 const SIDE_DIRECTIONS = { B: [0, -1], L: [1, 0], F: [0, 1], R: [-1, 0] };
@@ -45,23 +46,21 @@ export function layOutTopFace() {
   return createRectangle([0, 0], radius, radius);
 }
 
-/** Returns `{ code, isSide, center, polygon }` per sticker, without the blank side stickers. */
-export function layOutStickers(diagram, sideThickness) {
+/** Returns `{ isSide, center, polygon }` for each character of a diagram, spaces aside. */
+export function layOutStickers(sideThickness) {
   function measureSpan(coordinate) {
     if (!isSideCoordinate(coordinate)) return [coordinate, (1 - STICKER_GAP) / 2];
     const distance = FACE_RADIUS + (STICKER_GAP + sideThickness) / 2;
     return [Math.sign(coordinate) * distance, sideThickness / 2];
   }
 
-  return parseDiagram(diagram)
-    .map(({ code, x, y }) => {
-      const [centerX, halfWidth] = measureSpan(x);
-      const [centerY, halfHeight] = measureSpan(y);
-      const center = [centerX, centerY];
-      const polygon = createRectangle(center, halfWidth, halfHeight);
-      return { code, isSide: [x, y].some(isSideCoordinate), center, polygon };
-    })
-    .filter(({ code, isSide }) => !isSide || code !== '.');
+  return parseDiagram(BLANK_DIAGRAM).map(({ x, y }) => {
+    const [centerX, halfWidth] = measureSpan(x);
+    const [centerY, halfHeight] = measureSpan(y);
+    const center = [centerX, centerY];
+    const polygon = createRectangle(center, halfWidth, halfHeight);
+    return { isSide: [x, y].some(isSideCoordinate), center, polygon };
+  });
 }
 
 /** Returns `{ from, to }` for each piece of a PLL `diagram` that is not at its solved position. */

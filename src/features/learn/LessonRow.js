@@ -7,7 +7,7 @@ import PuzzlePicture from '../../components/PuzzlePicture';
 import Touchable from '../../components/Touchable';
 import { formatColorText } from '../../puzzles/palette';
 import { SPACING } from '../../theme/tokens';
-import { createExample, formatStepPosition } from './lessons';
+import { createThumbnailExample, formatStepPosition } from './lessons';
 import { useHeldCube } from './useHeldCube';
 
 const PICTURE_TURN_FRACTION = 0.3;
@@ -16,7 +16,7 @@ const PICTURE_TURN_FRACTION = 0.3;
 export default function LessonRow({ lesson, lessonNumber, stepIndex, isDone, onPress }) {
   const { puzzle, heldState, heldPalette } = useHeldCube();
   const picture = useMemo(() => {
-    const example = createExample(lesson, lesson.steps[0], heldState);
+    const example = createThumbnailExample(lesson, heldState);
     const dimmedIndices = createTimeline({ puzzle, ...example }).getDimmedIndices(0);
     return { state: example.state, move: example.moves[0], dimmedIndices };
   }, [puzzle, lesson, heldState]);

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import Screen from '../../components/Screen';
 import TopBar from '../../components/TopBar';
 import PATTERNS from '../../data/patterns.json';
@@ -6,22 +6,31 @@ import { SPACING } from '../../theme/tokens';
 import PatternCard from './PatternCard';
 
 const CELL_PADDING = SPACING.smallGap / 2;
+// Drawing every picture in one render takes over 100 ms on Hermes.
+const ROWS_PER_RENDER = 4;
 
 export default function PatternsScreen() {
   return (
-    <Screen scrollable header={<TopBar title="Patterns" subtitle="Start from a solved 3×3" />}>
-      <View style={styles.grid}>
-        {PATTERNS.map((pattern) => (
-          <View key={pattern.id} style={styles.cell}>
-            <PatternCard pattern={pattern} />
+    <Screen header={<TopBar title="Patterns" subtitle="Start from a solved 3×3" />}>
+      <FlatList
+        data={PATTERNS}
+        numColumns={2}
+        initialNumToRender={ROWS_PER_RENDER}
+        maxToRenderPerBatch={ROWS_PER_RENDER}
+        style={styles.list}
+        contentContainerStyle={styles.grid}
+        renderItem={({ item }) => (
+          <View style={styles.cell}>
+            <PatternCard pattern={item} />
           </View>
-        ))}
-      </View>
+        )}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '50%', padding: CELL_PADDING },
+  list: { marginHorizontal: -SPACING.screen },
+  grid: { paddingHorizontal: SPACING.screen - CELL_PADDING },
+  cell: { width: '50%', paddingHorizontal: CELL_PADDING, paddingBottom: SPACING.smallGap },
 });

@@ -49,6 +49,12 @@ export function createExample(lesson, step, heldState) {
   return { state, moves: expandMoves(moves), highlightedIndices, view: VIEW_ANGLES[view] };
 }
 
+/** Returns the example of the lesson's first step, upside down if that step looks from below. */
+export function createThumbnailExample(lesson, heldState) {
+  const [step] = lesson.steps;
+  return createExample(lesson, step.view === 'below' ? { ...step, setup: 'z2' } : step, heldState);
+}
+
 /** Returns a step's text as `[{ text, isNotation }]`. A move sequence never wraps. */
 export function splitStepText(template, palette) {
   return formatColorText(template, palette)

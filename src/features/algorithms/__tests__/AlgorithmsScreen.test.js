@@ -1,28 +1,27 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
 const TRAINER = { records: { OLL21: { bestMs: 1500, attemptCount: 2, recentMs: [1500, 2500] } } };
 
-const pressControl = (label) => userEvent.press(screen.getByLabelText(label));
-
 async function searchLibrary(query, documents) {
   const services = await renderApp({ route: 'Algorithms', documents });
-  await pressControl('Search');
+  await pressButton('Search');
   await userEvent.paste(screen.getByPlaceholderText(/^Number/), query);
   return services;
 }
 
 async function expandOll21(documents) {
   const services = await searchLibrary('21', documents);
-  await pressControl(/^OLL 21,/);
+  await pressButton(/^OLL 21,/);
   return services;
 }
 
 it('stores the preferred variant', async () => {
   const { storage } = await expandOll21();
 
-  await pressControl(/^Variant 3:/);
+  await pressButton(/^Variant 3:/);
 
   await waitFor(() => expect(readStoredData(storage, 'algPrefs')).toEqual({ OLL21: 2 }));
 });
@@ -30,7 +29,7 @@ it('stores the preferred variant', async () => {
 it('removes a mark', async () => {
   const { storage } = await expandOll21({ algMarks: { OLL21: 'learned' } });
 
-  await pressControl('Not started');
+  await pressButton('Not started');
 
   await waitFor(() => expect(readStoredData(storage, 'algMarks')).toEqual({}));
 });
@@ -44,7 +43,7 @@ it('names the turn before a variant that starts at another angle', async () => {
 it('lists only marked cases under a mark filter', async () => {
   await renderApp({ route: 'Algorithms', documents: { algMarks: { OLL40: 'learning' } } });
 
-  await pressControl('Learning');
+  await pressButton('Learning');
 
   expect(screen.getAllByText(/^OLL \d+$/)).toEqual([screen.getByText('OLL 40')]);
 });
@@ -52,7 +51,7 @@ it('lists only marked cases under a mark filter', async () => {
 it('explains the two looks above the 2-look cases', async () => {
   await renderApp({ route: 'Algorithms' });
 
-  await pressControl('2-look');
+  await pressButton('2-look');
 
   expect(screen.getByText(/^First make the cross/)).toBeOnTheScreen();
 });
@@ -60,7 +59,7 @@ it('explains the two looks above the 2-look cases', async () => {
 it('offers every case after a search without results', async () => {
   await searchLibrary('zzz');
 
-  await pressControl('Show all cases');
+  await pressButton('Show all cases');
 
   expect(screen.getByText('OLL 1')).toBeOnTheScreen();
 });
@@ -74,8 +73,8 @@ it('shows the best time and recent mean from the trainer', async () => {
 it('resets the times of a case after confirmation', async () => {
   const { storage } = await expandOll21({ trainer: TRAINER });
 
-  await pressControl('Reset trainer times');
-  await pressControl('Reset times');
+  await pressButton('Reset trainer times');
+  await pressButton('Reset times');
 
   await waitFor(() => expect(readStoredData(storage, 'trainer').records).toEqual({}));
 });

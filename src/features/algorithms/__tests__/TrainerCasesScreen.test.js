@@ -1,5 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
 function renderSelection(caseIds) {
@@ -14,7 +15,7 @@ function waitForSelection(storage, expectedIds) {
 it('deselects a single case', async () => {
   const { storage } = await renderSelection(['PLL-Aa', 'PLL-E']);
 
-  await userEvent.press(screen.getByLabelText(/^PLL Aa,/));
+  await pressButton(/^PLL Aa,/);
 
   await waitForSelection(storage, ['PLL-E']);
 });
@@ -22,7 +23,7 @@ it('deselects a single case', async () => {
 it('completes a partly selected group', async () => {
   const { storage } = await renderSelection(['PLL-Ab']);
 
-  await userEvent.press(screen.getByLabelText('Corners only'));
+  await pressButton('Corners only');
 
   await waitForSelection(storage, ['PLL-Aa', 'PLL-Ab', 'PLL-E']);
 });
@@ -30,7 +31,7 @@ it('completes a partly selected group', async () => {
 it('selects by mark within the visible set', async () => {
   const { storage } = await renderSelection(['OLL1', 'PLL-H']);
 
-  await userEvent.press(screen.getByLabelText('Learning'));
+  await pressButton('Learning');
 
   await waitForSelection(storage, ['PLL-H', 'OLL5']);
 });

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { readStoredData } from '../../../__tests__/support/memoryStorage';
+import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
 import { timeSolve } from '../../../components/timing/__tests__/support/touches';
@@ -10,7 +11,6 @@ const SOLUTION = { moves: 'F2 D R2 B2 L2 D2 F2 L2 B2 R2 D'.split(' ') };
 const RECORD = { bestMs: 3000, attemptCount: 1, recentMs: [3000] };
 const PREFERRED_VARIANT = getCase('OLL21').variants[1];
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const finishJob = (solver) => act(async () => solver.jobs.at(-1).resolve(SOLUTION));
 
 function renderTrainer(settings = {}) {
@@ -49,7 +49,7 @@ it('puts the color opposite white on top, wherever white is in the scheme', asyn
 it('reveals the preferred variant on request', async () => {
   await renderWithScramble();
 
-  pressButton('Show algorithm');
+  await pressButton('Show algorithm');
 
   expect(screen.getByText(PREFERRED_VARIANT)).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it('shows the next scramble without waiting', async () => {
   const { solver } = await renderWithScramble();
   await finishJob(solver);
 
-  pressButton('Skip this case');
+  await pressButton('Skip this case');
 
   expect(screen.getByTestId('scramble')).toBeOnTheScreen();
 });
@@ -76,18 +76,17 @@ it('restores the previous record when an attempt is deleted', async () => {
   const { storage } = await renderWithScramble();
   timeSolve(1005);
 
-  pressButton('Delete this time');
+  await pressButton('Delete this time');
 
-  await act(async () => {});
   expect(readStoredData(storage, 'trainer').records).toEqual({ OLL21: RECORD });
 });
 
 it('undoes a deletion', async () => {
   await renderWithScramble();
   timeSolve(1005);
-  pressButton('Delete this time');
+  await pressButton('Delete this time');
 
-  pressButton('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('Best 1.00 · Mean 2.00')).toBeOnTheScreen();
 });
@@ -96,7 +95,7 @@ it('retries a failed scramble', async () => {
   const { solver } = await renderTrainer();
   await act(async () => solver.jobs[0].reject(new Error('Worker failure')));
 
-  pressButton('Retry');
+  await pressButton('Retry');
   await finishJob(solver);
 
   expect(screen.getByTestId('scramble')).toBeOnTheScreen();
@@ -105,7 +104,7 @@ it('retries a failed scramble', async () => {
 it('cancels the job when the screen closes', async () => {
   const { solver } = await renderTrainer();
 
-  pressButton('Back');
+  await pressButton('Back');
 
   await waitFor(() => expect(solver.jobs[0].cancel).toHaveBeenCalled());
 });

@@ -9,7 +9,7 @@ import HoldSurface, { PHASE_COLORS } from '../../../components/timing/HoldSurfac
 import TimeDigits from '../../../components/timing/TimeDigits';
 import { useHoldTimer } from '../../../components/timing/useHoldTimer';
 import TopBar from '../../../components/TopBar';
-import { useSafeHeight } from '../../../components/useSafeHeight';
+import { useIsCompact } from '../../../components/useIsCompact';
 import { formatCount } from '../../../puzzles/text';
 import { formatTime } from '../../../times/results';
 import AlgorithmDialog from './AlgorithmDialog';
@@ -18,12 +18,11 @@ import ScramblePanel from './ScramblePanel';
 import { useCaseScramble } from './useCaseScramble';
 import { useLatestAttempt } from './useLatestAttempt';
 
-const MIN_REGULAR_HEIGHT = 700;
 const COMPACT_DIGIT_SIZE = 64;
 
 /** Presents and times `cases`, a memoised array that is not empty. */
 export default function TrainingSession({ cases, onChooseCases }) {
-  const isCompact = useSafeHeight() < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsCompact();
   const scramble = useCaseScramble(cases);
   const { attempt, saveAttempt, deleteAttempt, restoreAttempt } = useLatestAttempt();
   const [revealedCase, setRevealedCase] = useState(null);
@@ -77,7 +76,9 @@ export default function TrainingSession({ cases, onChooseCases }) {
               size={isCompact ? COMPACT_DIGIT_SIZE : undefined}
               color={PHASE_COLORS[timer.phase]}
             />
-            <AppText variant="secondary">Hold until green, then let go</AppText>
+            <AppText variant="secondary">
+              {scramble.moves ? 'Hold until green, then let go' : 'The timer needs a scramble'}
+            </AppText>
           </View>
         </Screen>
       </HoldSurface>
