@@ -52,7 +52,7 @@ function searchWithinLimit(searches, cube, { maxLength, pollLimit }, job) {
     return pollCount >= pollLimit;
   }
   const roots = listAxisRoots(cube);
-  return searchTwoPhases(searches, { roots, maxLength, targetLength: 0, shouldStop });
+  return searchTwoPhases(searches, { roots, maxLength, shouldStop });
 }
 
 /**

@@ -15,14 +15,16 @@ import { searchTwoPhases } from './twoPhaseSearch';
 /** Every cube has a solution of at most this many moves. */
 const GODS_NUMBER = 20;
 const MAX_SOLUTION_LENGTH = 22;
+/** A cube this close to solved gets a shortest solution, whatever the timeout. */
+const MAX_GUARANTEED_LENGTH = 7;
 /**
- * The exhaustive searches for a shortest solution, and the share of the timeout at which each stops.
- * The second is instant unless phase 1 is nearly solved, as on a cube with only PLL left.
+ * The search tries every phase 1 of this length even after it reaches its target, which adds little
+ * for a random cube. Any last move belongs to phase 2 on one axis, so this finds a shortest solution
+ * of one move more, and often of two or three more.
  */
-const OPTIMAL_SEARCHES = [
-  { maxLength: 7, endFraction: Infinity },
-  { maxLength: 9, endFraction: 0.2 },
-];
+const MIN_PHASE_1_LENGTH = 9;
+/** The share of the timeout after which that stops. It is slow if phase 1 is nearly solved. */
+const SHORTENING_END_FRACTION = 0.2;
 const SCRAMBLE_TARGET_LENGTH = 21;
 const DEFAULT_TIMEOUT_MS = 1000;
 /** The share of the timeout after which a solution above 20 moves is accepted. */
@@ -67,15 +69,13 @@ function createTimeoutPoller(timeoutMs, job) {
 }
 
 /**
- * Returns face moves that solve `cube` (see cube/cube.js), never more than 22. The search stops at
- * the first solution of at most `targetLength` moves; after `timeoutMs`, which excludes building the
- * tables, it stops as soon as it has any.
+ * Returns face moves that solve `cube` (see cube/cube.js), never more than 22. The search stops once
+ * it has a solution of at most `targetLength` moves and has tried every phase 1 of `minPhase1Length`.
+ * After `timeoutMs`, which excludes building the tables, it stops as soon as it has any solution.
  */
-export function solveCube(
-  cube,
-  job,
-  { targetLength = GODS_NUMBER, timeoutMs = DEFAULT_TIMEOUT_MS } = {},
-) {
+export function solveCube(cube, job, options = {}) {
+  const { targetLength = GODS_NUMBER, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const { minPhase1Length = MIN_PHASE_1_LENGTH } = options;
   if (!isSolvableCube(cube)) throw new RangeError(`cube is not solvable: ${JSON.stringify(cube)}`);
   const searches = createPhaseSearches(job);
   const pollElapsedFraction = createTimeoutPoller(
@@ -83,38 +83,43 @@ export function solveCube(
     job.createSubjob(PHASE_2_TABLES_END, 1),
   );
 
-  // One root without pre-moves, searched to exhaustion, covers every short sequence.
-  for (const { maxLength, endFraction } of OPTIMAL_SEARCHES) {
-    const optimalMoves = searchTwoPhases(searches, {
-      roots: [createRoot(cube)],
-      maxLength,
-      targetLength: 0,
-      maxPreMoveCount: 0,
-      shouldStop: () => pollElapsedFraction() >= endFraction,
-    });
-    if (optimalMoves !== null) return optimalMoves;
+  function shouldStop(bestLength, phase1Length) {
+    const fraction = pollElapsedFraction();
+    if (bestLength > targetLength) return fraction >= 1 && bestLength !== Infinity;
+    return phase1Length > minPhase1Length || fraction >= SHORTENING_END_FRACTION;
   }
+
+  // One root without pre-moves, searched to exhaustion, covers every short sequence.
+  const shortestMoves = searchTwoPhases(searches, {
+    roots: [createRoot(cube)],
+    maxLength: MAX_GUARANTEED_LENGTH,
+    maxPreMoveCount: 0,
+    shouldStop() {
+      pollElapsedFraction();
+      return false;
+    },
+  });
+  if (shortestMoves !== null) return shortestMoves;
 
   // A tight bound from the start reaches the target sooner than improving on longer solutions.
   const roots = listAxisRoots(cube);
   const boundedMoves = searchTwoPhases(searches, {
     roots,
     maxLength: Math.min(Math.max(targetLength, GODS_NUMBER), MAX_SOLUTION_LENGTH),
-    targetLength,
-    shouldStop: (hasSolution) =>
-      pollElapsedFraction() >= (hasSolution ? 1 : FALLBACK_START_FRACTION),
+    shouldStop: (bestLength, phase1Length) =>
+      bestLength === Infinity
+        ? pollElapsedFraction() >= FALLBACK_START_FRACTION
+        : shouldStop(bestLength, phase1Length),
   });
-  if (boundedMoves !== null) return boundedMoves;
-
-  return searchTwoPhases(searches, {
-    roots,
-    maxLength: MAX_SOLUTION_LENGTH,
-    targetLength,
-    shouldStop: (hasSolution) => pollElapsedFraction() >= 1 && hasSolution,
-  });
+  return (
+    boundedMoves ?? searchTwoPhases(searches, { roots, maxLength: MAX_SOLUTION_LENGTH, shouldStop })
+  );
 }
 
 /** Returns face moves that turn the solved cube into `cube`. */
 export function findScramble(cube, job) {
-  return solveCube(invertCube(cube), job, { targetLength: SCRAMBLE_TARGET_LENGTH });
+  return solveCube(invertCube(cube), job, {
+    targetLength: SCRAMBLE_TARGET_LENGTH,
+    minPhase1Length: 0,
+  });
 }

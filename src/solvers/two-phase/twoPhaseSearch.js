@@ -11,18 +11,20 @@ const MAX_PRE_MOVE_COUNT = 3;
 /**
  * Deepens phase 1 on all `roots` together and completes each of its solutions with phase 2.
  * Returns the shortest solution found with at most `maxLength` moves, or null. The search ends when
- * a solution has at most `targetLength` moves, when `shouldStop(hasSolution)` returns true, or when
- * phase 1 alone is too long.
+ * phase 1 alone is too long, or when `shouldStop(bestLength, phase1Length)` returns true. `bestLength`
+ * is Infinity until there is a solution, and `phase1Length` includes the pre-moves.
  */
 export function searchTwoPhases(
   { searchPhase1, searchPhase2 },
-  { roots, maxLength, targetLength, maxPreMoveCount = MAX_PRE_MOVE_COUNT, shouldStop },
+  { roots, maxLength, maxPreMoveCount = MAX_PRE_MOVE_COUNT, shouldStop },
 ) {
   const startGetters = roots.map((root) =>
     memoizeFunction((preMoveCount) => listStarts(root, preMoveCount)),
   );
   let bestMoves = null;
   let lengthLimit = maxLength;
+  let length = 0;
+  const isStopped = () => shouldStop(bestMoves?.length ?? Infinity, length);
 
   function completeSolution(start, phase1Moves) {
     for (const ending of start.getEndings()) {
@@ -34,9 +36,8 @@ export function searchTwoPhases(
       const phase1Names = phase1Moves.map((move) => FACE_MOVES[move].name);
       bestMoves = convertRootSolution(ending.root, [...phase1Names, ...phase2Names]);
       lengthLimit = bestMoves.length - 1;
-      if (bestMoves.length <= targetLength) return true;
     }
-    return shouldStop(bestMoves !== null);
+    return isStopped();
   }
 
   /** Returns true when the whole search is over. */
@@ -44,12 +45,13 @@ export function searchTwoPhases(
     return starts.some((start) =>
       searchPhase1(start, depth, {
         onSolution: (phase1Moves) => completeSolution(start, phase1Moves),
-        shouldStop: () => shouldStop(bestMoves !== null),
+        shouldStop: isStopped,
       }),
     );
   }
 
-  for (let length = 0; length <= lengthLimit; length++) {
+  for (; length <= lengthLimit; length++) {
+    if (isStopped()) break;
     const preMoveLimit = Math.min(Math.max(length - MIN_DEPTH_WITH_PRE_MOVES, 0), maxPreMoveCount);
     for (let preMoveCount = 0; preMoveCount <= preMoveLimit; preMoveCount++) {
       for (const getStarts of startGetters) {

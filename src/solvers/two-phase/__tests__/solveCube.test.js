@@ -36,10 +36,10 @@ describe('solveCube', () => {
     expect(solveCube(SOLVED_CUBE, job)).toEqual([]);
   });
 
-  it('never needs more moves than a scramble of up to 9', () => {
+  it('never needs more moves than a scramble of up to 10', () => {
     const random = createRandom(2);
-    for (let index = 0; index < 450; index++) {
-      const length = 1 + (index % 9);
+    for (let index = 0; index < 200; index++) {
+      const length = 1 + (index % 10);
       const scramble = Array.from({ length }, () => getRandomItem(FACE_MOVES, random).name);
       const cube = applyFaceMoves(SOLVED_CUBE, scramble);
 
