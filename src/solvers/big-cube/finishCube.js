@@ -64,7 +64,8 @@ export function finishCube(size, candidates, job) {
   const silentJob = job.createSubjob(0, 0);
   const searches = createPhaseSearches(silentJob);
   const pollLimit = SHORTENING_POLL_COUNT / entries.length;
-  let best = { candidate: entries[0].candidate, moveNames: solveCube(entries[0].cube, silentJob) };
+  const firstMoveNames = solveCube(entries[0].cube, silentJob, { minPhase1Length: 0 });
+  let best = { candidate: entries[0].candidate, moveNames: firstMoveNames };
 
   entries.forEach(({ candidate, cube }, index) => {
     const limits = { maxLength: best.moveNames.length - 1, pollLimit };

@@ -1,5 +1,5 @@
-import { applyPermutation } from '../../puzzles/geometry/permutations';
 import { searchBeam } from '../search/beamSearch';
+import { permuteToUint16 } from '../search/permuteToUint16';
 import { getCubePuzzle } from './slots';
 import { listStartCandidates } from './startCandidates';
 
@@ -10,7 +10,10 @@ function extendCandidate(size, candidate, moves) {
   const { getMovePermutation } = getCubePuzzle(size);
   const { stickers, sourceFaces } = candidate;
   return {
-    stickers: moves.map(({ name }) => getMovePermutation(name)).reduce(applyPermutation, stickers),
+    stickers: moves.reduce(
+      (values, { name }) => permuteToUint16(values, getMovePermutation(name)),
+      stickers,
+    ),
     moves: candidate.moves.concat(moves),
     sourceFaces,
   };

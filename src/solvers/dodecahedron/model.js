@@ -1,6 +1,7 @@
 import { getPuzzle } from '../../puzzles/catalog';
 import { memoizeFunction } from '../../puzzles/memoizeFunction';
 import { invertPermutation } from '../search/orbit';
+import { permuteToUint16 } from '../search/permuteToUint16';
 
 /**
  * The solver's view of a puzzle. A state is `locations`, where `locations[solvedIndex]` is the
@@ -15,7 +16,7 @@ export const MOVES_PER_TURN = TURN_SUFFIXES.length;
 
 /** Returns `locations` after the permutation that sends index `i` to `targets[i]`. */
 export function moveLocations(locations, targets) {
-  return locations.map((location) => targets[location]);
+  return permuteToUint16(targets, locations);
 }
 
 /** `sourceCodes[code]` is the face that the rotation brings to the position `code`. */

@@ -6,6 +6,7 @@
 import { findBeamPaths, MAX_SCORE } from './beamSearch';
 import { createDisorderMeter, getFullDisorder, listJunctions, readColorBits } from './disorder';
 import { hashIntegers } from './hashIntegers';
+import { permuteToUint16 } from './permuteToUint16';
 
 const modelsByPuzzle = new Map();
 
@@ -62,9 +63,8 @@ function createStage(moves, rootState) {
 
   function applyMove(state, moveIndex) {
     const { permutation, measureCutBefore, measureCutAfter } = moves[moveIndex];
-    const child = state.slice();
-    for (let index = 0; index < stickerCount; index++) child[index] = state[permutation[index]];
-    child[stickerCount] += measureCutAfter(state) - measureCutBefore(state);
+    const child = permuteToUint16(state, permutation, stickerCount + 1);
+    child[stickerCount] = state[stickerCount] + measureCutAfter(state) - measureCutBefore(state);
     return child;
   }
 

@@ -65,15 +65,3 @@ export function createPairCostStage({ moves, coordinates, terms, readState }) {
     scoreChildren,
   });
 }
-
-/** Returns the indices of the `count` lowest `scores`. `possibleScores` is in ascending order. */
-export function listLowestIndices(scores, count, possibleScores) {
-  const indices = [];
-  for (const score of possibleScores) {
-    let index = scores.indexOf(score);
-    for (; index !== -1; index = scores.indexOf(score, index + 1)) {
-      if (indices.push(index) === count) return indices;
-    }
-  }
-  return indices;
-}

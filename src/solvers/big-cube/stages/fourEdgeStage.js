@@ -6,7 +6,6 @@
  * those edges, in ascending order, then the front and right center indices.
  */
 import { memoizeFunction } from '../../../puzzles/memoizeFunction';
-import { createRange } from '../../search/coordinates';
 import { listMoveIndices } from '../blockMoves';
 import {
   getEdgeSlots,
@@ -15,15 +14,13 @@ import {
   listMidgeTargets,
   listWingTargets,
 } from '../edgeSlots';
-import { getBitCounts } from '../masks';
 import { listMoveImages } from '../rotations';
 import { listRingOrbits } from '../slots';
 import { readCenterIndex } from '../tables/centerCoordinate';
 import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
-import { getCost } from '../tables/cost';
 import { buildPairCosts } from '../tables/pairCosts';
 import { defineTableSet, readTables } from '../tables/tableSets';
-import { createCoordinateMover, createStage, listLowestIndices } from './createStage';
+import { createCoordinateMover, createStage } from './createStage';
 import {
   buildRingCoordinate,
   getPassName,
@@ -31,15 +28,12 @@ import {
   readOrientedEdges,
   scaleMoves,
 } from './edgePass';
+import { createShortlist } from './shortlist';
 
-const EDGE_COUNT = 12;
 const CHOSEN_EDGE_COUNT = 4;
-const EDGE_PAIR_COUNT = 6;
 const MAX_EDGE_PAIR_DISTANCE = 7;
 const MAX_CENTER_DISTANCE = 6;
 const RIGHT_CENTER_WEIGHT = 1.5;
-/** A set's cost is rounded down by this many bits, so that it fits a byte. */
-const SET_COST_SHIFT = 4;
 
 // An edge's key is the slots of its pieces, five bits each.
 const SLOT_BIT_COUNT = 5;
@@ -111,19 +105,11 @@ function sortEdges(state) {
   return state;
 }
 
-/** Lists every set of four out of the twelve edges, each in ascending order. */
-const listEdgeSets = memoizeFunction(() => {
-  const bitCounts = getBitCounts();
-  return createRange(2 ** EDGE_COUNT)
-    .filter((mask) => bitCounts[mask] === CHOSEN_EDGE_COUNT)
-    .map((mask) => createRange(EDGE_COUNT).filter((edge) => (mask & (1 << edge)) !== 0));
-});
-
-/** Returns the sum of `pairCosts[a][b]` within each set, in the order of `listEdgeSets`. */
-function computeSetCosts(pairCosts) {
-  const setCosts = new Uint8Array(listEdgeSets().length);
-  let setIndex = 0;
-  for (let first = 0; first < EDGE_COUNT; first++) {
+/** Returns the `count` sets of four `edges` with the lowest sum of `pairCosts[a][b]`. */
+function listCheapestSets(edges, pairCosts, count) {
+  const { addItem, listItems } = createShortlist(count);
+  let costLimit = Infinity;
+  for (let first = 0; first < edges.length; first++) {
     const firstCosts = pairCosts[first];
     for (let second = 0; second < first; second++) {
       const secondCosts = pairCosts[second];
@@ -131,21 +117,20 @@ function computeSetCosts(pairCosts) {
         const thirdCosts = pairCosts[third];
         const threeEdgeCost = firstCosts[second] + firstCosts[third] + secondCosts[third];
         for (let fourth = 0; fourth < third; fourth++) {
-          const addedCost = firstCosts[fourth] + secondCosts[fourth] + thirdCosts[fourth];
-          setCosts[setIndex++] = (threeEdgeCost + addedCost) >> SET_COST_SHIFT;
+          const cost =
+            threeEdgeCost + firstCosts[fourth] + secondCosts[fourth] + thirdCosts[fourth];
+          if (cost >= costLimit) continue;
+          costLimit = addItem([edges[first], edges[second], edges[third], edges[fourth]], cost);
         }
       }
     }
   }
-  return setCosts;
+  return listItems();
 }
 
 function createRootLister(pass, { edge, front, right, edgeCosts }) {
   const ringOrbits = listRingOrbits(pass.size, pass.layer);
   const rowLength = edge.keys.length;
-  const edgeSets = listEdgeSets();
-  const maxSetCost = (EDGE_PAIR_COUNT * getCost(MAX_EDGE_PAIR_DISTANCE + 1)) >> SET_COST_SHIFT;
-  const possibleCosts = createRange(maxSetCost + 1);
 
   return function listRootStates({ stickers }, quota) {
     const frontIndex = readCenterIndex(front, stickers, ringOrbits, 'F');
@@ -154,8 +139,8 @@ function createRootLister(pass, { edge, front, right, edgeCosts }) {
       findKeyIndex(edge, packEdge(slots, pass.hasMidges)),
     );
     const pairCosts = edges.map((row) => edges.map((other) => edgeCosts[row * rowLength + other]));
-    return listLowestIndices(computeSetCosts(pairCosts), quota, possibleCosts).map((setIndex) =>
-      sortEdges(edgeSets[setIndex].map((index) => edges[index]).concat(frontIndex, rightIndex)),
+    return listCheapestSets(edges, pairCosts, quota).map((edgeSet) =>
+      sortEdges(edgeSet.concat(frontIndex, rightIndex)),
     );
   };
 }

@@ -22,11 +22,10 @@ import { createMask, createMaskMoves, getBitCounts, getRanking, moveMask } from 
 import { listRingOrbits, SLOT_COUNT } from '../slots';
 import { readCenterIndex } from '../tables/centerCoordinate';
 import { buildCoordinate, findKeyIndex } from '../tables/coordinate';
-import { getCost } from '../tables/cost';
 import { buildMaskCosts } from '../tables/maskCosts';
 import { buildSingleCosts } from '../tables/pairCosts';
 import { defineTableSet, readTables } from '../tables/tableSets';
-import { createStage, listLowestIndices } from './createStage';
+import { createStage } from './createStage';
 import {
   buildRingCoordinate,
   getPassName,
@@ -34,13 +33,14 @@ import {
   readWingSlots,
   scaleMoves,
 } from './edgePass';
+import { createShortlist } from './shortlist';
 
 const CENTER_FACE = 'F';
 const MAX_WING_DISTANCE = 7;
 /** Far enough to fill the small center and midge tables. */
 const MAX_SMALL_TABLE_DISTANCE = 14;
-/** Only labelings that differ from the solved one on an even number of edges can be solved. */
-const LABELING_COUNT = 2 ** 11;
+/** A labeling is 11 bits, one for each edge but the last. This many select its column. */
+const COLUMN_BIT_COUNT = 6;
 
 const WING_WEIGHT = 3;
 const CENTER_WEIGHT = 2;
@@ -105,42 +105,71 @@ export function planOrientStage(pass) {
   };
 }
 
-/** Returns the mask of each labeling, given the current slot of the piece that each slot labels. */
-function listLabelingMasks(pieceSlots) {
-  const { highSlots, partnerSlots } = getEdgeSlots();
-  const edgeMasks = highSlots.map((slot) =>
-    createMask([pieceSlots[slot], pieceSlots[partnerSlots[slot]]]),
-  );
-  // Relabeling the last edge along with each other one keeps the number of changes even.
-  const lastEdgeMask = edgeMasks.pop();
-  const masks = new Int32Array(LABELING_COUNT);
-  masks[0] = createMask(highSlots.map((slot) => pieceSlots[slot]));
-  edgeMasks.forEach((edgeMask, edge) => {
-    const change = edgeMask ^ lastEdgeMask;
-    const count = 1 << edge;
-    for (let index = 0; index < count; index++) masks[count + index] = masks[index] ^ change;
-  });
+/** Returns `startMask` XORed with each subset of `changes`, indexed by the subset's bits. */
+function listChangedMasks(startMask, changes) {
+  const masks = [startMask];
+  for (const change of changes) {
+    for (let index = 0, count = masks.length; index < count; index++) {
+      masks[count + index] = masks[index] ^ change;
+    }
+  }
   return masks;
 }
 
-function createRootLister(pass, { wingCosts, lowRanks, highRanks, centers, midges }) {
+/**
+ * Returns two short lists, in which the mask of labeling `row * columnMasks.length + column` is
+ * `rowMasks[row] ^ columnMasks[column]`. `pieceSlots` has the current slot of the piece that each slot
+ * labels.
+ */
+function listLabelingMasks(pieceSlots) {
+  const { highSlots, partnerSlots } = getEdgeSlots();
+  const edgeMasks = highSlots.map(
+    (slot) => (1 << pieceSlots[slot]) | (1 << pieceSlots[partnerSlots[slot]]),
+  );
+  // Only labelings that differ from the solved one on an even number of edges can be solved, so the
+  // last edge is relabeled along with each other one.
+  const lastEdgeMask = edgeMasks.pop();
+  const changes = edgeMasks.map((edgeMask) => edgeMask ^ lastEdgeMask);
+  const firstMask = createMask(highSlots.map((slot) => pieceSlots[slot]));
+  return {
+    rowMasks: listChangedMasks(firstMask, changes.slice(COLUMN_BIT_COUNT)),
+    columnMasks: listChangedMasks(0, changes.slice(0, COLUMN_BIT_COUNT)),
+  };
+}
+
+function getLabelingMask({ rowMasks, columnMasks }, labeling) {
+  return rowMasks[labeling >> COLUMN_BIT_COUNT] ^ columnMasks[labeling % columnMasks.length];
+}
+
+function listCheapestLabelings({ rowMasks, columnMasks }, count, tables) {
+  const { wingCosts, lowRanks, highRanks } = tables;
+  const { addItem, listItems } = createShortlist(count);
+  const columnCount = columnMasks.length;
+  let costLimit = Infinity;
+  for (let row = 0; row < rowMasks.length; row++) {
+    const rowMask = rowMasks[row];
+    for (let column = 0; column < columnCount; column++) {
+      const mask = rowMask ^ columnMasks[column];
+      const cost = wingCosts[highRanks[mask >> 12] + lowRanks[mask & 0xfff]];
+      if (cost < costLimit) costLimit = addItem(row * columnCount + column, cost);
+    }
+  }
+  return listItems();
+}
+
+function createRootLister(pass, tables) {
+  const { centers, midges } = tables;
   const ringOrbits = listRingOrbits(pass.size, pass.layer);
-  const possibleCosts = createRange(MAX_WING_DISTANCE + 2).map(getCost);
   const midgeMasks = listLabelingMasks(createRange(SLOT_COUNT));
-  const labelingCosts = new Uint8Array(LABELING_COUNT);
 
   return function listRootStates({ stickers }, quota) {
     const center = readCenterIndex(centers, stickers, ringOrbits, CENTER_FACE);
     const wingMasks = listLabelingMasks(readWingSlots(stickers, pass));
-    for (let labeling = 0; labeling < LABELING_COUNT; labeling++) {
-      const mask = wingMasks[labeling];
-      labelingCosts[labeling] = wingCosts[highRanks[mask >> 12] + lowRanks[mask & 0xfff]];
-    }
-    return listLowestIndices(labelingCosts, quota, possibleCosts).map((labeling) =>
-      midges
-        ? [wingMasks[labeling], center, findKeyIndex(midges, midgeMasks[labeling])]
-        : [wingMasks[labeling], center],
-    );
+    return listCheapestLabelings(wingMasks, quota, tables).map((labeling) => {
+      const wings = getLabelingMask(wingMasks, labeling);
+      if (!midges) return [wings, center];
+      return [wings, center, findKeyIndex(midges, getLabelingMask(midgeMasks, labeling))];
+    });
   };
 }
 
