@@ -14,6 +14,16 @@ function applyMove(dials, move) {
   return move === FLIP_MOVE ? flipDials(dials) : turnDials(dials, parseTurn(move));
 }
 
+function isSolved({ dials }) {
+  return dials.every((hour) => hour === 0);
+}
+
+function describeHold(state) {
+  return isSolved(state)
+    ? 'Either side facing you, 12 o’clock on top'
+    : 'Face the side whose dials match the blue clock, 12 o’clock on top';
+}
+
 /** Builds the Clock. Its parts have fixed colors, so it reads no palette. */
 export function createClock(definition) {
   const createState = (hour) => ({
@@ -29,7 +39,7 @@ export function createClock(definition) {
     hidesBackdrop: true,
     createSolvedState: () => createState(0),
     createEntryState: () => createState(null),
-    isSolved: ({ dials }) => dials.every((hour) => hour === 0),
+    isSolved,
     getStickerCodes: () => [],
     applyMoves: (state, moves) => ({ ...state, dials: moves.reduce(applyMove, state.dials) }),
     invertMoves: (moves) => moves.map(invertMove).reverse(),
@@ -39,6 +49,6 @@ export function createClock(definition) {
     suggestFix: () => null,
     describeMove,
     notationGuide: NOTATION_GUIDE,
-    describeHold: () => 'Face the side whose dials match the blue clock, 12 o’clock on top',
+    describeHold,
   };
 }
