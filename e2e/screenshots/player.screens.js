@@ -48,7 +48,7 @@ test('player', async ({ page, captureScreen }) => {
   await tapButton(page, "Step 3: B'");
   await captureAtRest(fixtures, 'player-back-move');
   await tapButton(page, 'How to read the moves');
-  await captureScreen('player-help');
+  await captureAtRest(fixtures, 'player-help');
   await tapButton(page, 'Got it');
   await tapButton(page, 'My cube looks different');
   await captureScreen('player-mismatch');

@@ -46,6 +46,7 @@ for (const { id, name } of listPuzzles()) {
     await waitForAnimation(page);
     await captureScreen(`puzzle-${id}-start`);
     await tapButton(page, 'How to read the moves');
+    await waitForAnimation(page);
     await captureScreen(`puzzle-${id}-notation`);
     await tapButton(page, 'Got it');
 

@@ -34,7 +34,11 @@ export default function InstructionCard({ playback, endLabel, isExample, showsHo
         narrow
         puzzle={puzzle}
         state={states[moveIndex]}
-        style={{ minHeight: layout.minHeight, paddingHorizontal: SPACING.gap }}
+        style={{
+          minHeight: layout.minHeight,
+          paddingHorizontal: SPACING.gap,
+          paddingVertical: SPACING.smallGap,
+        }}
         onConfirm={playback.confirmHold}
       />
     );

@@ -1,17 +1,21 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
-import PuzzlePicture from '../../components/PuzzlePicture';
-import { SPACING } from '../../theme/tokens';
+import NotationRow from './NotationRow';
 
-const PICTURE_TURN_FRACTION = 0.25;
-
-/** The puzzle's notation guide, with each sample move drawn part-way through its turn. */
+/** The puzzle's notation guide, with a row for each sample move. */
 export default function NotationDialog({ puzzle, onClose }) {
   const { intro, moves } = puzzle.notationGuide;
-  const solvedState = useMemo(() => puzzle.createSolvedState(), [puzzle]);
+  const [pictureCount, setPictureCount] = useState(0);
+
+  // Adds one picture per frame. Drawing all of a 7×7's at once would block the thread.
+  useEffect(() => {
+    if (pictureCount === moves.length) return undefined;
+    const requestId = requestAnimationFrame(() => setPictureCount(pictureCount + 1));
+    return () => cancelAnimationFrame(requestId);
+  }, [pictureCount, moves]);
+
   return (
     <Dialog
       title="How to read the moves"
@@ -19,30 +23,9 @@ export default function NotationDialog({ puzzle, onClose }) {
       actions={<Button label="Got it" onPress={onClose} />}
     >
       <AppText color="mutedText">{intro}</AppText>
-      {moves.map((move) => (
-        <View key={move} style={styles.row}>
-          <PuzzlePicture
-            puzzle={puzzle}
-            state={solvedState}
-            size={60}
-            move={move}
-            fraction={PICTURE_TURN_FRACTION}
-          />
-          <View style={styles.texts}>
-            <AppText variant="notation" color="primary">
-              {move}
-            </AppText>
-            <AppText variant="secondary" color="text">
-              {puzzle.describeMove(move)}
-            </AppText>
-          </View>
-        </View>
+      {moves.map((move, index) => (
+        <NotationRow key={move} puzzle={puzzle} move={move} showsPicture={index < pictureCount} />
       ))}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  texts: { flex: 1 },
-});

@@ -5,8 +5,10 @@ import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 import { createManualSolver } from '../../../__tests__/support/testSolver';
+import PuzzlePicture from '../../../components/PuzzlePicture';
 import { getPuzzle } from '../../../puzzles/catalog';
 import { createPalette } from '../../../puzzles/palette';
+import NotationDialog from '../NotationDialog';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -56,11 +58,16 @@ describe('before the first move', () => {
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
-  it('explains the notation on request', async () => {
+  it('explains the notation on request, with a picture of each sample move', async () => {
+    const { intro, moves } = puzzle.notationGuide;
     await renderPlayer();
-    await pressButton('How to read the moves');
 
-    expect(screen.getByText(puzzle.notationGuide.intro)).toBeOnTheScreen();
+    fireEvent.press(screen.getByLabelText('How to read the moves'));
+
+    const dialog = screen.UNSAFE_getByType(NotationDialog);
+    const getPictureCount = () => dialog.findAllByType(PuzzlePicture).length;
+    expect(screen.getByText(intro)).toBeOnTheScreen();
+    await waitFor(() => expect(getPictureCount()).toBe(moves.length), { timeout: 10000 });
   });
 });
 
