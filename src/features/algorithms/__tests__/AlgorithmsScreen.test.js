@@ -3,6 +3,15 @@ import { readStoredData } from '../../../__tests__/support/memoryStorage';
 import { pressButton } from '../../../__tests__/support/pressing';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
+// The sizes of FlashList's own jestSetup.js, whose other mock fails in this version. Without sizes,
+// the list renders every case.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));
+
 const TRAINER = { records: { OLL21: { bestMs: 1500, attemptCount: 2, recentMs: [1500, 2500] } } };
 
 async function searchLibrary(query, documents) {
