@@ -3,7 +3,8 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useIsCompact, useIsVeryCompact } from '../../components/useIsCompact';
+import { useIsVeryCompact } from '../../components/useIsCompact';
+import { useSafeHeight } from '../../components/useSafeHeight';
 import { formatColorText } from '../../puzzles/palette';
 import {
   MAX_DENSE_FONT_SCALE,
@@ -14,9 +15,12 @@ import {
 import { formatStepPosition } from './lessons';
 import StepText from './StepText';
 
+// Not scaled by the font size, so that a larger system font never selects smaller text.
+const MIN_FULL_TEXT_HEIGHT = 700;
+
 /** The position, title and text of a lesson's step, and the way back to the previous one. */
 export default function StepCard({ lesson, stepIndex, palette, onPrevious }) {
-  const isCompact = useIsCompact();
+  const isShortScreen = useSafeHeight() < MIN_FULL_TEXT_HEIGHT;
   const maxHeaderScale = useIsVeryCompact() ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE;
   const step = lesson.steps[stepIndex];
   const position = formatStepPosition(lesson, stepIndex);
@@ -32,7 +36,7 @@ export default function StepCard({ lesson, stepIndex, palette, onPrevious }) {
           </AppText>
           <AppText
             role="heading"
-            variant={isCompact ? 'strong' : 'title'}
+            variant={isShortScreen ? 'strong' : 'title'}
             maxFontSizeMultiplier={maxHeaderScale}
           >
             {title}
@@ -52,7 +56,7 @@ export default function StepCard({ lesson, stepIndex, palette, onPrevious }) {
         key={stepIndex}
         template={step.text}
         palette={palette}
-        variant={isCompact ? 'secondary' : 'body'}
+        variant={isShortScreen ? 'secondary' : 'body'}
       />
     </Card>
   );

@@ -9,7 +9,7 @@ import HoldSurface, { PHASE_COLORS } from '../../../components/timing/HoldSurfac
 import TimeDigits from '../../../components/timing/TimeDigits';
 import { useHoldTimer } from '../../../components/timing/useHoldTimer';
 import TopBar from '../../../components/TopBar';
-import { useIsCompact } from '../../../components/useIsCompact';
+import { useSafeHeight } from '../../../components/useSafeHeight';
 import { formatCount } from '../../../puzzles/text';
 import { formatTime } from '../../../times/results';
 import AlgorithmDialog from './AlgorithmDialog';
@@ -18,11 +18,12 @@ import ScramblePanel from './ScramblePanel';
 import { useCaseScramble } from './useCaseScramble';
 import { useLatestAttempt } from './useLatestAttempt';
 
+const MIN_REGULAR_HEIGHT = 700;
 const COMPACT_DIGIT_SIZE = 64;
 
 /** Presents and times `cases`, a memoised array that is not empty. */
 export default function TrainingSession({ cases, onChooseCases }) {
-  const isCompact = useIsCompact();
+  const isCompact = useSafeHeight() < MIN_REGULAR_HEIGHT;
   const scramble = useCaseScramble(cases);
   const { attempt, saveAttempt, deleteAttempt, restoreAttempt } = useLatestAttempt();
   const [revealedCase, setRevealedCase] = useState(null);
