@@ -1,3 +1,5 @@
+import { createStorageWith } from '../../../__tests__/support/memoryStorage';
+import { launchStore } from '../../times/__tests__/support/historyStore';
 import { isUnfinishedScan, scanDocument } from '../scan';
 
 function createFace(faceId, changes) {
@@ -35,4 +37,12 @@ it.each([
   ['URFDLB', false],
 ])('with the faces "%s" confirmed, isUnfinishedScan is %s', (faceIds, expected) => {
   expect(isUnfinishedScan({ faces: [...faceIds].map((id) => createFace(id)) })).toBe(expected);
+});
+
+it('has no face after all data is deleted and the app restarts', async () => {
+  const storage = createStorageWith({ scan: { faces: [createFace('U')] } });
+
+  await (await launchStore(storage))().deleteAllData();
+
+  expect((await launchStore(storage))().scan).toEqual({ faces: [] });
 });
