@@ -4,6 +4,7 @@ const AXIS_CODES = 'URF';
 const SUFFIXES_BY_TURN_COUNT = { 1: '', 2: '2', 3: "'" };
 const FULL_TURN_COUNT = 4;
 
+export const TURN_COUNTS = [1, 2, 3];
 export const ALL_AXES = AXIS_CODES;
 export const NO_AXES = '';
 
@@ -24,6 +25,10 @@ export function createMove({ face, depth, turnCount }) {
   };
 }
 
+export function invertMove(move) {
+  return createMove({ ...move, turnCount: FULL_TURN_COUNT - move.turnCount });
+}
+
 /**
  * Lists every half turn of up to `quarterAxesByDepth.length` layers, and the quarter turns about the
  * axes that the entry for their depth names. For example, `['UR', NO_AXES]` has R and Fw2, but not F.
@@ -31,7 +36,7 @@ export function createMove({ face, depth, turnCount }) {
 export function listBlockMoves(quarterAxesByDepth) {
   return quarterAxesByDepth.flatMap((quarterAxes, depthIndex) =>
     FACE_CODES.flatMap((_, face) =>
-      [1, 2, 3].map((turnCount) => createMove({ face, depth: depthIndex + 1, turnCount })),
+      TURN_COUNTS.map((turnCount) => createMove({ face, depth: depthIndex + 1, turnCount })),
     ).filter(({ isQuarterTurn, axis }) => !isQuarterTurn || quarterAxes.includes(axis)),
   );
 }

@@ -41,7 +41,7 @@ function createDepthSearch(step, tables, poll) {
   const listPathMoves = () => reversedPath.map((index) => subgroup.moves[index]).reverse();
 
   function searchNode(first, second, third, length, previousTurn) {
-    // The three groups leave out a few pieces, so a replay has the last word.
+    // The three groups leave out a few pieces, so a replay verifies the solution.
     if (length === 0) {
       return (
         first + second + third === 0 && isSolvedAfter(subgroup, startLocations, listPathMoves())

@@ -13,7 +13,7 @@ export const FACE_ORDER = ['U', 'R', 'F', 'L', 'BR', 'BL', 'DR', 'DL', 'DBR', 'D
  */
 export const KILOMINX_PLAN = {
   puzzleId: 'kilominx',
-  shortSearchOptions: { width: 150, attemptCount: 2, levelLimit: 12, maxDisorderFraction: 0.95 },
+  shortSearchOptions: { width: 150, attemptCount: 2, levelLimit: 12, maxEdgeMismatch: 0.95 },
   faceCounts: [12, 6, 3],
   beamOptions: { width: 160, pathLimit: 160 },
   finish: {
@@ -37,7 +37,7 @@ export const KILOMINX_PLAN = {
 
 export const MEGAMINX_PLAN = {
   puzzleId: 'megaminx',
-  shortSearchOptions: { width: 120, attemptCount: 3, levelLimit: 18, maxDisorderFraction: 0.88 },
+  shortSearchOptions: { width: 120, attemptCount: 3, levelLimit: 18, maxEdgeMismatch: 0.88 },
   faceCounts: [12, 9, 8, 7, 6, 5, 4, 3, 2],
   beamOptions: { width: 700, pathLimit: 300 },
   finish: {

@@ -40,11 +40,6 @@ export function listJunctions({ stickers }, job) {
     }));
 }
 
-/** Returns the disorder of `junctions` if no two stickers match, as is nearly so in a random state. */
-export function getFullDisorder(junctions) {
-  return EDGE_COST * junctions.length;
-}
-
 /** Returns the colors that `createDisorderMeter` reads, one bit for each. */
 export function readColorBits({ faces }, stickers) {
   const faceCodes = faces.map(({ code }) => code);
@@ -92,4 +87,10 @@ export function createDisorderMeter(junctions, permutation = null) {
     }
     return disorder;
   };
+}
+
+/** Returns the share of the edge junctions that do not match, which is over 0.9 in a random state. */
+export function measureEdgeMismatch(junctions, colorBits) {
+  const edgeJunctions = junctions.filter(({ isOnEdge }) => isOnEdge);
+  return createDisorderMeter(edgeJunctions)(colorBits) / (EDGE_COST * edgeJunctions.length);
 }

@@ -4,15 +4,14 @@
  * any other move breaks more. The search therefore tends to retrace the scramble.
  */
 import { findBeamPaths, MAX_SCORE } from './beamSearch';
-import { createDisorderMeter, getFullDisorder, listJunctions, readColorBits } from './disorder';
+import { createDisorderMeter, listJunctions, measureEdgeMismatch, readColorBits } from './disorder';
 import { hashIntegers } from './hashIntegers';
 import { permuteToUint16 } from './permuteToUint16';
 
-const modelsByPuzzle = new Map();
+const modelsByMoveGroups = new Map();
 
 /** Lists the moves of one block, with meters of the disorder on its cut before and after each. */
-function listTurnMoves(puzzle, junctions, turnIndex) {
-  const names = puzzle.moveGroups[turnIndex];
+function listTurnMoves(puzzle, junctions, names, turnIndex) {
   const [{ pieceIndices }] = puzzle.getMotions(puzzle.createSolvedState(), names[0]);
   const turningPieces = new Set(pieceIndices);
   const isTurning = (index) => turningPieces.has(puzzle.geometry.stickers[index].pieceIndex);
@@ -28,17 +27,17 @@ function listTurnMoves(puzzle, junctions, turnIndex) {
   });
 }
 
-/** Returns `{ junctions, moves }`, which are built once for each puzzle. */
-function getModel(puzzle, job) {
-  if (!modelsByPuzzle.has(puzzle)) {
+/** Returns `{ junctions, moves }`, which are built once for each list of `moveGroups`. */
+function getModel(puzzle, moveGroups, job) {
+  if (!modelsByMoveGroups.has(moveGroups)) {
     const junctions = listJunctions(puzzle.geometry, job);
-    const moves = puzzle.moveGroups.flatMap((_, turnIndex) => {
+    const moves = moveGroups.flatMap((names, turnIndex) => {
       job.checkCancelled();
-      return listTurnMoves(puzzle, junctions, turnIndex);
+      return listTurnMoves(puzzle, junctions, names, turnIndex);
     });
-    modelsByPuzzle.set(puzzle, { junctions, moves });
+    modelsByMoveGroups.set(moveGroups, { junctions, moves });
   }
-  return modelsByPuzzle.get(puzzle);
+  return modelsByMoveGroups.get(moveGroups);
 }
 
 /** Returns a stage of beamSearch.js. A state is the color bit of each sticker, then the disorder. */
@@ -79,17 +78,19 @@ function createStage(moves, rootState) {
 }
 
 /**
- * Returns moves from `puzzle.moveGroups` that solve the state, or null if the search finds none. It
- * is skipped if the disorder exceeds `options.maxDisorderFraction` of the full disorder, so that a
- * well-scrambled puzzle costs nothing. The other `options` are those of `findBeamPaths`.
+ * Returns moves that solve the state, or null if the search finds none. `options` has those of
+ * `findBeamPaths`, and:
+ * - `maxEdgeMismatch`: the result of `measureEdgeMismatch` above which the search is skipped, so
+ *   that a well-scrambled puzzle costs nothing
+ * - `moveGroups`: the moves to search, by default `puzzle.moveGroups`
  */
 export function findShortSolution(puzzle, { stickers }, options, job) {
-  const { maxDisorderFraction, ...beamOptions } = options;
-  const { junctions, moves } = getModel(puzzle, job);
+  const { moveGroups = puzzle.moveGroups, maxEdgeMismatch, ...beamOptions } = options;
+  const { junctions, moves } = getModel(puzzle, moveGroups, job);
   const colorBits = readColorBits(puzzle.geometry, stickers);
-  const disorder = createDisorderMeter(junctions)(colorBits);
-  if (disorder > maxDisorderFraction * getFullDisorder(junctions)) return null;
+  if (measureEdgeMismatch(junctions, colorBits) > maxEdgeMismatch) return null;
 
+  const disorder = createDisorderMeter(junctions)(colorBits);
   const stage = createStage(moves, [...colorBits, disorder]);
   const [path] = findBeamPaths(stage, [{ moves: [] }], beamOptions, job.createSubjob(0, 0));
   return path ? path.moveIndices.map((moveIndex) => moves[moveIndex].name) : null;

@@ -121,6 +121,22 @@ describe.each([
   });
 });
 
+it('undoes seven swipes of single layers in at most two outer-block turns each', () => {
+  const puzzle = getPuzzle('555');
+  const state = createStateAfter(puzzle, "L' S M' 2D 2L' E' 2B'");
+
+  const { moves } = solvePuzzleWithoutTables({ puzzleId: '555', state });
+
+  expect(moves.length).toBeLessThanOrEqual(14);
+  expect(puzzle.isSolved(puzzle.applyMoves(state, moves))).toBe(true);
+});
+
+it('needs its tables for a random state', () => {
+  const state = createScrambledState(getPuzzle('444'), 3);
+
+  expect(solvePuzzleWithoutTables({ puzzleId: '444', state })).toBeNull();
+});
+
 it.each([0, 0.5, 0.95])('stops when cancelled at progress %d', (cancelFraction) => {
   const state = createScrambledState(getPuzzle('444'), 3);
   let progress = 0;

@@ -9,7 +9,7 @@ import { createRandomMoves } from '../../../puzzles/randomMoves';
 import { CancellationError, createJob } from '../job';
 import { findShortSolution } from '../shortSolution';
 
-const OPTIONS = { width: 60, attemptCount: 2, levelLimit: 10, maxDisorderFraction: 1 };
+const OPTIONS = { width: 60, attemptCount: 2, levelLimit: 10, maxEdgeMismatch: 1 };
 const cube = getPuzzle('444');
 
 function solveCube(notation, options, job = createJob()) {
@@ -48,8 +48,8 @@ describe('findShortSolution', () => {
     expect(findShortSolution(cube, createScrambledState(cube, 1), OPTIONS, createJob())).toBeNull();
   });
 
-  it('skips a state above maxDisorderFraction', () => {
-    expect(solveCube('R U', { maxDisorderFraction: 0.1 })).toBeNull();
+  it('skips a state above maxEdgeMismatch', () => {
+    expect(solveCube('R U', { maxEdgeMismatch: 0.1 })).toBeNull();
   });
 
   it('stops when the job is cancelled', () => {
