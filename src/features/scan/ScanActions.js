@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Touchable from '../../components/Touchable';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -8,6 +9,7 @@ import { useTheme } from '../../theme/useTheme';
 export default function ScanActions({
   session,
   cameraStatus,
+  isFinishing,
   isCompact,
   onCapture,
   onRetake,
@@ -18,6 +20,15 @@ export default function ScanActions({
 }) {
   const { colors } = useTheme();
   const areaStyle = [styles.area, { minHeight: isCompact ? 110 : 160 }];
+
+  if (isFinishing) {
+    return (
+      <View style={[areaStyle, styles.progress]}>
+        <ActivityIndicator color={colors.primary} />
+        <AppText color="mutedText">Putting the six faces together…</AppText>
+      </View>
+    );
+  }
 
   if (!session.isReviewing) {
     const size = isCompact ? 58 : 80;
@@ -72,6 +83,7 @@ export default function ScanActions({
 
 const styles = StyleSheet.create({
   area: { justifyContent: 'flex-end', gap: SPACING.smallGap },
+  progress: { alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', gap: SPACING.smallGap },
   rowButton: { flex: 1 },
   shutter: {

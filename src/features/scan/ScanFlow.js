@@ -42,7 +42,7 @@ export default function ScanFlow({ method }) {
   const [isTypeDialogOpen, setIsTypeDialogOpen] = useState(false);
   const { faces, step, isReviewing, problem } = session;
   const capturedCount = faces.filter(isCaptured).length;
-  const exit = useScanExit(method);
+  const exit = useScanExit(method, palette);
   const permission = useCameraPermission();
   const { status, viewProps, capturePhoto, restartCamera } = useCameraCapture(
     permission === 'granted',
@@ -58,7 +58,7 @@ export default function ScanFlow({ method }) {
 
   function handleConfirm() {
     const nextSession = confirmFace(session);
-    if (isComplete(nextSession)) exit.finishScan(nextSession.faces, palette);
+    if (isComplete(nextSession)) exit.finishScan(nextSession.faces);
     else setSession(nextSession);
   }
 
@@ -123,6 +123,7 @@ export default function ScanFlow({ method }) {
           <ScanActions
             session={session}
             cameraStatus={status}
+            isFinishing={exit.isFinishing}
             isCompact={isCompact}
             onCapture={() => capturePhoto(handlePhoto)}
             onRetake={() => setSession(startRetake(session))}

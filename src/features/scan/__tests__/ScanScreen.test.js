@@ -50,6 +50,11 @@ async function scanFaces(camera, photos) {
   }
 }
 
+async function scanLastFace(camera, photo) {
+  await scanFaces(camera, [photo]);
+  await screen.findByText('Enter colours');
+}
+
 function readDraft(storage) {
   return waitFor(() => readStoredData(storage, 'entry').drafts['333'].state.stickers);
 }
@@ -64,10 +69,20 @@ it('says how to hold each face and how to turn to it', async () => {
   expect(screen.getByText('Turn the whole cube to the left')).toBeOnTheScreen();
 });
 
+it('shows progress while it classifies the six faces', async () => {
+  const { camera } = await resumeScan(PHOTOS.slice(0, 5));
+  await takePhoto(camera, PHOTOS[5]);
+
+  fireEvent.press(screen.getByLabelText('Looks right'));
+
+  expect(screen.getByText('Putting the six faces together…')).toBeOnTheScreen();
+  await screen.findByText('Enter colours');
+});
+
 it('replaces itself with the filled net after the sixth face', async () => {
   const { camera, storage } = await resumeScan(PHOTOS.slice(0, 5));
 
-  await scanFaces(camera, PHOTOS.slice(5));
+  await scanLastFace(camera, PHOTOS[5]);
 
   expect(screen.getByText('Enter colours')).toBeOnTheScreen();
   expect(screen.queryByText('Scan your cube', { includeHiddenElements: true })).toBeNull();
@@ -92,7 +107,7 @@ it.each([
 ])('%s cube', async (_, lastPhoto, expectedCount) => {
   const { camera, storage } = await resumeScan(PHOTOS.slice(0, 5));
 
-  await scanFaces(camera, [lastPhoto]);
+  await scanLastFace(camera, lastPhoto);
 
   expect(readStoredData(storage, 'scan').faces).toHaveLength(expectedCount);
 });
