@@ -36,7 +36,7 @@ export default function SessionDialog({ puzzleId, sessionId, onSelectPuzzle, onC
         <TextDialog
           title={session ? 'Rename session' : 'New session'}
           label="Name"
-          placeholder="One-handed"
+          placeholder="Such as One-handed"
           autoCorrect={false}
           initialText={session?.name}
           maxLength={Math.max(MAX_NAME_LENGTH, session?.name.length ?? 0)}
