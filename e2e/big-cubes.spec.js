@@ -1,9 +1,9 @@
-import { createScrambledState } from '../src/puzzles/__tests__/support/states';
+import { createScrambledState, createStateAfter } from '../src/puzzles/__tests__/support/states';
 import { getPuzzle } from '../src/puzzles/catalog';
 import { openApp, openInput, tapButton } from './support/app';
 import { enterStickers, openDraft } from './support/entry';
 import { expect, test } from './support/fixtures';
-import { playToSolved, waitForPlayer } from './support/player';
+import { playToSolved, readMoves, waitForPlayer } from './support/player';
 import { controlWorker } from './support/worker';
 
 const createState = (puzzleId) => createScrambledState(getPuzzle(puzzleId), 1);
@@ -30,6 +30,14 @@ for (const puzzleId of ['555', '666', '777']) {
     await playToSolved(page);
   });
 }
+
+test('a 5×5 six moves from solved gets a solution of six moves', async ({ page }) => {
+  await openDraft(page, { state: createStateAfter(getPuzzle('555'), "Rw U Fw' D2 Lw B") });
+
+  await tapButton(page, 'Solve');
+
+  expect(await readMoves(page)).toEqual(["B'", "Lw'", 'D2', 'Fw', "U'", "Rw'"]);
+});
 
 test('Cancel ends the worker of a big cube solve', async ({ page }) => {
   const worker = await controlWorker(page, 'stalled');
