@@ -22,7 +22,7 @@ export default function StorageNotice() {
     return (
       <Notice
         tone="warning"
-        message="Some saved data could not be opened. It is untouched, but changes to it will not be saved. Restart the app to try again."
+        message="Some saved data could not be opened, so changes to it will not be saved. Restart the app to try again."
         onDismiss={() => store.setState({ hasUnreadableData: false })}
       />
     );
