@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../../components/IconButton';
 import { useHaptics } from '../../../../components/useHaptics';
-import { useIsCompact, useIsVeryCompact } from '../../../../components/useIsCompact';
+import { useIsVeryCompact } from '../../../../components/useIsCompact';
+import { useSafeHeight } from '../../../../components/useSafeHeight';
 import { SPACING } from '../../../../theme/tokens';
 import { usePalette } from '../../../../theme/usePalette';
 import StepButtons from '../StepButtons';
@@ -17,6 +18,7 @@ import TiltStep from './tilts/TiltStep';
 
 // On a short screen, the stickers of a larger puzzle need the overview's height to be tappable.
 const MAX_COMPACT_STICKER_COUNT = 120;
+const MIN_TALL_SCREEN_HEIGHT = 720;
 
 function getNextLabel(puzzle, faceIndex) {
   if (isTiltStep(puzzle, faceIndex)) return 'First face';
@@ -35,13 +37,13 @@ export default function NetEditor({
   onSelectFace,
 }) {
   const { entryOrder } = puzzle.geometry;
-  const isCompact = useIsCompact();
+  const isTall = useSafeHeight() >= MIN_TALL_SCREEN_HEIGHT;
   const isVeryCompact = useIsVeryCompact();
   const palette = usePalette(puzzle);
   const playTick = useHaptics();
   const [colorCode, setColorCode] = useState(Object.keys(palette)[0]);
   const [isOverviewVisible, setIsOverviewVisible] = useState(
-    !isCompact || (!isVeryCompact && puzzle.stickerCount <= MAX_COMPACT_STICKER_COUNT),
+    isTall || (!isVeryCompact && puzzle.stickerCount <= MAX_COMPACT_STICKER_COUNT),
   );
   // The stickers under the current touch. They are drawn at once and stored when it ends.
   const [strokeIndices, setStrokeIndices] = useState([]);
