@@ -12,28 +12,26 @@ export function createSolverClient({ transport, tableCache, createSeed }) {
   const queue = createSolverQueue({ transport, tableCache });
   let preparation = null;
 
-  function addRequest(task, fields) {
-    return queue.addJob({
-      priority: PRIORITY.request,
-      run: (step, reportProgress) => step.runLongTask(task, reportProgress),
-      ...fields,
-    });
-  }
-
   return {
     /** `request` and the result are those of `solvePuzzle`. */
     solve(request, { onProgress = ignoreProgress } = {}) {
       const { puzzleId, method } = request;
       // Worklets caches what it sends by identity and freezes it in development, so send a copy.
-      const task = { type: 'solve', request: JSON.parse(JSON.stringify(request)) };
+      let workerRequest = JSON.parse(JSON.stringify(request));
       const selectSolvers = (solvers) =>
         solvers.filter((solver) => solver.puzzleId === puzzleId && solver.method === method);
-      return addRequest(task, {
+      return queue.addJob({
+        priority: PRIORITY.request,
         selectTableSets: (solvers) => selectSolvers(solvers).flatMap((solver) => solver.tableSets),
-        runWithoutTables: (step, solvers) =>
-          selectSolvers(solvers).some((solver) => solver.canSolveWithoutTables)
-            ? step.runLongTask({ ...task, type: 'solveWithoutTables' }, ignoreProgress)
-            : null,
+        async runWithoutTables(step, solvers) {
+          if (!selectSolvers(solvers).some((solver) => solver.canSolveWithoutTables)) return null;
+          const task = { type: 'solveWithoutTables', request: workerRequest };
+          const solution = await step.runLongTask(task, ignoreProgress);
+          workerRequest = { ...workerRequest, requiresTables: true };
+          return solution;
+        },
+        run: (step, reportProgress) =>
+          step.runLongTask({ type: 'solve', request: workerRequest }, reportProgress),
         onProgress,
       });
     },
@@ -41,11 +39,15 @@ export function createSolverClient({ transport, tableCache, createSeed }) {
     /** The result is an array of moves. */
     createScramble({ puzzleId }, { onProgress = ignoreProgress } = {}) {
       const task = { type: 'scramble', request: { puzzleId, seed: createSeed() } };
-      const selectTableSets = (solvers) =>
-        solvers
-          .filter((solver) => solver.puzzleId === puzzleId)
-          .flatMap((solver) => solver.scrambleTableSets);
-      return addRequest(task, { selectTableSets, onProgress });
+      return queue.addJob({
+        priority: PRIORITY.request,
+        selectTableSets: (solvers) =>
+          solvers
+            .filter((solver) => solver.puzzleId === puzzleId)
+            .flatMap((solver) => solver.scrambleTableSets),
+        run: (step, reportProgress) => step.runLongTask(task, reportProgress),
+        onProgress,
+      });
     },
 
     /** Loads or builds a puzzle's tables while the worker is idle. Replaces any earlier call. */

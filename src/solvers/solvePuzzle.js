@@ -8,14 +8,15 @@ const DEFAULT_PREFS = { colourNeutral: true, algPrefs: {}, crossColorCode: 'U' }
 /**
  * Solves `request.state` synchronously, building any missing tables, and returns
  * `{ moves, stages, computeMs }`. `request` is `{ puzzleId, state, method, prefs }`, where `method`
- * defaults to the puzzle's first one. `options` is `{ isCancelled, reportProgress }`. Throws a
- * RangeError if the state does not validate.
+ * defaults to the puzzle's first one; `requiresTables: true` skips `solvePuzzleWithoutTables`.
+ * `options` is `{ isCancelled, reportProgress }`. Throws a RangeError if the state does not validate.
  */
 export function solvePuzzle(request, options) {
   return runSolver(request, (solver, input) => {
     const job = createJob(options);
     pinTableSets(solver.tableSets);
-    return solver.solveWithoutTables?.(input, job) ?? solver.solve(input, job);
+    const shortSolution = request.requiresTables ? null : solver.solveWithoutTables?.(input, job);
+    return shortSolution ?? solver.solve(input, job);
   });
 }
 

@@ -4,6 +4,9 @@ import { createSolverClient } from '../solverClient';
 import { createPausedWorker, flushPromises } from './support/pausedWorker';
 
 let mockTableVersion;
+const mockSolveWithoutTables = jest.fn(({ state }) =>
+  state.isNearlySolved ? { moves: ['U'], stages: [] } : null,
+);
 
 jest.mock('../../puzzles/catalog', () => ({ getPuzzle: () => ({ validateState: () => [] }) }));
 
@@ -22,10 +25,7 @@ jest.mock('../../solvers/solverRegistry', () => {
     solve() {
       return { moves: [...getLoadedTables(this.tableSets[0]).values], stages: [] };
     },
-    solveWithoutTables:
-      puzzleId === 'minx'
-        ? ({ state }) => (state.isNearlySolved ? { moves: ['U'], stages: [] } : null)
-        : undefined,
+    solveWithoutTables: puzzleId === 'minx' ? mockSolveWithoutTables : undefined,
     createScramble: () => ['R'],
   });
   return {
@@ -176,6 +176,14 @@ describe('a solver that can solve without tables', () => {
       log: ['solveWithoutTables minx', 'buildTables minx-required', 'solve minx'],
       moves: [7, 700],
     });
+  });
+
+  it('does not try again once the tables are built', async () => {
+    mockSolveWithoutTables.mockClear();
+
+    await solveMinx({ isNearlySolved: false });
+
+    expect(mockSolveWithoutTables).toHaveBeenCalledTimes(1);
   });
 });
 
