@@ -26,7 +26,13 @@ test('flow', async ({ page, captureScreen }) => {
   await tapButton(page, 'Turn torch on');
   await captureScreen('scan-torch');
   await tapButton(page, 'Turn torch off');
-  await scanFaces(page, 2);
+  await scanFaces(page, 1);
+  await tapButton(page, 'Take photo');
+  await waitForButton(page, 'Looks right');
+  await page.clock.pauseAt(Date.now() + 60000);
+  await tapButton(page, 'Looks right');
+  await captureScreen('scan-finishing');
+  await page.clock.resume();
   await waitForButton(page, 'Solve');
   await captureScreen('scan-finished');
 });
