@@ -25,7 +25,9 @@ export default function ScanActions({
     return (
       <View style={[areaStyle, styles.progress]}>
         <ActivityIndicator color={colors.primary} />
-        <AppText color="mutedText">Putting the six faces together…</AppText>
+        <AppText color="mutedText" align="center">
+          Putting the six faces together…
+        </AppText>
       </View>
     );
   }
