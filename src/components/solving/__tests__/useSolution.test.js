@@ -18,12 +18,12 @@ async function renderSolution(initialProps = createRequest(['U'])) {
   const services = createTestServices({ solver: createManualSolver() });
   const store = createAppStore(services);
   await store.getState().loadData();
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <ServicesContext value={services}>
       <StoreContext value={store}>{children}</StoreContext>
     </ServicesContext>
   );
-  const hook = renderHook(useSolution, { initialProps, wrapper });
+  const hook = renderHook(useSolution, { initialProps, wrapper: Providers });
   return { ...hook, jobs: services.solver.jobs, actions: store.getState() };
 }
 

@@ -8,10 +8,10 @@ jest.useFakeTimers();
 
 function renderCapture() {
   const camera = { capturePixels: jest.fn(() => new Promise(() => {})) };
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <ServicesContext value={{ camera }}>{children}</ServicesContext>
   );
-  return { camera, ...renderHook(() => useCameraCapture(true), { wrapper }) };
+  return { camera, ...renderHook(() => useCameraCapture(true), { wrapper: Providers }) };
 }
 
 beforeEach(() => useIsFocused.mockReturnValue(true));

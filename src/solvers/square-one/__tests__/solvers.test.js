@@ -106,9 +106,9 @@ it('draws another state when the first is nearly solved', () => {
   // These values shuffle no piece and flip the middle layer, which three slices undo.
   const firstValues = PIECES.map(() => 0.999);
   const laterRandom = createRandom(1);
-  const random = () => firstValues.pop() ?? laterRandom();
+  const getRandomValue = () => firstValues.pop() ?? laterRandom();
 
-  const scramble = squareOneSolver.createScramble(random, createJob());
+  const scramble = squareOneSolver.createScramble(getRandomValue, createJob());
 
   expect(createStateAfter(puzzle, scramble.join(' '))).toEqual(createRandomState(1));
 });
