@@ -4,6 +4,7 @@ import PlaybackCard from '../../components/playback/PlaybackCard';
 import StageChips from '../../components/playback/StageChips';
 import { usePlayback } from '../../components/playback/usePlayback';
 import Screen from '../../components/Screen';
+import { useIsCompact } from '../../components/useIsCompact';
 import { useScaledHeight } from '../../components/useScaledHeight';
 import { getPuzzle } from '../../puzzles/catalog';
 import InstructionCard from './InstructionCard';
@@ -13,7 +14,6 @@ import { getPlayerTitle } from './playerText';
 import PuzzleArea from './PuzzleArea';
 import { useSavedPosition } from './useSavedPosition';
 
-const MIN_FULL_LAYOUT_HEIGHT = 740;
 // Below this height, the speed slider and the hold hint get no rows of their own.
 const MIN_SHORT_LAYOUT_HEIGHT = 580;
 
@@ -34,9 +34,8 @@ export default function SolutionPlayer({
   const puzzle = getPuzzle(state.puzzleId);
   const playback = usePlayback({ puzzle, state, moves, stages, startIndex, startsWithHold: true });
   const { timeline, moveIndex, isShowingHold } = playback;
-  const height = useScaledHeight();
-  const isShortScreen = height < MIN_FULL_LAYOUT_HEIGHT;
-  const isVeryShortScreen = height < MIN_SHORT_LAYOUT_HEIGHT;
+  const isShortScreen = useIsCompact();
+  const isVeryShortScreen = useScaledHeight() < MIN_SHORT_LAYOUT_HEIGHT;
   useSavedPosition(solution, moveIndex, !isExample);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
